@@ -1,0 +1,1 @@
+export { BatchFormScreen as default } from '../../src/features/courses/BatchFormScreen.js';

@@ -1,0 +1,1 @@
+export { InstituteSettingsScreen as default } from '../../src/features/institute/InstituteSettingsScreen.js';

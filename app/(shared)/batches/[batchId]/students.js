@@ -1,0 +1,1 @@
+export { BatchStudentsScreen as default } from '../../../../src/features/courses/BatchStudentsScreen.js';

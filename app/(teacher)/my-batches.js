@@ -1,0 +1,1 @@
+export { TeacherBatchesScreen as default } from '../../src/features/courses/TeacherBatchesScreen.js';

@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing } from '../constants/theme.js';
+import { useTheme } from '../contexts/ThemeContext.js';
+import { Icon } from './Icon.js';
+import { Column, Row } from './Layout.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+const DEFAULT_ICONS = { danger: 'alert-circle-outline', warning: 'alert-outline', success: 'check-circle-outline' };
+
+/** A tinted banner. With `action` (`{ label, onPress }`), the whole banner is tappable. */
+export function Notice({ tone = 'info', icon = DEFAULT_ICONS[tone] ?? 'information-outline', title, message, action }) {
+  const { colors } = useTheme();
+  const bannerStyle = [styles.banner, { backgroundColor: colors[`${tone}Tint`] }];
+  const content = (
+    <>
+      <Icon name={icon} color={tone} />
+      <Column isFlexible>
+        {title ? (
+          <Text variant="bodyStrong" color={tone}>
+            {title}
+          </Text>
+        ) : null}
+        {message ? (
+          <Text variant={title ? 'caption' : 'body'} color={tone}>
+            {message}
+          </Text>
+        ) : null}
+      </Column>
+    </>
+  );
+
+  if (!action) {
+    return (
+      <View accessible role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" style={bannerStyle}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable onPress={action.onPress} style={bannerStyle}>
+      {content}
+      <Row gap="xs" style={styles.action}>
+        <Text variant="bodyStrong" color={tone}>
+          {action.label}
+        </Text>
+        <Icon name="arrow-right" size={16} color={tone} />
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 48,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    borderRadius: radii.button,
+  },
+  action: { maxWidth: '40%' },
+});

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { radii, spacing } from '../constants/theme.js';
+import { useTheme } from '../contexts/ThemeContext.js';
+import { selectIsOffline, useConnectivity } from '../services/connectivity.js';
+import { Icon } from './Icon.js';
+import { Column, Row } from './Layout.js';
+import { Text } from './Text.js';
+
+export function OfflineBanner({ style }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isVisible = useConnectivity((state) => selectIsOffline(state) || state.failedListenerCount > 0);
+
+  if (!isVisible) {
+    return null;
+  }
+  return (
+    <Row gap="md" accessible aria-live="polite" style={[styles.banner, { backgroundColor: colors.heroCard }, style]}>
+      <Icon name="cloud-off-outline" color="onHero" />
+      <Column isFlexible>
+        <Text variant="bodyStrong" color="onHero">
+          {t('common.offline')}
+        </Text>
+        <Text variant="caption" color="onHeroSecondary">
+          {t('common.offlineHint')}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: 14, paddingVertical: spacing.md, borderRadius: radii.button },
+});

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from './Button.js';
+import { Icon } from './Icon.js';
+import { ListRow } from './ListRow.js';
+import { SearchField } from './SearchField.js';
+import { Sheet } from './Sheet.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+const SEARCHABLE_OPTION_COUNT = 12;
+const SELECTION_ICONS = {
+  radio: { true: 'radiobox-marked', false: 'radiobox-blank' },
+  checkbox: { true: 'checkbox-marked', false: 'checkbox-blank-outline' },
+};
+
+export function toggleValue(values, value) {
+  return values.includes(value) ? values.filter((candidate) => candidate !== value) : [...values, value];
+}
+
+/** Picks from `options` (`[{ value, label, subtitle, leading }]`). With `isMultiple`, `value` is an array. */
+export function OptionSheet({ isOpen, onClose, title, options, value, onChange, isMultiple = false, emptyMessage }) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const role = isMultiple ? 'checkbox' : 'radio';
+  const visibleOptions = options.filter(({ label }) => label.toLowerCase().includes(searchText.trim().toLowerCase()));
+
+  function selectOption(optionValue) {
+    onChange(isMultiple ? toggleValue(value, optionValue) : optionValue);
+    if (!isMultiple) {
+      onClose();
+    }
+  }
+
+  function renderOption({ value: optionValue, label, subtitle, leading }) {
+    const isSelected = isMultiple ? value.includes(optionValue) : value === optionValue;
+    return (
+      <Touchable
+        key={String(optionValue)}
+        role={role}
+        label={label}
+        aria-checked={isSelected}
+        onPress={() => selectOption(optionValue)}
+      >
+        <ListRow
+          title={label}
+          subtitle={subtitle}
+          leading={leading}
+          trailing={<Icon name={SELECTION_ICONS[role][isSelected]} />}
+        />
+      </Touchable>
+    );
+  }
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={title}>
+      {options.length > SEARCHABLE_OPTION_COUNT ? (
+        <SearchField label={t('common.search')} value={searchText} onChangeText={setSearchText} />
+      ) : null}
+      {visibleOptions.length > 0 ? (
+        <View>{visibleOptions.map(renderOption)}</View>
+      ) : (
+        <Text color="textSecondary">{(options.length === 0 && emptyMessage) || t('common.noMatches')}</Text>
+      )}
+      {isMultiple ? <Button label={t('common.done')} onPress={onClose} /> : null}
+    </Sheet>
+  );
+}

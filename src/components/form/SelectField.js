@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { OptionSheet } from '../OptionSheet.js';
+import { Field, PickerButton } from './Field.js';
+
+/** Picks one of `options`, or several with `isMultiple`, in a sheet. */
+export function SelectField({ name, label, hint, placeholder, options, isMultiple, isDisabled, emptyMessage, style }) {
+  const { field, fieldState } = useController({ name });
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedValues = isMultiple ? field.value : [field.value];
+  const selectedLabels = options.filter(({ value }) => selectedValues.includes(value)).map((option) => option.label);
+
+  return (
+    <Field label={label} hint={hint} errorMessage={fieldState.error?.message} style={style}>
+      <PickerButton
+        label={label}
+        valueText={selectedLabels.join(', ')}
+        placeholder={placeholder}
+        hasError={fieldState.invalid}
+        isDisabled={isDisabled}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={label}
+        options={options}
+        value={field.value}
+        onChange={field.onChange}
+        isMultiple={isMultiple}
+        emptyMessage={emptyMessage}
+      />
+    </Field>
+  );
+}
