@@ -1,0 +1,44 @@
+import { readdirSync } from 'node:fs';
+import { openPreview, setPageOutcome, waitForContent, waitForIdle } from './previewPage.js';
+
+const SCENE_DIRECTORY = new URL('./scenes/', import.meta.url);
+const FORCED_READ_STATES = ['loading', 'empty', 'error'];
+
+export const STATES = ['data', ...FORCED_READ_STATES, 'offline'];
+
+/**
+ * Returns the scenes of every file in scenes/. A scene is `{ name, userId, path, outcomes, prepare }`,
+ * where the optional `prepare(page)` opens a sheet or fills in a form.
+ */
+export async function loadScenes() {
+  const sceneModules = await Promise.all(
+    readdirSync(SCENE_DIRECTORY).map((fileName) => import(new URL(fileName, SCENE_DIRECTORY))),
+  );
+  return sceneModules.flatMap(({ scenes }) => scenes);
+}
+
+/** A scene that is signed out or needs interaction has no forced read states. */
+export function listSceneStates(scene) {
+  return scene.userId && !scene.prepare ? STATES : ['data', 'offline'];
+}
+
+export async function openScene(browser, { userId, path, outcomes, prepare }, { state = 'data', ...options } = {}) {
+  const reads = FORCED_READ_STATES.includes(state) ? state : 'normal';
+  const preview = await openPreview(browser, { userId, path, outcomes: { ...outcomes, reads }, ...options });
+  const { page, consoleErrors } = preview;
+
+  try {
+    await (state === 'loading' ? waitForIdle(page) : waitForContent(page));
+    if (prepare) {
+      await prepare(page);
+      await waitForIdle(page);
+    }
+    if (state === 'offline') {
+      await setPageOutcome(page, 'network', 'offline');
+      await waitForIdle(page);
+    }
+  } catch (error) {
+    consoleErrors.push(`The scene did not reach its state: ${error.message}`);
+  }
+  return preview;
+}

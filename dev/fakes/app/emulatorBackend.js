@@ -1,0 +1,16 @@
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+import { createBackend } from '../../../src/services/backend.js';
+import { PROJECT_ID } from '../../environments.js';
+import { instrumentReader } from './instrumentedReader.js';
+
+export function createEmulatorBackend({ host, ports, authPersistence, appName }) {
+  const firebaseOptions = { projectId: PROJECT_ID, apiKey: 'emulator-api-key' };
+  const backend = createBackend({ firebaseOptions, authPersistence, appName });
+
+  connectAuthEmulator(backend.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+  connectFirestoreEmulator(backend.db, host, ports.firestore);
+  connectFunctionsEmulator(backend.functions, host, ports.functions);
+  return { ...backend, reader: instrumentReader(backend) };
+}

@@ -1,0 +1,18 @@
+import { createEmulatorBackend } from './emulatorBackend.js';
+import { createFakeGoogleSignIn } from './fakeGoogleSignIn.js';
+import { createFakeNetwork } from './fakeNetwork.js';
+
+/** Returns the app's services: `deviceServices`, the emulators on `host`, and stand-ins for the rest. */
+export function createDevServices({ deviceServices, environment: { ports }, host, authPersistence, appName }) {
+  const backend = createEmulatorBackend({ host, ports, authPersistence, appName });
+  const standInUrl = `http://${host}:${ports.standIns}`;
+
+  return {
+    ...deviceServices,
+    backend,
+    standInUrl,
+    signInCountries: ['IN', 'NP', 'AE'],
+    network: createFakeNetwork({ db: backend.db, deviceNetwork: deviceServices.network }),
+    googleSignIn: createFakeGoogleSignIn(),
+  };
+}

@@ -1,0 +1,10 @@
+import { initializeApp } from 'firebase-admin/app';
+import { configureServices } from '../../functions/runtime/context.js';
+import { ENVIRONMENTS } from '../environments.js';
+import { createFakeServerServices } from '../fakes/server/index.js';
+
+initializeApp();
+configureServices(createFakeServerServices(ENVIRONMENTS[process.env.MARIGOLD_ENVIRONMENT ?? 'development']));
+
+export * from '../../functions/endpoints.js';
+export { runScheduledJobs } from './runScheduledJobs.js';

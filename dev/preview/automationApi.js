@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+import { useSession } from '../../src/services/session.js';
+import { signInAsTestUser } from '../fakes/app/testLogins.js';
+import { setOutcome } from '../fakes/outcomes.js';
+
+/** Gives Playwright the functions of the dev panel as `window.marigold`, and signs `userId` in on the first load. */
+export async function exposeAutomationApi(services, { outcomes = {}, userId }) {
+  Object.entries(outcomes).forEach(([name, outcome]) => setOutcome(name, outcome));
+
+  window.marigold = {
+    services,
+    router,
+    setOutcome,
+    signInAs: (userId) => signInAsTestUser(services, userId),
+    getSessionStatus: () => useSession.getState().status,
+  };
+
+  if (userId && !window.sessionStorage.getItem('hasAutomatedSignIn')) {
+    window.sessionStorage.setItem('hasAutomatedSignIn', 'true');
+    await signInAsTestUser(services, userId);
+  }
+}

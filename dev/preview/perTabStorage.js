@@ -1,0 +1,2 @@
+// AsyncStorage uses localStorage in a browser. With sessionStorage in its place, each tab acts as a separate phone.
+Object.defineProperty(window, 'localStorage', { value: window.sessionStorage });

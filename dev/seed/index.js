@@ -1,0 +1,27 @@
+import { connectAdminSdk } from '../adminContext.js';
+import { createFakeServerServices } from '../fakes/server/index.js';
+import { seedCourses } from './courses.js';
+import { seedEmptyInstitute, seedPeople } from './people.js';
+
+const DEMO_SEED_STEPS = [seedPeople, seedCourses];
+
+async function setTriggersEnabled({ ports }, isEnabled) {
+  const action = isEnabled ? 'enableBackgroundTriggers' : 'disableBackgroundTriggers';
+  await fetch(`http://127.0.0.1:${ports.hub}/functions/${action}`, { method: 'PUT' });
+}
+
+/** Writes the demo institute, or only an admin and the default settings. Triggers do not run for seeded documents. */
+export async function seedEmulators(environment, { isEmpty = false } = {}) {
+  const context = {
+    ...connectAdminSdk(environment),
+    ...createFakeServerServices(environment),
+    standInUrl: `http://127.0.0.1:${environment.ports.standIns}`,
+    now: new Date(),
+  };
+
+  await setTriggersEnabled(environment, false);
+  for (const runSeedStep of isEmpty ? [seedEmptyInstitute] : DEMO_SEED_STEPS) {
+    await runSeedStep(context);
+  }
+  await setTriggersEnabled(environment, true);
+}

@@ -1,0 +1,74 @@
+import { test } from 'node:test';
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import { collection, deleteDoc, doc, getDoc, getDocs, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
+import { createUser } from '../support/factories.js';
+import { db, getClientDb, testAccess } from '../support/rules.js';
+import { testServerOwnedDocument } from '../support/serverOwnedRules.js';
+
+async function updateOwnProfile(changes) {
+  const student = await createUser(db, 'student');
+  return updateDoc(doc(getClientDb(student), 'users', student.id), changes);
+}
+
+testAccess("reading a student's profile", {
+  allowed: ['student', 'suspendedStudent', 'admin'],
+  request: (clientDb, { student }) => getDoc(doc(clientDb, 'users', student.id)),
+});
+
+testAccess('listing profiles', { allowed: ['admin'], request: (clientDb) => getDocs(collection(clientDb, 'users')) });
+
+testAccess("changing a student's name", {
+  allowed: ['student', 'suspendedStudent'],
+  request: (clientDb, { student }) => updateDoc(doc(clientDb, 'users', student.id), { name: 'Om' }),
+});
+
+testAccess("deleting a student's profile", {
+  allowed: [],
+  request: (clientDb, { student }) => deleteDoc(doc(clientDb, 'users', student.id)),
+});
+
+test('denies a user creating their own profile', async () => {
+  const clientDb = getClientDb({ id: 'new-user', role: 'student' });
+
+  await assertFails(setDoc(doc(clientDb, 'users/new-user'), { name: 'Om', role: 'student' }));
+});
+
+const FIELD_CASES = [
+  { field: 'name', validValue: 'अनन्या राव', invalidValue: 'Z' },
+  { field: 'name', validValue: 'a'.repeat(60), invalidValue: 'a'.repeat(61) },
+  { field: 'email', validValue: 'om@example.com', invalidValue: 'om' },
+  { field: 'language', validValue: 'hi', invalidValue: 'xx' },
+  { field: 'isNameHidden', validValue: true, invalidValue: 'yes' },
+  { field: 'mutedCategories', validValue: ['fees'], invalidValue: ['x'.repeat(300)] },
+  { field: 'announcementsReadAt', validValue: serverTimestamp(), invalidValue: new Date(0) },
+];
+
+for (const { field, validValue, invalidValue } of FIELD_CASES) {
+  test(`allows the owner a valid ${field}`, () => assertSucceeds(updateOwnProfile({ [field]: validValue })));
+  test(`denies the owner an invalid ${field}`, () => assertFails(updateOwnProfile({ [field]: invalidValue })));
+}
+
+const SERVER_FIELDS = {
+  role: 'admin',
+  phone: '+919000000009',
+  pushId: 'token',
+  deletionRequestedAt: new Date(),
+  searchTerms: [],
+};
+
+for (const [field, value] of Object.entries(SERVER_FIELDS)) {
+  test(`denies the owner changing ${field}`, () => assertFails(updateOwnProfile({ [field]: value })));
+}
+
+testServerOwnedDocument('an audit log entry', {
+  readers: ['admin'],
+  buildDocument: () => ({ path: 'auditLog/entry', fields: { action: 'roleChanged' } }),
+});
+
+for (const collectionName of ['otpChallenges', 'rateLimits']) {
+  testServerOwnedDocument(`a document in ${collectionName}`, {
+    readers: [],
+    listers: [],
+    buildDocument: () => ({ path: `${collectionName}/entry`, fields: { count: 0 } }),
+  });
+}

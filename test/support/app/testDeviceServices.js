@@ -1,0 +1,6 @@
+/** Replacements for the device services whose native code does not run in Jest. */
+export function createTestDeviceServices() {
+  return {
+    documents: { pickFile: jest.fn(async () => null), shareText: jest.fn(), sharePdf: jest.fn() },
+  };
+}

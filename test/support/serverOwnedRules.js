@@ -1,0 +1,41 @@
+import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
+import { db, testAccess } from './rules.js';
+
+/** Resolves if any of the three writes is allowed, and otherwise rejects with the first denial. */
+function attemptEveryWrite(clientDb, path, fields) {
+  const reference = doc(clientDb, path);
+  const writes = [
+    setDoc(doc(collection(clientDb, reference.parent.path)), fields),
+    updateDoc(reference, fields),
+    deleteDoc(reference),
+  ];
+  return Promise.any(writes).catch(({ errors }) => Promise.reject(errors[0]));
+}
+
+/**
+ * Declares the access tests of a document that only the server writes. `buildDocument(fixture)` returns
+ * `{ path, fields }`. `readers` can get it, and `listers` can list its collection without a filter.
+ */
+export function testServerOwnedDocument(description, { readers, listers = ['admin'], buildDocument }) {
+  async function arrange(fixture) {
+    const { path, fields } = await buildDocument(fixture);
+    await db.doc(path).set(fields, { merge: true });
+    return { path, fields };
+  }
+
+  testAccess(`reading ${description}`, {
+    allowed: readers,
+    arrange,
+    request: (clientDb, { path }) => getDoc(doc(clientDb, path)),
+  });
+  testAccess(`listing the collection of ${description}`, {
+    allowed: listers,
+    arrange,
+    request: (clientDb, { path }) => getDocs(doc(clientDb, path).parent),
+  });
+  testAccess(`creating, updating or deleting ${description}`, {
+    allowed: [],
+    arrange,
+    request: (clientDb, { path, fields }) => attemptEveryWrite(clientDb, path, fields),
+  });
+}
