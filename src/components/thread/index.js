@@ -1,0 +1,5 @@
+export { MessageBubble } from './MessageBubble.js';
+export { MessageComposer } from './MessageComposer.js';
+export { MessageList, MessagesSkeleton } from './MessageList.js';
+export { useMessageDraft } from './useMessageDraft.js';
+export { useMessageOutbox } from './useMessageOutbox.js';
