@@ -1,0 +1,86 @@
+import { getLeaderboardName } from '../../domain/leaderboardName.js';
+import { rankScores } from '../../domain/ranking.js';
+import { sumMarks } from '../../domain/scoring.js';
+import { getDocument, listDocuments, writeInBatches } from '../../runtime/documents.js';
+
+const OVERALL_TEST_COUNT = 30;
+const TOP_ENTRY_COUNT = 50;
+
+/** Returns `[{ summary, score, rank }]`, best first, for the students with a ranked attempt in `testResults`. */
+function rankSummaries(summaries, testResults) {
+  const standings = summaries.flatMap((summary) => {
+    const results = testResults.map(({ id }) => summary.results?.[id]).filter((result) => result?.rank);
+    return results.length > 0 ? { summary, score: sumMarks(results.map(({ score }) => score)) } : [];
+  });
+  const rankings = rankScores(standings.map(({ score }) => score));
+  return standings
+    .map((standing, index) => ({ ...standing, rank: rankings[index].rank }))
+    .sort((first, second) => first.rank - second.rank);
+}
+
+function writeOverallRanks(db, summaries, standings) {
+  const standingsById = new Map(standings.map((standing) => [standing.summary.id, standing]));
+  const changes = summaries.flatMap(({ id, overallRank = null, overallScore = null }) => {
+    const { rank = null, score = null } = standingsById.get(id) ?? {};
+    return rank === overallRank && score === overallScore ? [] : { id, overallRank: rank, overallScore: score };
+  });
+  return writeInBatches(db, changes, (writeBatch, { id, ...fields }) =>
+    writeBatch.update(db.doc(`studentSummaries/${id}`), fields),
+  );
+}
+
+/** Ranks a batch by total marks over its latest tests. A missed or unranked attempt adds nothing. */
+export async function updateLeaderboard({ db, now }, batchId, summaries) {
+  const latestResults = await listDocuments(
+    db.collection('testResults').where('batchId', '==', batchId).orderBy('endAt', 'desc').limit(OVERALL_TEST_COUNT),
+  );
+  const testResults = latestResults.filter(({ participantCount }) => participantCount > 0);
+  const standings = rankSummaries(summaries, testResults);
+  await writeOverallRanks(db, summaries, standings);
+
+  // The names are read in the transaction, so that this write cannot restore a name that was hidden meanwhile.
+  await db.runTransaction(async (transaction) => {
+    const topEntries = await Promise.all(
+      standings.slice(0, TOP_ENTRY_COUNT).map(async ({ summary: { studentId }, score, rank }) => {
+        const user = await getDocument(db, 'users', studentId, transaction);
+        return { studentId, displayName: getLeaderboardName(user), score, rank };
+      }),
+    );
+    transaction.set(db.doc(`leaderboards/${batchId}`), {
+      batchId,
+      tests: testResults.map(({ id, testTitle }) => ({ id, title: testTitle })),
+      maxScore: sumMarks(testResults.map(({ maxScore }) => maxScore)),
+      participantCount: standings.length,
+      topEntries,
+      updatedAt: now,
+    });
+  });
+}
+
+function rewriteDisplayName(db, rankingPath, studentId) {
+  return db.runTransaction(async (transaction) => {
+    // Events can arrive out of order, so the stored user is read instead of the event's.
+    const displayName = getLeaderboardName(await getDocument(db, 'users', studentId, transaction));
+    const topEntries = (await transaction.get(db.doc(rankingPath))).get('topEntries') ?? [];
+    const entryIndex = topEntries.findIndex((entry) => entry.studentId === studentId);
+    if (entryIndex >= 0) {
+      transaction.update(db.doc(rankingPath), {
+        topEntries: topEntries.with(entryIndex, { ...topEntries[entryIndex], displayName }),
+      });
+    }
+  });
+}
+
+/** Rewrites a student's `displayName` in every ranking after a rename, or after the name or account is hidden or restored. */
+export async function propagateLeaderboardName({ db }, { before, after }) {
+  if (!before || !after || getLeaderboardName(before) === getLeaderboardName(after)) {
+    return;
+  }
+  const attempts = await listDocuments(
+    db.collection('attempts').where('studentId', '==', after.id).select('testId', 'batchId'),
+  );
+  const rankingPaths = new Set(
+    attempts.flatMap(({ testId, batchId }) => [`leaderboards/${batchId}`, `testResults/${testId}`]),
+  );
+  await Promise.all([...rankingPaths].map((rankingPath) => rewriteDisplayName(db, rankingPath, after.id)));
+}

@@ -1,0 +1,118 @@
+import { MAX_QUESTION_TEXT_LENGTH } from '../../domain/testAuthoring.js';
+import { applyAnswerKey } from './answerKey.js';
+import { splitIntoBlocks } from './blocks.js';
+import { assertQuestionCount, createFault } from './importResult.js';
+import { readLines } from './lines.js';
+import { splitOptions } from './options.js';
+
+const MAX_BODY_LENGTH = 3 * MAX_QUESTION_TEXT_LENGTH;
+const TRAILING_MARKS_PATTERN = /\s?[[(](\d{1,3}(?:\.\d{1,2})?) ?(?:marks?|अंक)[\])]$/i;
+
+function joinLines(lines) {
+  const text = lines.map((line) => line.text).join('\n');
+  return text.replace(/\n{3,}/g, '\n\n').trim();
+}
+
+function collapseGaps(text) {
+  return text.replaceAll('  ', ' ').trim();
+}
+
+function listFields(block, name) {
+  return block.fields.filter(({ fieldName }) => fieldName === name);
+}
+
+function readField(block, name) {
+  return collapseGaps(joinLines(listFields(block, name).flatMap(({ lines }) => lines)));
+}
+
+function findBlockFault(block, { options, hasStrayMarker }) {
+  const [answerField, secondAnswerField] = listFields(block, 'answer');
+  if (hasStrayMarker) {
+    return createFault('incomplete-options', block.bodyLines[0]);
+  }
+  // A second answer line means that an unrecognized question start was read as part of this question.
+  if (secondAnswerField) {
+    return createFault('conflicting-answers', secondAnswerField);
+  }
+  return options.length === 0 && answerField?.hasAmbiguousSign ? createFault('ambiguous-sign', answerField) : undefined;
+}
+
+/** Returns the block's entry, and `trailingLine` if a separate paragraph follows its last option. */
+function readBlock(block) {
+  const body = joinLines(block.bodyLines);
+  // An oversized body is reported without a search for options.
+  const parts =
+    body.length > MAX_BODY_LENGTH ? { text: body.slice(0, MAX_BODY_LENGTH), options: [] } : splitOptions(body);
+  const [lastOption, ...trailingParagraphs] = parts.options.at(-1)?.split('\n\n') ?? [];
+  const options = lastOption === undefined ? [] : parts.options.with(-1, lastOption);
+  const trailingText = trailingParagraphs[0]?.split('\n')[0];
+
+  const entry = {
+    lineNumber: block.bodyLines[0].lineNumber,
+    questionNumber: block.questionNumber,
+    text: collapseGaps(parts.text.replace(TRAILING_MARKS_PATTERN, '')),
+    options: options.map(collapseGaps),
+    alphabet: parts.alphabet,
+    answers: listFields(block, 'answer').map(({ lines, lineNumber, hasAmbiguousSign }) => ({
+      lineNumber,
+      text: joinLines(lines).slice(hasAmbiguousSign ? 1 : 0),
+    })),
+    marks: readField(block, 'marks') || TRAILING_MARKS_PATTERN.exec(parts.text)?.[1],
+    negative: readField(block, 'negative'),
+    section: collapseGaps(block.section),
+    topic: readField(block, 'topic'),
+    solution: readField(block, 'solution'),
+    fault:
+      body.length > MAX_BODY_LENGTH
+        ? createFault('question-too-long', block.bodyLines[0])
+        : findBlockFault(block, parts),
+  };
+  return { entry, trailingLine: block.bodyLines.findLast(({ text }) => text === trailingText) };
+}
+
+/** A skipped number can mean that a question was read as part of the previous one. */
+function listNumberingFaults(entries) {
+  return entries
+    .filter(({ questionNumber }, entryIndex) => questionNumber > entries[entryIndex - 1]?.questionNumber + 1)
+    .map((entry) => createFault('skipped-number', { ...entry, text: `${entry.questionNumber}. ${entry.text}` }));
+}
+
+function splitAtAnswerKey(lines) {
+  const headingIndex = lines.findIndex(({ kind }) => kind === 'keyHeading');
+  if (headingIndex < 0) {
+    return { questionLines: lines, keyLines: [] };
+  }
+  const keyLines = lines
+    .slice(headingIndex)
+    .map((line) => (line.kind === 'keyHeading' ? { ...line, text: line.value } : line));
+  return { questionLines: lines.slice(0, headingIndex), keyLines };
+}
+
+/** Returns `{ entries, faults, skippedTexts }`. `skippedTexts` are the title lines before the first question. */
+export function readTextEntries(paperText) {
+  const { questionLines, keyLines } = splitAtAnswerKey(readLines(paperText));
+  const entries = [];
+  const faults = [];
+  const skippedTexts = [];
+
+  for (const block of splitIntoBlocks(questionLines)) {
+    const { entry, trailingLine } = readBlock(block);
+    if (entry.questionNumber !== undefined || entry.options.length > 0 || entry.answers.length > 0) {
+      entries.push(entry);
+      assertQuestionCount(entries.length);
+    } else if (entries.length === 0) {
+      skippedTexts.push(...[...block.bodyLines, ...block.fields].map(({ text }) => text).filter(Boolean));
+    } else {
+      faults.push(createFault('unrecognized-text', entry));
+    }
+    if (trailingLine) {
+      faults.push(createFault('unrecognized-text', trailingLine));
+    }
+  }
+
+  return {
+    entries,
+    faults: [...faults, ...listNumberingFaults(entries), ...applyAnswerKey(entries, keyLines)],
+    skippedTexts,
+  };
+}
