@@ -14,7 +14,8 @@ service cloud.firestore {
     function isActiveUser() {
       return request.auth != null
         && getData('users', request.auth.uid).role == request.auth.token.role
-        && getData('users', request.auth.uid).get('deletionRequestedAt', null) == null;
+        && getData('users', request.auth.uid).get('deletionRequestedAt', null) == null
+        && isCurrentSession(getData('users', request.auth.uid));
     }
 
     function hasRole(role) {

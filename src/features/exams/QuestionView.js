@@ -1,6 +1,7 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { isAnswered, parseOptionIndexes, scoreQuestion } from '../../../functions/domain/scoring.js';
+import { parseOptionIndexes, scoreQuestion } from '../../../functions/domain/scoring.js';
 import { Column, StatCard, StatRow, Text } from '../../components/index.js';
 import { radii } from '../../constants/theme.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
@@ -10,6 +11,8 @@ import { formatAnswer, getOptionLetter, toggleOption } from './answerInput.js';
 import { NumericKeypad } from './NumericKeypad.js';
 import { OptionRow } from './OptionRow.js';
 import { RichText } from './RichText.js';
+
+export const OUTCOME_TONES = { correct: 'success', partial: 'info', wrong: 'danger', skipped: 'neutral' };
 
 function OptionList({ question, formulas, answer, onChangeAnswer, correct }) {
   const { t } = useTranslation();
@@ -48,36 +51,33 @@ function OptionList({ question, formulas, answer, onChangeAnswer, correct }) {
   );
 }
 
-function NumericAnswer({ question, answer, onChangeAnswer, correct }) {
+/** The given answer beside the key, for a question without option texts. */
+export function AnswerComparison({ question, answer, correct }) {
   const { t } = useTranslation();
+  const { outcome } = scoreQuestion({ ...question, correct, isBonus: false }, answer);
 
-  if (correct == null) {
-    return <NumericKeypad answer={answer} onChangeAnswer={onChangeAnswer} />;
-  }
-  const isCorrect = scoreQuestion({ type: 'numeric', correct }, answer).outcome === 'correct';
   return (
     <StatRow>
-      {isAnswered(answer) ? (
+      {outcome === 'skipped' ? null : (
         <StatCard
           value={formatAnswer(question, answer)}
-          label={t(isCorrect ? 'exams.review.enteredCorrect' : 'exams.review.enteredWrong')}
-          color={isCorrect ? 'success' : 'danger'}
+          label={t('exams.review.givenAnswer')}
+          color={OUTCOME_TONES[outcome]}
         />
-      ) : null}
+      )}
       <StatCard value={formatAnswer(question, correct)} label={t('exams.review.correctAnswer')} color="success" />
     </StatRow>
   );
 }
 
-/** A question with its options or keypad. With `correct` (the key), it is read-only and marks the answer. */
-export function QuestionView({ question, formulas, answer, onChangeAnswer, correct }) {
+/** The text and image of a question. It is memoized so that choosing an answer does not draw its formulas again. */
+export const QuestionStem = memo(function QuestionStem({ question, formulas, variant = 'question' }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const AnswerInput = question.type === 'numeric' ? NumericAnswer : OptionList;
 
   return (
-    <Column gap="lg">
-      {question.text ? <RichText text={question.text} formulas={formulas} variant="question" /> : null}
+    <>
+      {question.text ? <RichText text={question.text} formulas={formulas} variant={variant} /> : null}
       {question.imageUrl ? (
         <MediaImage
           path={question.imageUrl}
@@ -87,6 +87,18 @@ export function QuestionView({ question, formulas, answer, onChangeAnswer, corre
           style={[styles.image, { backgroundColor: colors.paper }]}
         />
       ) : null}
+    </>
+  );
+});
+
+/** A question with its options or keypad. With `correct` (the key), it is read-only and marks the answer. */
+export function QuestionView({ question, formulas, answer, onChangeAnswer, correct }) {
+  const NumericInput = correct == null ? NumericKeypad : AnswerComparison;
+  const AnswerInput = question.type === 'numeric' ? NumericInput : OptionList;
+
+  return (
+    <Column gap="lg">
+      <QuestionStem question={question} formulas={formulas} />
       <AnswerInput
         question={question}
         formulas={formulas}

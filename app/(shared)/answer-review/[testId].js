@@ -1,0 +1,1 @@
+export { AnswerReviewScreen as default } from '../../../src/features/exams/result/AnswerReviewScreen.js';

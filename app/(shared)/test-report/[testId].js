@@ -1,0 +1,1 @@
+export { TestReportScreen as default } from '../../../src/features/exams/report/TestReportScreen.js';

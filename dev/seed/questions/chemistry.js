@@ -1,0 +1,85 @@
+import { buildChoiceQuestion, buildNumericQuestion } from './builders.js';
+
+export const CHEMISTRY_QUESTIONS = [
+  buildChoiceQuestion(
+    'Equilibrium',
+    'The reaction $\\ce{N2 + 3H2 <=> 2NH3}$ is exothermic. Which change raises the equilibrium yield of ammonia?',
+    ['Raising the temperature', 'Adding a catalyst', 'Compressing the mixture', 'Removing $\\ce{H2}$'],
+    'C',
+    'Compression favours the side with fewer moles of gas: 2 against 4.',
+  ),
+  buildChoiceQuestion(
+    'Chemical bonding',
+    'What is the shape of $\\ce{XeF4}$?',
+    ['Square planar', 'Tetrahedral', 'See-saw', 'Square pyramidal'],
+    'A',
+    'Xenon has four bond pairs and two lone pairs. The lone pairs take opposite corners of an octahedron.',
+  ),
+  buildNumericQuestion(
+    'Mole concept',
+    'How many grams of $\\ce{CO2}$ form when 25 g of $\\ce{CaCO3}$ decomposes completely? (Ca = 40, C = 12, O = 16)',
+    '11',
+    '$\\ce{CaCO3 -> CaO + CO2}$. 25 g is 0.25 mol, which gives $0.25 \\times 44 = 11$ g.',
+  ),
+  buildChoiceQuestion(
+    'Organic reactions',
+    'Which compounds give a yellow precipitate with $\\ce{I2}$ and $\\ce{NaOH}$?',
+    ['$\\ce{CH3CHO}$', '$\\ce{CH3CH2OH}$', '$\\ce{CH3OH}$', '$\\ce{CH3COCH3}$'],
+    'ABD',
+    'The iodoform test needs a methyl group next to a carbonyl, or an alcohol that is oxidised to one. Methanol is neither.',
+  ),
+  buildChoiceQuestion(
+    'Chemical bonding',
+    'Which species has the highest bond order?',
+    ['$\\ce{O2}$', '$\\ce{O2+}$', '$\\ce{O2-}$', '$\\ce{O2^2-}$'],
+    'B',
+    'Removing an antibonding electron raises the bond order from 2 to 2.5.',
+  ),
+  buildNumericQuestion(
+    'Equilibrium',
+    'What is the pH of 0.005 M $\\ce{Ba(OH)2}$ at 25 °C?',
+    '12',
+    '$[\\ce{OH-}] = 0.01$ M, so pOH is 2 and pH is 12.',
+  ),
+  buildChoiceQuestion(
+    'Organic reactions',
+    'What is the major product when propene reacts with $\\ce{HBr}$ in the presence of a peroxide?',
+    ['2-Bromopropane', '1,2-Dibromopropane', 'Propan-2-ol', '1-Bromopropane'],
+    'D',
+    'The bromine radical adds to the end carbon, because that leaves the more stable secondary radical.',
+  ),
+  buildChoiceQuestion(
+    'Mole concept',
+    'Which sample contains the most atoms?',
+    ['16 g of $\\ce{CH4}$', '18 g of $\\ce{H2O}$', '44 g of $\\ce{CO2}$', '17 g of $\\ce{NH3}$'],
+    'A',
+    'Each sample is one mole, and methane has five atoms in a molecule.',
+  ),
+  buildChoiceQuestion(
+    'Chemical bonding',
+    'Which molecules have zero dipole moment?',
+    ['$\\ce{NF3}$', '$\\ce{BF3}$', '$\\ce{CO2}$', '$\\ce{SO2}$'],
+    'BC',
+    'The bond dipoles cancel in trigonal planar $\\ce{BF3}$ and in linear $\\ce{CO2}$.',
+  ),
+  buildChoiceQuestion(
+    'Equilibrium',
+    'For the gas-phase reaction $\\ce{PCl5 <=> PCl3 + Cl2}$, what is $K_p/K_c$?',
+    ['$1$', '$1/RT$', '$RT$', '$(RT)^2$'],
+    'C',
+    '$K_p = K_c (RT)^{\\Delta n}$, and here $\\Delta n = 1$.',
+  ),
+  buildNumericQuestion(
+    'Mole concept',
+    '4 g of $\\ce{NaOH}$ is dissolved to make 250 mL of solution. What is its molarity?',
+    '0.4',
+    '4 g is 0.1 mol, and $0.1/0.25 = 0.4$ M.',
+  ),
+  buildChoiceQuestion(
+    'Organic reactions',
+    'Which halide reacts fastest by the $\\mathrm{S_N1}$ mechanism?',
+    ['$\\ce{CH3Br}$', '$\\ce{(CH3)3CBr}$', '$\\ce{CH3CH2Br}$', '$\\ce{(CH3)2CHBr}$'],
+    'B',
+    'The slow step forms a carbocation, and a tertiary carbocation is the most stable.',
+  ),
+];

@@ -1,0 +1,85 @@
+import { buildChoiceQuestion, buildNumericQuestion } from './builders.js';
+
+export const MATHS_QUESTIONS = [
+  buildChoiceQuestion(
+    'Definite integrals',
+    'Evaluate $\\displaystyle\\int_0^{\\pi/2} \\frac{\\sin x}{\\sin x + \\cos x}\\,dx$.',
+    ['$\\pi/2$', '$1$', '$0$', '$\\pi/4$'],
+    'D',
+    'Replace $x$ by $\\pi/2 - x$ and add the two integrals: $2I = \\pi/2$.',
+  ),
+  buildNumericQuestion(
+    'Matrices',
+    '$A$ is a $3 \\times 3$ matrix with $|A| = 4$. Find $|\\operatorname{adj} A|$.',
+    '16',
+    '$|\\operatorname{adj} A| = |A|^{n-1} = 4^2$.',
+  ),
+  buildChoiceQuestion(
+    'Probability',
+    'Two fair dice show a total of 8. What is the probability that both show an even number?',
+    ['$3/5$', '$1/2$', '$2/5$', '$1/12$'],
+    'A',
+    'Five outcomes total 8. Three of them are even pairs: (2, 6), (4, 4) and (6, 2).',
+  ),
+  buildChoiceQuestion(
+    'Limits',
+    'Find $\\displaystyle\\lim_{x \\to 0} \\frac{1 - \\cos 4x}{x^2}$.',
+    ['2', '4', '8', '16'],
+    'C',
+    '$1 - \\cos 4x = 2\\sin^2 2x$, which behaves like $8x^2$ near zero.',
+  ),
+  buildChoiceQuestion(
+    'Definite integrals',
+    'Evaluate $\\displaystyle\\int_0^1 x e^x\\,dx$.',
+    ['$e - 1$', '$1$', '$e$', '$e - 2$'],
+    'B',
+    'By parts, the antiderivative is $(x - 1)e^x$, which goes from $-1$ to $0$.',
+  ),
+  buildChoiceQuestion(
+    'Matrices',
+    'If $A = \\begin{pmatrix} 1 & 2 \\\\ 0 & 1 \\end{pmatrix}$, what is the top right entry of $A^{10}$?',
+    ['10', '1024', '20', '2'],
+    'C',
+    'Each multiplication by $A$ adds 2 to that entry.',
+  ),
+  buildNumericQuestion(
+    'Probability',
+    'A fair coin is tossed four times. What is the probability of exactly two heads, as a decimal?',
+    '0.37..0.38',
+    '$\\binom42 / 2^4 = 6/16 = 0.375$.',
+  ),
+  buildChoiceQuestion(
+    'Limits',
+    'Find $\\displaystyle\\lim_{x \\to \\infty} \\left(1 + \\frac{2}{x}\\right)^{3x}$.',
+    ['$e^6$', '$e^{3/2}$', '$e^5$', '$1$'],
+    'A',
+    'The form is $1^\\infty$, so the limit is $e^{3x \\cdot 2/x} = e^6$.',
+  ),
+  buildNumericQuestion(
+    'Definite integrals',
+    'Evaluate $\\displaystyle\\int_0^3 |x - 1|\\,dx$.',
+    '2.5',
+    'The region is two triangles, of areas $\\tfrac12$ and $2$.',
+  ),
+  buildChoiceQuestion(
+    'Matrices',
+    '$A$ and $B$ are invertible matrices of the same order. Which statements always hold?',
+    ['$(AB)^T = B^T A^T$', '$AB = BA$', '$|AB| = |A||B|$', '$|A + B| = |A| + |B|$'],
+    'AC',
+    'Transposing reverses a product, and determinants multiply. Products need not commute, and $A = B = I$ of order 2 disproves D.',
+  ),
+  buildChoiceQuestion(
+    'Probability',
+    '$A$ and $B$ are independent, with $P(A) = 0.3$ and $P(B) = 0.4$. Find $P(A \\cup B)$.',
+    ['0.70', '0.12', '0.42', '0.58'],
+    'D',
+    '$0.3 + 0.4 - 0.3 \\times 0.4 = 0.58$.',
+  ),
+  buildChoiceQuestion(
+    'Limits',
+    'Find $\\displaystyle\\lim_{x \\to 0} \\frac{\\tan x - \\sin x}{x^3}$.',
+    ['$0$', '$1/2$', '$1$', '$1/6$'],
+    'B',
+    'The numerator is $\\tan x\\,(1 - \\cos x)$, which behaves like $x \\cdot x^2/2$.',
+  ),
+];

@@ -1,0 +1,113 @@
+import { HttpsError } from 'firebase-functions/v2/https';
+import {
+  getAcceptedSubmissionTime,
+  hasFinalSubmission,
+  isReceivedInTime,
+  listChangedAnswers,
+  selectAnswers,
+  submissionSchema,
+} from '../../domain/attempts.js';
+import { joinIds } from '../../domain/ids.js';
+import { scoreAttempt } from '../../domain/scoring.js';
+import { assertRole, createPermissionError, loadCaller } from '../../runtime/authorization.js';
+import { getDocument, readSnapshot } from '../../runtime/documents.js';
+import { parseInput } from '../../runtime/input.js';
+import { assertRequestOwner, isWriteConflict, selectScoreFields } from './attemptFields.js';
+
+async function readDocuments(db, { testId, batchId, studentId }) {
+  const snapshots = await db.getAll(
+    db.doc(`attempts/${joinIds(testId, studentId)}`),
+    db.doc(`enrolments/${joinIds(batchId, studentId)}`),
+    db.doc(`answerKeys/${testId}`),
+  );
+  const [attempt, enrolment, answerKey] = snapshots.map(readSnapshot);
+  return { attempt, enrolment, answerKey, attemptSnapshot: snapshots[0] };
+}
+
+function assertCanSubmit(caller, { attempt, enrolment }, { testId, batchId, studentId }) {
+  assertRequestOwner(caller, studentId);
+  assertRole(caller, 'student');
+  if (enrolment?.status !== 'active') {
+    throw createPermissionError(`User ${studentId} has no active enrolment in batch ${batchId}`, 'not-enrolled');
+  }
+  if (attempt?.batchId !== batchId) {
+    throw new HttpsError(
+      'failed-precondition',
+      `User ${studentId} has no attempt of test ${testId} in batch ${batchId}`,
+      {
+        reason: 'attempt-not-started',
+      },
+    );
+  }
+}
+
+/** Returns the changes that a teacher must see before the attempt is ranked. */
+async function listUnverifiedChanges({ db, now }, { attempt, answerKey: { questions, solutionsReleaseAt } }, answers) {
+  if (isReceivedInTime({ receivedAt: now, deadline: attempt.deadline, solutionsReleaseAt })) {
+    return [];
+  }
+  const draft = await getDocument(db, 'attemptDrafts', attempt.id);
+  return listChangedAnswers(questions, selectAnswers(questions, draft?.answers), answers);
+}
+
+async function buildSubmittedFields(context, documents, submission) {
+  const { attempt, answerKey } = documents;
+  const submittedAt = getAcceptedSubmissionTime(attempt, submission.submittedAt, context.now);
+  if (!submittedAt) {
+    throw new HttpsError(
+      'out-of-range',
+      `submittedAt (${submission.submittedAt.toISOString()}) is outside the window of attempt ${attempt.id}`,
+      { reason: 'outside-window' },
+    );
+  }
+  const answers = selectAnswers(answerKey.questions, submission.answers);
+  const changedAnswers = await listUnverifiedChanges(context, documents, answers);
+  const timedQuestions = answerKey.questions.filter(({ id }) => submission.timeSpentSec[id] > 0);
+
+  return {
+    ...selectScoreFields(scoreAttempt(answerKey.questions, answers)),
+    answers,
+    timeSpentSec: Object.fromEntries(timedQuestions.map(({ id }) => [id, submission.timeSpentSec[id]])),
+    submittedAt,
+    receivedAt: context.now,
+    changedAnswers,
+    isFromDraft: false,
+    isAwaitingTeacher: changedAnswers.length > 0,
+    isRanked: changedAnswers.length === 0,
+    needsRanking: true,
+    sections: null,
+    rank: null,
+    percentile: null,
+  };
+}
+
+async function storeSubmission(context, submission) {
+  const { db, token } = context;
+  const [caller, documents] = await Promise.all([loadCaller(db, token), token && readDocuments(db, submission)]);
+  assertCanSubmit(caller, documents, submission);
+
+  const { attempt, attemptSnapshot } = documents;
+  if (hasFinalSubmission(attempt)) {
+    return selectScoreFields(attempt);
+  }
+  const fields = await buildSubmittedFields(context, documents, submission);
+  await attemptSnapshot.ref.update(fields, { lastUpdateTime: attemptSnapshot.updateTime });
+  return selectScoreFields(fields);
+}
+
+/**
+ * Scores the attempt of the user in `context.token` and returns the totals. A repeat returns the stored totals.
+ * A whole batch submits at the same moment, so this takes two round trips and no lock: one for every read,
+ * including the caller's, and one for an update with a precondition.
+ */
+export async function submitAttempt(context, input) {
+  const submission = parseInput(submissionSchema, input);
+  try {
+    return await storeSubmission(context, submission);
+  } catch (error) {
+    if (!isWriteConflict(error)) {
+      throw error;
+    }
+    return storeSubmission(context, submission);
+  }
+}

@@ -1,0 +1,163 @@
+import { SECOND_MS } from '../../../../functions/domain/durations.js';
+import { loadAnswerStore } from './answerStore.js';
+import { createAttemptClock } from './attemptClock.js';
+import { createDraftSync } from './draftSync.js';
+import { removeStoredFormulas } from './paperStore.js';
+
+export const ATTEMPT_KEY_PREFIX = 'attempt:';
+
+const CHECKPOINT_INTERVAL_MS = 5 * SECOND_MS;
+const PULL_TIMEOUT_MS = 10 * SECOND_MS;
+
+/**
+ * Loads an attempt in progress. `record` is `{ testId, batchId, testTitle, startedAtMs, deadlineMs, questionIndex,
+ * checkpoint }`. `serverState` is a `startAttempt` response that has just arrived, and is absent after a restart.
+ */
+export async function loadAttemptSession(
+  { studentId, storage, deviceClock, callFunction, writeDraft },
+  record,
+  serverState,
+) {
+  const { testId, batchId, testTitle, startedAtMs, deadlineMs } = record;
+  const clock = createAttemptClock({ deviceClock, checkpoint: record.checkpoint });
+  const answerStore = await loadAnswerStore({ storage, testId });
+  let { questionIndex } = record;
+  let visibleQuestionId = null;
+  let timedUntilMs = deviceClock.getMonotonicTimeMs();
+  let isInBackground = false;
+  let isSubmittedElsewhere = false;
+  let isClosed = false;
+
+  function getRemainingMs() {
+    return isClosed || isSubmittedElsewhere ? 0 : Math.max(0, deadlineMs - clock.getServerTimeMs());
+  }
+
+  async function applyServerState({ serverTimeMs, isSubmitted, draft }) {
+    if (!isClosed) {
+      clock.setServerTime(serverTimeMs);
+      isSubmittedElsewhere = isSubmitted;
+      await answerStore.mergeDraft(draft);
+    }
+  }
+
+  const draftSync = createDraftSync({
+    deviceClock,
+    isInitiallyCurrent: Boolean(serverState),
+    pullState: async () =>
+      applyServerState(await callFunction('startAttempt', { testId, studentId }, { timeoutMs: PULL_TIMEOUT_MS })),
+    pushDraft: () => getRemainingMs() > 0 && writeDraft(testId, answerStore.getDraft()),
+  });
+
+  function recordTimeSpent() {
+    const elapsedMs = deviceClock.getMonotonicTimeMs() - timedUntilMs;
+    timedUntilMs += elapsedMs;
+    if (visibleQuestionId && !isInBackground) {
+      const timeSpentMs = answerStore.getResponse(visibleQuestionId).timeSpentMs + Math.round(elapsedMs);
+      answerStore.updateResponse(visibleQuestionId, { timeSpentMs });
+    }
+  }
+
+  async function saveCheckpoint() {
+    if (isClosed) {
+      return;
+    }
+    recordTimeSpent();
+    try {
+      if (answerStore.hasFailedWrites()) {
+        await removeStoredFormulas(storage, testId);
+        await answerStore.retryFailedWrites();
+      }
+      await storage.setItem(ATTEMPT_KEY_PREFIX + testId, {
+        ...record,
+        questionIndex,
+        checkpoint: clock.getCheckpoint(),
+      });
+    } catch {
+      // The attempt continues in memory and in the server's draft, and the next checkpoint retries.
+    }
+  }
+
+  async function updateResponse(questionId, changes) {
+    if (getRemainingMs() > 0) {
+      await answerStore.updateResponse(questionId, { ...changes, isVisited: true });
+    }
+  }
+
+  function resynchronize() {
+    draftSync.requestPull();
+    return draftSync.runNow();
+  }
+
+  if (serverState) {
+    await applyServerState(serverState);
+    await saveCheckpoint();
+  }
+
+  return {
+    testId,
+    batchId,
+    testTitle,
+    deadlineMs,
+    answerStore,
+    getRemainingMs,
+    resynchronize,
+    getQuestionIndex: () => questionIndex,
+    setIsMarked: (questionId, isMarked) => updateResponse(questionId, { isMarked }),
+
+    setAnswer(questionId, answer) {
+      draftSync.requestPush();
+      // A resynchronization can move the clock back, and a change must still be newer than the one that it replaces.
+      const changedAtMs = Math.max(clock.getServerTimeMs(), answerStore.getResponse(questionId).changedAtMs + 1);
+      return updateResponse(questionId, { answer, changedAtMs });
+    },
+
+    /** Stores the resume position, and counts time towards `questionId` until the next call or `hideQuestion`. */
+    async showQuestion(questionId, index) {
+      questionIndex = index;
+      const checkpointPromise = saveCheckpoint();
+      visibleQuestionId = questionId;
+      await Promise.all([checkpointPromise, updateResponse(questionId, {})]);
+    },
+
+    hideQuestion() {
+      saveCheckpoint();
+      visibleQuestionId = null;
+    },
+
+    async setIsInBackground(value) {
+      clock.setIsInBackground(value);
+      const checkpointPromise = saveCheckpoint();
+      isInBackground = value;
+      await Promise.all([checkpointPromise, value ? draftSync.runNow() : resynchronize()]);
+    },
+
+    async runPeriodicWork() {
+      if (deviceClock.getMonotonicTimeMs() - timedUntilMs >= CHECKPOINT_INTERVAL_MS) {
+        await saveCheckpoint();
+      }
+      await draftSync.runIfDue(getRemainingMs());
+    },
+
+    /** A wall clock that jumped forwards can fake an expiry, so the server confirms it when it is reachable. */
+    async confirmExpiry() {
+      if (getRemainingMs() === 0 && draftSync.isPullNeeded()) {
+        await draftSync.runNow();
+      }
+      return getRemainingMs() === 0;
+    },
+
+    /** Stops accepting answers and returns the input of `submitAttempt`. After a timeout it is stamped with the deadline. */
+    closeAttempt() {
+      recordTimeSpent();
+      isClosed = true;
+      const submittedAt = new Date(Math.min(deadlineMs, Math.max(startedAtMs, clock.getServerTimeMs())));
+      return {
+        testId,
+        batchId,
+        studentId,
+        submittedAt: submittedAt.toISOString(),
+        ...answerStore.getSubmissionFields(),
+      };
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import { MINUTE_MS, SECOND_MS } from '../../../../functions/domain/durations.js';
+
+const UPLOAD_INTERVAL_MS = 20 * SECOND_MS;
+// A submission that equals the draft is ranked however late it arrives, so the last changes are uploaded sooner.
+const FINAL_MINUTE_UPLOAD_INTERVAL_MS = 3 * SECOND_MS;
+
+/**
+ * Keeps one attempt in step with the server. `pullState()` reads the server's time and draft, and `pushDraft()`
+ * uploads this phone's answers. A pull always precedes a push, so that another phone's answers are not overwritten.
+ */
+export function createDraftSync({ deviceClock, pullState, pushDraft, isInitiallyCurrent }) {
+  let needsPull = !isInitiallyCurrent;
+  let needsPush = !isInitiallyCurrent;
+  let lastRunAtMs = -Infinity;
+  let pendingRun = null;
+
+  async function exchangeState() {
+    if (needsPull) {
+      await pullState();
+      needsPull = false;
+    }
+    if (needsPush) {
+      needsPush = false;
+      await pushDraft();
+    }
+  }
+
+  /** Never rejects. After a failure the answers are still on the phone, and a later run repeats both steps. */
+  function runNow() {
+    lastRunAtMs = deviceClock.getMonotonicTimeMs();
+    pendingRun ??= exchangeState()
+      .catch(() => {
+        needsPull = true;
+        needsPush = true;
+      })
+      .finally(() => {
+        pendingRun = null;
+      });
+    return pendingRun;
+  }
+
+  return {
+    runNow,
+    isPullNeeded: () => needsPull,
+    requestPull() {
+      needsPull = true;
+    },
+    requestPush() {
+      needsPush = true;
+    },
+    async runIfDue(remainingMs) {
+      const intervalMs = remainingMs > MINUTE_MS ? UPLOAD_INTERVAL_MS : FINAL_MINUTE_UPLOAD_INTERVAL_MS;
+      if ((needsPull || needsPush) && deviceClock.getMonotonicTimeMs() - lastRunAtMs >= intervalMs) {
+        await runNow();
+      }
+    },
+  };
+}

@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { getHistogramBinIndex } from '../../../../functions/domain/ranking.js';
+import { Card, Pill, Row, Text } from '../../../components/index.js';
+import { useTheme } from '../../../contexts/ThemeContext.js';
+import { formatNumber } from '../../../utils/formatNumber.js';
+
+const MAX_BAR_HEIGHT = 76;
+const MIN_BAR_HEIGHT = 4;
+const LABEL_HEIGHT = 32;
+const LABEL_WIDTH = 96;
+const CHART_HEIGHT = MAX_BAR_HEIGHT + LABEL_HEIGHT;
+
+/**
+ * The score distribution of `testResult`. `marker` (`{ score, label }`) highlights one student's bar.
+ * Without it, every bar shows its count.
+ */
+export function HistogramCard({ title, testResult, marker }) {
+  const { t } = useTranslation();
+  const { colors, isDark } = useTheme();
+  const { histogram, maxScore, participantCount } = testResult;
+  const averageScore = formatNumber(Math.round(testResult.averageScore * 10) / 10);
+  const topScore = formatNumber(testResult.topScore);
+  const markedBinIndex = marker && getHistogramBinIndex(marker.score, maxScore);
+  const binPercent = 100 / histogram.length;
+  const barHeights = histogram.map((count) =>
+    Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * count) / Math.max(1, ...histogram)),
+  );
+
+  function renderBar(height, binIndex) {
+    return (
+      <Rect
+        key={binIndex}
+        x={`${(binIndex + 0.08) * binPercent}%`}
+        y={CHART_HEIGHT - height}
+        width={`${0.84 * binPercent}%`}
+        height={height}
+        rx={Math.min(6, height / 2)}
+        fill={!marker || binIndex === markedBinIndex ? colors.primary : colors.border}
+      />
+    );
+  }
+
+  function renderLabel(height, binIndex) {
+    if (marker ? binIndex !== markedBinIndex : histogram[binIndex] === 0) {
+      return null;
+    }
+    return (
+      <View key={binIndex} style={[styles.label, { left: `${(binIndex + 0.5) * binPercent}%`, bottom: height + 4 }]}>
+        {marker ? (
+          <Pill tone={isDark ? 'primary' : 'dark'} label={marker.label} />
+        ) : (
+          <Text variant="captionStrong" maxFontSizeMultiplier={1.2}>
+            {histogram[binIndex]}
+          </Text>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <Card gap="sm">
+      <Row justify="space-between" canWrap>
+        <Text variant="heading" role="heading">
+          {title}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {t('exams.result.topScore', { score: topScore })}
+        </Text>
+      </Row>
+      <View
+        accessible
+        role="img"
+        aria-label={t('exams.result.chartLabel', { participantCount, averageScore, topScore })}
+      >
+        <Svg width="100%" height={CHART_HEIGHT}>
+          {barHeights.map(renderBar)}
+        </Svg>
+        {barHeights.map(renderLabel)}
+      </View>
+      <Row justify="space-between">
+        {['0', t('exams.result.average', { score: averageScore }), formatNumber(maxScore)].map((text) => (
+          <Text key={text} variant="caption" color="textSecondary">
+            {text}
+          </Text>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { position: 'absolute', width: LABEL_WIDTH, marginLeft: -LABEL_WIDTH / 2, alignItems: 'center' },
+});

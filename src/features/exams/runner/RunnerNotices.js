@@ -1,0 +1,43 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/index.js';
+import { subscribeToReconnect } from '../../../services/connectivity.js';
+import { useSavedFiles } from '../../media/index.js';
+import { listPaperFiles } from '../offline/paperStore.js';
+import { useAnswerStore } from './responses.js';
+
+/** Downloads the images and the PDF of the paper while the student starts, and says so until all are on the phone. */
+export function PaperFilesNotice({ paper }) {
+  const { t } = useTranslation();
+  const { saveFile, getSavedFile, isLoaded } = useSavedFiles();
+  const [isDownloading, setIsDownloading] = useState(true);
+  const missingCount = listPaperFiles(paper).filter((path) => !getSavedFile(path)).length;
+
+  useEffect(() => {
+    if (!isDownloading) {
+      return subscribeToReconnect(() => setIsDownloading(true));
+    }
+    Promise.allSettled(listPaperFiles(paper).map((path) => saveFile({ path }))).then(() => setIsDownloading(false));
+    return undefined;
+  }, [paper, saveFile, isDownloading]);
+
+  if (!isLoaded || missingCount === 0) {
+    return null;
+  }
+  if (isDownloading) {
+    return <Notice icon="download-outline" message={t('exams.runner.downloadingFiles', { count: missingCount })} />;
+  }
+  return (
+    <Notice
+      tone="warning"
+      message={t('exams.runner.missingFiles', { count: missingCount })}
+      action={{ label: t('common.retry'), onPress: () => setIsDownloading(true) }}
+    />
+  );
+}
+
+export function StorageNotice({ session }) {
+  const { t } = useTranslation();
+  const hasFailedWrites = useAnswerStore(session, (store) => store.hasFailedWrites());
+  return hasFailedWrites ? <Notice tone="danger" message={t('exams.runner.storageFull')} /> : null;
+}

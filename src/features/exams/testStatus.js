@@ -1,0 +1,46 @@
+import { getTestPhase } from '../../../functions/domain/attempts.js';
+import { useUser } from '../../contexts/UserContext.js';
+import { i18n } from '../../services/i18n.js';
+import { formatNumber } from '../../utils/formatNumber.js';
+import { useLocalAttempts } from './localAttempts.js';
+import { useAttempt } from './queries.js';
+
+/**
+ * Returns what a test means to a student: 'upcoming', 'open', 'inProgress', 'queued', 'rejected', 'submitted',
+ * 'missed', or 'expired' for an attempt that another phone ran and has not submitted.
+ */
+export function getStudentTestStatus({ test, attempt, session, submission, now }) {
+  if (session) {
+    return 'inProgress';
+  }
+  if (submission) {
+    return { accepted: 'submitted', rejected: 'rejected' }[submission.status] ?? 'queued';
+  }
+  if (attempt?.submittedAt) {
+    return 'submitted';
+  }
+  if (attempt) {
+    return now < attempt.deadline ? 'inProgress' : 'expired';
+  }
+  const phase = getTestPhase(test, now);
+  return phase === 'closed' ? 'missed' : phase;
+}
+
+/** Returns the signed-in student's attempt query, and this phone's session and submission for the test. */
+export function useOwnAttempt(testId) {
+  return {
+    attemptQuery: useAttempt(testId, useUser().id),
+    session: useLocalAttempts((state) => state.sessions[testId]),
+    submission: useLocalAttempts((state) => state.submissions[testId]),
+  };
+}
+
+/** "25 questions · 60 min" */
+export function formatTestSize({ questionCount, durationMin }) {
+  return `${i18n.t('exams.questionCount', { count: questionCount })} · ${i18n.t('dates.minutes', { count: durationMin })}`;
+}
+
+/** "35 / 40" */
+export function formatScore({ score, maxScore }) {
+  return `${formatNumber(score)} / ${formatNumber(maxScore)}`;
+}
