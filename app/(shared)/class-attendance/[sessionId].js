@@ -1,0 +1,1 @@
+export { ClassAttendanceScreen as default } from '../../../src/features/liveClasses/attendance/ClassAttendanceScreen.js';

@@ -1,0 +1,1 @@
+export { LiveClassScreen as default } from '../../../src/features/liveClasses/classroom/LiveClassScreen.js';

@@ -1,0 +1,111 @@
+import { connectAdminSdk } from '../../adminContext.js';
+import { NEXT_SESSION_ID, RUNNING_SESSION_ID, seedNextClass, seedRunningClass } from '../../seed/currentClasses.js';
+import { previewEnvironment, waitForContent } from '../previewPage.js';
+
+const OPEN_POLL = { id: 'poll1', correctOption: null, voteCounts: null };
+const REVEALED_POLL = { id: 'poll1', correctOption: 'B', voteCounts: { A: 2, B: 10, C: 2, D: 2 } };
+
+function createSeedContext() {
+  return { db: connectAdminSdk(previewEnvironment).db, now: new Date() };
+}
+
+function tapButton(page, name) {
+  return page.getByRole('button', { name }).last().click();
+}
+
+async function openTab(page, name) {
+  await page.getByRole('tab', { name }).click();
+  await waitForContent(page);
+}
+
+/** The scheduled jobs end the seeded classes over time, so a classroom scene writes its class again. */
+function defineRoomScene({ poll, readyText = 'attending', interact, ...scene }) {
+  async function prepare(page) {
+    const context = createSeedContext();
+    await context.db.doc(`liveSessions/${RUNNING_SESSION_ID}/handRaises/student-diya`).delete();
+    await seedRunningClass(context, { poll });
+    await page.getByText(readyText).waitFor();
+    await page.getByText('Connecting…').waitFor({ state: 'hidden' });
+    await interact?.(page);
+  }
+  return { ...scene, path: `/live/${RUNNING_SESSION_ID}`, prepare };
+}
+
+function defineNextClassScene(scene) {
+  return { ...scene, path: `/live/${NEXT_SESSION_ID}`, prepare: () => seedNextClass(createSeedContext()) };
+}
+
+const studentRoomScenes = [
+  { name: 'liveClasses-room-student', interact: (page) => tapButton(page, 'Raise hand') },
+  { name: 'liveClasses-room-student-poll', poll: OPEN_POLL },
+  { name: 'liveClasses-room-student-answer', poll: REVEALED_POLL },
+  {
+    name: 'liveClasses-room-student-microphone',
+    outcomes: { microphone: 'denied' },
+    interact: (page) => tapButton(page, 'Raise hand'),
+  },
+  {
+    name: 'liveClasses-room-landscape',
+    async interact(page) {
+      await tapButton(page, 'Full screen');
+      const { width, height } = page.viewportSize();
+      await page.setViewportSize({ width: height, height: width });
+    },
+  },
+  {
+    name: 'liveClasses-room-unreachable',
+    outcomes: { liveRoom: 'unreachable' },
+    readyText: 'We can’t reach the class',
+  },
+];
+
+const teacherRoomScenes = [
+  { name: 'liveClasses-room-teacher-chat' },
+  { name: 'liveClasses-room-teacher-message', interact: (page) => tapButton(page, 'Please repeat the last step') },
+  { name: 'liveClasses-room-teacher-hands', interact: (page) => openTab(page, 'Hands') },
+  { name: 'liveClasses-room-teacher-poll', poll: OPEN_POLL, interact: (page) => openTab(page, 'Poll') },
+  { name: 'liveClasses-room-teacher-students', interact: (page) => openTab(page, 'Students') },
+];
+
+const schedulePath = '/batches/batch-jee?tab=schedule';
+
+export const scenes = [
+  { name: 'liveClasses-schedule-student', userId: 'student-ananya', path: schedulePath },
+  {
+    name: 'liveClasses-schedule-past',
+    userId: 'teacher-ravi',
+    path: schedulePath,
+    prepare: (page) => tapButton(page, 'Previous week').then(() => waitForContent(page)),
+  },
+  {
+    name: 'liveClasses-schedule-menu',
+    userId: 'teacher-ravi',
+    path: schedulePath,
+    async prepare(page) {
+      await page.getByRole('button', { name: 'Next week', exact: true }).click();
+      await waitForContent(page);
+      await page.getByRole('button', { name: 'Manage' }).first().click();
+    },
+  },
+  { name: 'liveClasses-form-edit', userId: 'teacher-ravi', path: '/class-form?sessionId=class-jee-upcoming-1' },
+  {
+    name: 'liveClasses-form-series',
+    userId: 'teacher-ravi',
+    path: '/class-form?batchId=batch-jee',
+    async prepare(page) {
+      await page.getByLabel('Topic').fill('Gravitation');
+      await page.getByRole('radio', { name: 'Physics' }).click();
+      await page.getByLabel('Repeat every week').click();
+      await page.getByRole('checkbox', { name: 'Monday' }).click();
+      await page.getByRole('checkbox', { name: 'Thursday' }).click();
+      await page.getByText('The last is on').scrollIntoViewIfNeeded();
+    },
+  },
+  { name: 'liveClasses-attendance-month', userId: 'student-ananya', path: '/attendance?batchId=batch-jee' },
+  { name: 'liveClasses-attendance-class', userId: 'teacher-ravi', path: '/class-attendance/class-jee-past-1' },
+  { name: 'liveClasses-entry-ended', userId: 'student-ananya', path: '/live/class-jee-past-1' },
+  defineNextClassScene({ name: 'liveClasses-entry-waiting', userId: 'student-ananya' }),
+  defineNextClassScene({ name: 'liveClasses-entry-check', userId: 'teacher-ravi' }),
+  ...studentRoomScenes.map((scene) => defineRoomScene({ ...scene, userId: 'student-diya' })),
+  ...teacherRoomScenes.map((scene) => defineRoomScene({ ...scene, userId: 'teacher-leela' })),
+];

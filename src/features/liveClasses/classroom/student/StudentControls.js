@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../../components/index.js';
+import { showToast } from '../../../../services/toast.js';
+import { playSelectionHaptic } from '../../../../utils/haptics.js';
+import { navigateBack } from '../../../../utils/navigation.js';
+import { ControlButton } from '../ControlButton.js';
+
+export function StudentControls({ hand, microphone }) {
+  const { t } = useTranslation();
+
+  function handleMicrophonePress() {
+    if (microphone.isConnected) {
+      microphone.toggle();
+    } else {
+      showToast(t('liveClasses.hands.microphoneHint'), 'info');
+    }
+  }
+
+  function handleHandPress() {
+    playSelectionHaptic();
+    hand.toggle();
+    if (!hand.isUp) {
+      microphone.requestPermission();
+    }
+  }
+
+  const lowerLabel = t(microphone.isSpeaker ? 'liveClasses.hands.finish' : 'liveClasses.hands.lower');
+  return (
+    <>
+      <ControlButton
+        icon={microphone.isOn ? 'microphone' : 'microphone-off'}
+        variant={microphone.isOn ? 'primary' : 'disabled'}
+        label={t(microphone.isOn ? 'liveClasses.controls.mute' : 'liveClasses.controls.unmute')}
+        onPress={handleMicrophonePress}
+      />
+      <Button
+        icon={microphone.isSpeaker ? 'check' : 'hand-back-right'}
+        label={hand.isUp ? lowerLabel : t('liveClasses.hands.raise')}
+        onPress={handleHandPress}
+        style={styles.handButton}
+      />
+      <Button variant="danger" label={t('liveClasses.controls.leave')} onPress={navigateBack} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  handButton: { flex: 1 },
+});

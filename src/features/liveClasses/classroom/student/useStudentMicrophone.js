@@ -1,0 +1,44 @@
+import { useEffect, useState } from 'react';
+import { getSpeakerStream } from '../../../../../functions/domain/liveClasses.js';
+import { useServices } from '../../../../contexts/ServicesContext.js';
+import { useUser } from '../../../../contexts/UserContext.js';
+import { i18n } from '../../../../services/i18n.js';
+import { showToast } from '../../../../services/toast.js';
+import { useLocalMedia } from '../../streams/useLocalMedia.js';
+import { usePublication } from '../../streams/usePublication.js';
+
+/** Opens and publishes the microphone only while the student is the session's speaker. */
+export function useStudentMicrophone({ id: sessionId, speaker }) {
+  const { liveRoom } = useServices();
+  const isSpeaker = speaker?.studentId === useUser().id;
+  const localMedia = useLocalMedia({ isEnabled: isSpeaker, hasVideo: false });
+  const streamName = isSpeaker ? getSpeakerStream(speaker.grantId) : null;
+  const { isConnected } = usePublication({ sessionId, streamName, localMedia });
+  const [permissionError, setPermissionError] = useState(null);
+
+  useEffect(() => {
+    if (isConnected) {
+      showToast(i18n.t('liveClasses.hands.yourTurn'));
+    }
+  }, [isConnected]);
+
+  /** Shows the system prompt while the student waits, so that the class does not wait for it on their turn. */
+  async function requestPermission() {
+    try {
+      (await liveRoom.openLocalMedia({ hasVideo: false })).stop();
+      setPermissionError(null);
+    } catch (error) {
+      setPermissionError(error);
+    }
+  }
+
+  return {
+    isSpeaker,
+    isConnected,
+    isOn: isConnected && localMedia.isMicrophoneOn,
+    error: isSpeaker ? localMedia.error : permissionError,
+    retry: isSpeaker ? localMedia.retry : requestPermission,
+    toggle: localMedia.toggleMicrophone,
+    requestPermission,
+  };
+}

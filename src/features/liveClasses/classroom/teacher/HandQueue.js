@@ -1,0 +1,116 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MINUTE_MS, SECOND_MS } from '../../../../../functions/domain/durations.js';
+import { Avatar, Button, ListRow, Row, Text, TextLink } from '../../../../components/index.js';
+import { radii, spacing } from '../../../../constants/theme.js';
+import { useTheme } from '../../../../contexts/ThemeContext.js';
+import { useAction } from '../../../../hooks/useAction.js';
+import { useNow } from '../../../../hooks/useNow.js';
+import { formatDuration, formatTimer } from '../../../../utils/formatDate.js';
+import { PanelPlaceholder } from '../PanelPlaceholder.js';
+import { useTeacherActions } from '../queries.js';
+
+function SpeakerRow({ sessionId, speaker: { studentId, studentName, since } }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const muteAction = useAction(useTeacherActions(sessionId).muteSpeaker);
+  const now = useNow(SECOND_MS);
+
+  return (
+    <View style={[styles.row, { backgroundColor: colors.accentTint }]}>
+      <ListRow
+        leading={<Avatar name={studentName} />}
+        title={studentName}
+        subtitle={t('liveClasses.hands.speakingFor', { time: formatTimer(now - since) })}
+        action={
+          <Button
+            isCompact
+            icon="microphone-off"
+            label={t('liveClasses.hands.mute')}
+            accessibilityLabel={t('liveClasses.hands.muteName', { studentName })}
+            isLoading={muteAction.isPending}
+            onPress={() => muteAction.run(studentId)}
+          />
+        }
+      />
+    </View>
+  );
+}
+
+export function HandQueue({ session: { id: sessionId, speaker }, queueQuery }) {
+  const { t } = useTranslation();
+  const { allowSpeaker, lowerAllHands } = useTeacherActions(sessionId);
+  const [allowedStudentId, setAllowedStudentId] = useState(null);
+  const allowAction = useAction((studentId) => {
+    setAllowedStudentId(studentId);
+    return allowSpeaker(studentId);
+  });
+  const lowerAllAction = useAction(lowerAllHands);
+  const now = useNow(10 * SECOND_MS);
+  const queue = queueQuery.data ?? [];
+
+  function renderHandRaise({ item: { studentId, studentName, raisedAt }, index }) {
+    const position = t('liveClasses.hands.position', { count: index + 1, ordinal: true });
+    const waitMs = now - raisedAt;
+    const subtitleKey = waitMs < MINUTE_MS ? 'liveClasses.hands.justRaised' : 'liveClasses.hands.waitingFor';
+    return (
+      <View style={styles.row}>
+        <ListRow
+          leading={<Avatar name={studentName} />}
+          title={studentName}
+          subtitle={t(subtitleKey, { position, duration: formatDuration(waitMs) })}
+          action={
+            <Button
+              isCompact
+              variant="secondary"
+              label={t('liveClasses.hands.allow')}
+              accessibilityLabel={t('liveClasses.hands.allowName', { studentName })}
+              isLoading={allowAction.isPending && allowedStudentId === studentId}
+              onPress={() => allowAction.run(studentId)}
+            />
+          }
+        />
+      </View>
+    );
+  }
+
+  if (queue.length === 0 && !speaker) {
+    return (
+      <PanelPlaceholder query={queueQuery} icon="hand-back-right-outline" emptyMessage={t('liveClasses.hands.empty')} />
+    );
+  }
+  const header = (
+    <>
+      <Row justify="space-between" style={styles.titleRow}>
+        <Text variant="heading" role="heading">
+          {t('liveClasses.hands.title')}
+        </Text>
+        <TextLink
+          label={t('liveClasses.hands.lowerAll')}
+          isDisabled={queue.length === 0}
+          onPress={lowerAllAction.run}
+        />
+      </Row>
+      {speaker ? <SpeakerRow sessionId={sessionId} speaker={speaker} /> : null}
+    </>
+  );
+  return (
+    <FlashList
+      data={queue}
+      keyExtractor={({ id }) => id}
+      renderItem={renderHandRaise}
+      ListHeaderComponent={header}
+      onEndReached={queueQuery.loadMore}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.sm },
+  titleRow: { paddingHorizontal: spacing.sm },
+  row: { paddingHorizontal: spacing.sm, borderRadius: radii.button },
+});

@@ -1,0 +1,3 @@
+export { InstituteAttendanceCard } from './attendance/InstituteAttendanceCard.js';
+export { NextClassCard } from './schedule/NextClassCard.js';
+export { TeacherAgenda } from './schedule/TeacherAgenda.js';
