@@ -12,10 +12,13 @@ const MAX_SEARCH_TERM_LENGTH = 20;
 
 export const requestOtpSchema = v.object({ phone: phoneSchema });
 
-export const verifyOtpSchema = v.object({
-  phone: phoneSchema,
-  code: v.pipe(v.string(), v.length(OTP_LENGTH), v.digits('validation.invalid')),
-});
+export const otpSchema = v.pipe(
+  v.string('validation.code'),
+  v.length(OTP_LENGTH, 'validation.code'),
+  v.digits('validation.code'),
+);
+
+export const verifyOtpSchema = v.object({ phone: phoneSchema, code: otpSchema });
 
 export const newProfileSchema = v.object({ name: personNameSchema, role: v.picklist(FAMILY_ROLES) });
 
@@ -29,6 +32,10 @@ export const profileSchema = v.object({
     v.nullable(v.pipe(v.string(), v.email('validation.email'))),
   ),
 });
+
+export const userIdSchema = v.object({ userId: idSchema });
+
+export const userPhoneSchema = v.object({ userId: idSchema, phone: phoneSchema });
 
 export const userRoleSchema = v.object({ userId: idSchema, role: v.picklist(ROLES) });
 

@@ -2,7 +2,7 @@ import { inspect } from 'node:util';
 import { write } from 'firebase-functions/logger';
 
 const EMAIL_PATTERN = /[^\s<>"'@]{1,64}@[^\s<>"'@/]+\.[a-z]{2,}/gi;
-const PHONE_PATTERN = /\+?\d(?:[\s()-]{0,2}\d){8,14}/g;
+const PHONE_PATTERN = /\+?\d(?:[\s().-]{0,2}\d){8,14}/g;
 
 export function redactContactDetails(text) {
   return text.replace(EMAIL_PATTERN, '[e-mail]').replace(PHONE_PATTERN, '[phone]');

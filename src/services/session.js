@@ -1,4 +1,4 @@
-import { onIdTokenChanged, signOut } from 'firebase/auth';
+import { onIdTokenChanged, signInWithCustomToken, signOut } from 'firebase/auth';
 import { create } from 'zustand';
 import { SECOND_MS } from '../../functions/domain/durations.js';
 import { useConnectivity } from './connectivity.js';
@@ -14,6 +14,27 @@ const LOADING_SESSION = { status: 'loading', user: null, documentCache: null };
 export const useSession = create(() => LOADING_SESSION);
 
 const signOutListeners = new Set();
+let lastTransition = Promise.resolve();
+let screensUnmountPromise = Promise.resolve();
+
+/** Runs changes of the session one at a time. */
+function enqueueTransition(transition, onError = console.warn) {
+  lastTransition = lastTransition.then(transition).catch(onError);
+}
+
+/** An effect for the root of the signed-in screens. `switchUser` waits for its cleanup. */
+export function trackSignedInScreens() {
+  let reportUnmount;
+  screensUnmountPromise = new Promise((resolve) => {
+    reportUnmount = resolve;
+  });
+  return reportUnmount;
+}
+
+/** The family profiles that were left by a switch. Their local data is preserved until the next sign-out. */
+async function listSuspendedUserIds() {
+  return (await deviceStorage.getItem('suspendedUserIds')) ?? [];
+}
 
 /** `listener(userId)` runs before an explicit sign-out, while requests are still authenticated. */
 export function addSignOutListener(listener) {
@@ -22,8 +43,10 @@ export function addSignOutListener(listener) {
 }
 
 export async function signOutUser({ auth }) {
-  await Promise.allSettled([...signOutListeners].map(async (listener) => listener(auth.currentUser.uid)));
-  await signOut(auth);
+  if (auth.currentUser) {
+    await Promise.allSettled([...signOutListeners].map(async (listener) => listener(auth.currentUser.uid)));
+    await signOut(auth);
+  }
 }
 
 async function openSession(user) {
@@ -42,8 +65,40 @@ async function closeSession(status) {
   if (user) {
     await documentCache.close();
     await deviceStorage.removeItem('user');
-    await Promise.all([getCacheStorage(user.id).clearItems(), getSessionStorage(user.id).clearItems()]);
+    for (const userId of [user.id, ...(await listSuspendedUserIds())]) {
+      await Promise.all([getCacheStorage(userId).clearItems(), getSessionStorage(userId).clearItems()]);
+    }
+    await deviceStorage.removeItem('suspendedUserIds');
   }
+}
+
+/** Unmounts the screens of the current user and preserves that user's local data. */
+async function suspendSession() {
+  const { user, documentCache } = useSession.getState();
+  useSession.setState(LOADING_SESSION);
+  await Promise.all([documentCache.close(), deviceStorage.removeItem('user')]);
+  await deviceStorage.setItem('suspendedUserIds', [...new Set([user.id, ...(await listSuspendedUserIds())])]);
+}
+
+/**
+ * Signs in with `customToken` after every screen and listener of the current user has ended, so that none of them
+ * sends a request as the next user. After a failure, the current user's session is reopened.
+ */
+export function switchUser({ auth }, customToken) {
+  async function replaceUser() {
+    const { user } = useSession.getState();
+    try {
+      await suspendSession();
+      await screensUnmountPromise;
+      await signInWithCustomToken(auth, customToken);
+    } catch (error) {
+      await openSession(user);
+      await deviceStorage.setItem('user', user);
+      throw error;
+    }
+  }
+
+  return new Promise((resolve, reject) => enqueueTransition(() => replaceUser().then(resolve), reject));
 }
 
 /** Applies a server snapshot of the user document. Throws while the role claim lags behind it. */
@@ -66,13 +121,9 @@ async function applyProfile(authUser, profile) {
 
 /** Restores the stored user without a network request, then follows Auth and the user document. */
 export function startSession({ auth, reader }) {
-  let lastTransition = Promise.resolve();
   let stopProfileWatch = () => {};
   let watchedUserId = null;
-
-  function enqueueTransition(transition, onError = console.warn) {
-    lastTransition = lastTransition.then(transition).catch(onError);
-  }
+  lastTransition = Promise.resolve();
 
   function watchProfile(authUser) {
     let isActive = true;
@@ -83,7 +134,7 @@ export function startSession({ auth, reader }) {
       if (!isActive) {
         return;
       }
-      // The rules deny a hidden account its own document.
+      // The rules deny a hidden account and a revoked session the user document.
       if (getErrorReason(error) === 'permission-denied') {
         signOutUser({ auth });
       } else {
@@ -101,7 +152,10 @@ export function startSession({ auth, reader }) {
         return;
       }
       useConnectivity.setState({ isServerReachable: true });
-      enqueueTransition(() => isActive && applyProfile(auth.currentUser, profile), handleError);
+      enqueueTransition(
+        () => isActive && auth.currentUser?.uid === authUser.uid && applyProfile(auth.currentUser, profile),
+        handleError,
+      );
     }
 
     const unsubscribe = reader.subscribe({ path: `users/${authUser.uid}` }, handleResult, handleError);
@@ -114,10 +168,9 @@ export function startSession({ auth, reader }) {
   }
 
   async function suspendOtherUser(userId) {
-    const { user, documentCache } = useSession.getState();
+    const { user } = useSession.getState();
     if (user && user.id !== userId) {
-      useSession.setState(LOADING_SESSION);
-      await Promise.all([documentCache.close(), deviceStorage.removeItem('user')]);
+      await suspendSession();
     }
   }
 

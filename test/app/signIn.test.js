@@ -1,32 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { createFakeGoogleSignIn } from '../../dev/fakes/app/fakeGoogleSignIn.js';
-import { fetchLatestOtp } from '../../dev/fakes/app/testLogins.js';
 import { setOutcome } from '../../dev/fakes/outcomes.js';
 import { closeApp, db, renderApp } from '../support/app/renderApp.js';
-import { chooseOutcome, openDrawerLink, tapControl, typeText } from '../support/app/userActions.js';
-import { createUser, generatePhoneNumber, generateTestId } from '../support/factories.js';
-
-async function requestCode(services, phone) {
-  await typeText('Mobile number', `0${phone.slice(3)}`);
-  await tapControl('Get code');
-  await screen.findByText('Enter your code');
-  return (await fetchLatestOtp(services, phone)).code;
-}
-
-async function signInByPhone(services, phone) {
-  await typeText('6-digit code', await requestCode(services, phone));
-}
-
-function renderWithGoogleIdentity() {
-  const identity = { sub: generateTestId(), name: 'Aarohi Desai', email: `${generateTestId()}@example.com` };
-  return renderApp({ overrideServices: () => ({ googleSignIn: createFakeGoogleSignIn(identity) }) });
-}
-
-async function signInByGoogleAndPhone(services, phone) {
-  await tapControl('Continue with Google');
-  await screen.findByText(/confirm your mobile number/);
-  await signInByPhone(services, phone);
-}
+import {
+  renderWithGoogleIdentity,
+  requestCode,
+  signInByGoogleAndPhone,
+  signInByPhone,
+  signOutFromProfile,
+} from '../support/app/signInActions.js';
+import { chooseOutcome, tapControl, typeText } from '../support/app/userActions.js';
+import { createUser, generatePhoneNumber } from '../support/factories.js';
 
 test('a new user signs up by phone as a parent', async () => {
   await signInByPhone(await renderApp(), generatePhoneNumber());
@@ -102,9 +85,7 @@ test('a new Google user verifies a phone and creates a profile', async () => {
 test('Google signs in to an existing profile after one phone verification', async () => {
   const teacher = await createUser(db, 'teacher');
   await signInByGoogleAndPhone(await renderWithGoogleIdentity(), teacher.phone);
-  await openDrawerLink('Profile');
-  await tapControl('Sign out');
-  await tapControl('Yes, sign out');
+  await signOutFromProfile();
 
   await tapControl('Continue with Google');
 

@@ -54,6 +54,8 @@ const SERVER_FIELDS = {
   pushId: 'token',
   deletionRequestedAt: new Date(),
   searchTerms: [],
+  sessionsRevokedAt: null,
+  rosterKeys: [],
 };
 
 for (const [field, value] of Object.entries(SERVER_FIELDS)) {
@@ -65,7 +67,7 @@ testServerOwnedDocument('an audit log entry', {
   buildDocument: () => ({ path: 'auditLog/entry', fields: { action: 'roleChanged' } }),
 });
 
-for (const collectionName of ['otpChallenges', 'rateLimits']) {
+for (const collectionName of ['otpChallenges', 'rateLimits', 'parentPins']) {
   testServerOwnedDocument(`a document in ${collectionName}`, {
     readers: [],
     listers: [],

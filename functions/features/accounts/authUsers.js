@@ -1,13 +1,17 @@
-/** Returns the Auth user `userId`, and creates it first for a profile that has never signed in. */
+export const GOOGLE_PROVIDER_ID = 'google.com';
+
+/** Returns the Auth user `userId`, or null for a profile that has never signed in. */
+export async function findAuthUser(auth, userId) {
+  const { users } = await auth.getUsers([{ uid: userId }]);
+  return users[0] ?? null;
+}
+
 export async function ensureAuthUser(auth, userId) {
-  try {
-    return await auth.getUser(userId);
-  } catch (error) {
-    if (error.code !== 'auth/user-not-found') {
-      throw error;
-    }
-    return auth.createUser({ uid: userId });
-  }
+  return (await findAuthUser(auth, userId)) ?? auth.createUser({ uid: userId });
+}
+
+export function hasGoogleIdentity(authUser) {
+  return authUser.providerData.some(({ providerId }) => providerId === GOOGLE_PROVIDER_ID);
 }
 
 export async function writeRoleClaim(auth, { id, role }) {
@@ -16,7 +20,27 @@ export async function writeRoleClaim(auth, { id, role }) {
 }
 
 /** Returns a custom token for `user`, after aligning the role claim with the user document. */
-export async function createSignInToken(auth, user) {
+export async function createSignInToken(auth, user, now = new Date()) {
   await writeRoleClaim(auth, user);
-  return auth.createCustomToken(user.id);
+  return auth.createCustomToken(user.id, { signedInAtMs: now.getTime() });
+}
+
+/** An unexpired ID token stays valid. Write `users.sessionsRevokedAt` to deny it too. */
+export async function revokeRefreshTokens(auth, userId) {
+  if (await findAuthUser(auth, userId)) {
+    await auth.revokeRefreshTokens(userId);
+  }
+}
+
+export async function setAuthUserDisabled(auth, userId, disabled) {
+  if (await findAuthUser(auth, userId)) {
+    await auth.updateUser(userId, { disabled });
+  }
+}
+
+/** Succeeds for a missing Auth user too. */
+export async function deleteAuthUser(auth, userId) {
+  if (await findAuthUser(auth, userId)) {
+    await auth.deleteUser(userId);
+  }
 }

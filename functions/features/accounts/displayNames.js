@@ -1,8 +1,32 @@
 import { FieldPath } from 'firebase-admin/firestore';
 import { buildSearchTerms } from '../../domain/accounts.js';
+import { isOpenInvoice } from '../../domain/fees.js';
 import { getDocument } from '../../runtime/documents.js';
 
-/** Updates `searchTerms` and the names copied to batches and enrolments. Past messages keep the earlier name. */
+const NAME_COPIES = [
+  { collectionName: 'enrolments', role: 'student' },
+  { collectionName: 'invoices', role: 'student', isCurrent: isOpenInvoice },
+  { collectionName: 'parentLinks', role: 'student' },
+  { collectionName: 'parentLinks', role: 'parent' },
+  { collectionName: 'chatChannels', role: 'student' },
+  { collectionName: 'chatChannels', role: 'parent' },
+  { collectionName: 'chatChannels', role: 'teacher' },
+];
+
+/** Returns `[{ reference, field }]` for each document that has `user` in `<role>Id` and a name in `<role>Name`. */
+async function listNameCopies(db, user, transaction) {
+  const copies = [];
+  for (const { collectionName, role, isCurrent = () => true } of NAME_COPIES.filter(
+    (copy) => copy.role === user.role,
+  )) {
+    const { docs } = await transaction.get(db.collection(collectionName).where(`${role}Id`, '==', user.id));
+    const currentDocuments = docs.filter((snapshot) => isCurrent(snapshot.data()));
+    copies.push(...currentDocuments.map(({ ref }) => ({ reference: ref, field: `${role}Name` })));
+  }
+  return copies;
+}
+
+/** Updates `searchTerms` and the copies of a name in current relationships. Past records keep the earlier name. */
 export async function propagateUserName({ db }, { before, after }) {
   if (!before || !after || (before.name === after.name && before.phone === after.phone)) {
     return;
@@ -15,10 +39,10 @@ export async function propagateUserName({ db }, { before, after }) {
       return;
     }
     const batches = await transaction.get(db.collection('batches').where('teacherIds', 'array-contains', user.id));
-    const enrolments = await transaction.get(db.collection('enrolments').where('studentId', '==', user.id));
+    const nameCopies = await listNameCopies(db, user, transaction);
 
     transaction.update(db.doc(`users/${user.id}`), { searchTerms: buildSearchTerms(user) });
     batches.forEach(({ ref }) => transaction.update(ref, new FieldPath('teacherNames', user.id), user.name));
-    enrolments.forEach(({ ref }) => transaction.update(ref, { studentName: user.name }));
+    nameCopies.forEach(({ reference, field }) => transaction.update(reference, field, user.name));
   });
 }

@@ -1,10 +1,22 @@
-import { defineCallable, definePublicCallable, defineTrigger } from '../../runtime/defineEndpoint.js';
+import { defineCallable, definePublicCallable, defineUpdateTrigger } from '../../runtime/defineEndpoint.js';
 import * as displayNames from './displayNames.js';
+import * as familyProfiles from './familyProfiles.js';
+import * as parentPins from './parentPins.js';
+import * as phoneChange from './phoneChange.js';
 import * as roles from './roles.js';
 import * as signIn from './signIn.js';
 
 export const requestOtp = definePublicCallable(signIn.requestOtp);
 export const verifyOtp = definePublicCallable(signIn.verifyOtp);
+export const chooseProfile = definePublicCallable(signIn.chooseProfile);
 export const createProfile = definePublicCallable(signIn.createProfile);
+export const listFamilyProfiles = defineCallable(familyProfiles.listFamilyProfiles);
+export const switchProfile = defineCallable(familyProfiles.switchProfile);
+export const addFamilyProfile = defineCallable(familyProfiles.addFamilyProfile);
+export const changeParentPin = defineCallable(parentPins.changeParentPin);
+export const resetParentPin = defineCallable(parentPins.resetParentPin);
 export const setUserRole = defineCallable(roles.setUserRole);
-export const propagateUserName = defineTrigger('users/{userId}', displayNames.propagateUserName);
+export const updateUserPhone = defineCallable(phoneChange.updateUserPhone);
+export const propagateUserName = defineUpdateTrigger('users/{userId}', displayNames.propagateUserName);
+export * from '../roster/endpoints.js';
+export * from '../privacy/endpoints.js';

@@ -2,6 +2,7 @@ import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
 import { HttpsError } from 'firebase-functions/v2/https';
 import { OTP_LENGTH } from '../../domain/accounts.js';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../domain/durations.js';
+import { getPhoneCountry } from '../../domain/phone.js';
 import { getDocument } from '../../runtime/documents.js';
 
 export const RESEND_DELAY_MS = 30 * SECOND_MS;
@@ -13,6 +14,15 @@ const MAX_ATTEMPT_COUNT = 5;
 /** Codes, phone numbers and IP addresses are stored only as this keyed hash. */
 export function computeHmac({ otpSettings }, text) {
   return createHmac('sha256', otpSettings.secret).update(text).digest('hex');
+}
+
+export function assertCountryAllowed({ otpSettings }, phone) {
+  const country = getPhoneCountry(phone);
+  if (!otpSettings.allowedCountries.includes(country)) {
+    throw new HttpsError('invalid-argument', `The country of phone (${country}) is not in allowedCountries`, {
+      reason: 'country-not-allowed',
+    });
+  }
 }
 
 function getAttemptCount(challenge, now) {

@@ -5,23 +5,14 @@ import { assertRole } from '../../runtime/authorization.js';
 import { getRequiredDocument, listDocuments } from '../../runtime/documents.js';
 import { parseInput } from '../../runtime/input.js';
 import { writeRoleClaim } from './authUsers.js';
-import { assertNotLastAdmin, listUsersByPhone, listVisibleAdmins } from './userQueries.js';
+import { assertPhoneAccepts } from './sharedPhones.js';
+import { assertNotLastAdmin, assertVisible, listUsersByPhone, listVisibleAdmins } from './userQueries.js';
 
-function assertPhoneNotShared(profiles) {
-  if (profiles.length > 1) {
-    throw new HttpsError('failed-precondition', `A staff phone must have 1 profile, not ${profiles.length}`, {
-      reason: 'staff-phone-shared',
-    });
-  }
+export function listTaughtBatches(db, teacherId, transaction) {
+  return listDocuments(db.collection('batches').where('teacherIds', 'array-contains', teacherId), transaction);
 }
 
-function assertVisible(user) {
-  if (user.deletionRequestedAt) {
-    throw new HttpsError('failed-precondition', `User ${user.id} has deletionRequestedAt`, { reason: 'user-hidden' });
-  }
-}
-
-function removeBatchTeacher(db, transaction, batch, teacherId) {
+export function removeBatchTeacher(db, transaction, batch, teacherId) {
   const teacherIds = batch.teacherIds.filter((id) => id !== teacherId);
   const teacherNames = Object.fromEntries(teacherIds.map((id) => [id, batch.teacherNames[id]]));
   transaction.update(db.doc(`batches/${batch.id}`), { teacherIds, teacherNames });
@@ -40,12 +31,9 @@ export async function setUserRole(context, input) {
     }
     await assertNotLastAdmin(db, user, transaction);
     if (STAFF_ROLES.includes(role)) {
-      assertPhoneNotShared(await listUsersByPhone(db, user.phone, transaction));
+      assertPhoneAccepts(await listUsersByPhone(db, user.phone, transaction), { ...user, role });
     }
-    const taughtBatches = await listDocuments(
-      db.collection('batches').where('teacherIds', 'array-contains', userId),
-      transaction,
-    );
+    const taughtBatches = await listTaughtBatches(db, userId, transaction);
 
     taughtBatches.forEach((batch) => removeBatchTeacher(db, transaction, batch, userId));
     transaction.update(db.doc(`users/${userId}`), { role });
@@ -69,11 +57,11 @@ export async function createFirstAdmin(context, { name, phone }) {
       throw new HttpsError('already-exists', 'An admin exists. Grant further admin roles from People in the app.');
     }
     const profiles = await listUsersByPhone(db, phone, transaction);
-    assertPhoneNotShared(profiles);
     profiles.forEach(assertVisible);
 
     const [storedProfile] = profiles;
     const id = storedProfile?.id ?? db.collection('users').doc().id;
+    assertPhoneAccepts(profiles, { id, role: 'admin', name });
     if (storedProfile) {
       transaction.update(db.doc(`users/${id}`), { role: 'admin', name });
     } else {

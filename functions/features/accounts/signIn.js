@@ -1,34 +1,33 @@
 import { HttpsError } from 'firebase-functions/v2/https';
 import { buildUserDocument, newProfileSchema, requestOtpSchema, verifyOtpSchema } from '../../domain/accounts.js';
 import { HOUR_MS, SECOND_MS } from '../../domain/durations.js';
-import { getPhoneCountry } from '../../domain/phone.js';
+import { chooseProfileSchema } from '../../domain/family.js';
 import { createPermissionError } from '../../runtime/authorization.js';
 import { getDocument } from '../../runtime/documents.js';
 import { parseInput } from '../../runtime/input.js';
 import { logError } from '../../runtime/logger.js';
 import { consumeRateLimits } from '../../runtime/rateLimit.js';
-import { createSignInToken, writeRoleClaim } from './authUsers.js';
+import { createSignInToken, deleteAuthUser, writeRoleClaim } from './authUsers.js';
+import { describeFamilyProfiles, getFamilyProfile } from './familyProfiles.js';
 import { isUnlinkedGoogleUser, linkGoogleIdentity } from './googleLink.js';
 import {
   assertCodeCanBeSent,
+  assertCountryAllowed,
   computeHmac,
   consumeCode,
   issueCode,
   RESEND_DELAY_MS,
   revokeCode,
 } from './otpChallenges.js';
+import { hasPin, savePin, verifyPin } from './parentPins.js';
+import { issueTicket, verifyTicket } from './signInTickets.js';
 import { listUsersByPhone } from './userQueries.js';
 
 export async function requestOtp(context, input) {
   const { otpSettings, smsSender, ipAddress } = context;
   const { phone } = parseInput(requestOtpSchema, input);
 
-  const country = getPhoneCountry(phone);
-  if (!otpSettings.allowedCountries.includes(country)) {
-    throw new HttpsError('invalid-argument', `The country of phone (${country}) is not in allowedCountries`, {
-      reason: 'country-not-allowed',
-    });
-  }
+  assertCountryAllowed(context, phone);
   await assertCodeCanBeSent(context, phone);
   const limits = otpSettings.hourlySendLimits;
   await consumeRateLimits(context, [
@@ -49,30 +48,51 @@ export async function requestOtp(context, input) {
 }
 
 /** Returns a custom token whose `verifiedPhone` claim authorizes `createProfile` and nothing else. */
-async function createSignUpToken({ auth, token }, { phone, isGoogleUser }) {
-  const userId = isGoogleUser ? token.uid : (await auth.createUser({})).uid;
+async function createSignUpToken(context, phone) {
+  const { auth, token } = context;
+  const userId = (await isUnlinkedGoogleUser(context)) ? token.uid : (await auth.createUser({})).uid;
   await auth.setCustomUserClaims(userId, { verifiedPhone: phone });
   return auth.createCustomToken(userId);
 }
 
+async function completeSignIn(context, profile, { canLinkGoogle }) {
+  const { auth, token, now } = context;
+  const isGoogleUser = await isUnlinkedGoogleUser(context);
+  if (isGoogleUser) {
+    await (canLinkGoogle ? linkGoogleIdentity(context, profile) : deleteAuthUser(auth, token.uid));
+  }
+  return { token: await createSignInToken(auth, profile, now), isGoogleLinkRefused: isGoogleUser && !canLinkGoogle };
+}
+
+/** Returns `{ token }`, or for a shared number `{ profiles, ticket }`, which `chooseProfile` completes. */
 export async function verifyOtp(context, input) {
   const { phone, code } = parseInput(verifyOtpSchema, input);
   await consumeCode(context, phone, code);
 
   const profiles = await listUsersByPhone(context.db, phone);
-  const isGoogleUser = await isUnlinkedGoogleUser(context);
   if (profiles.length === 0) {
-    return { token: await createSignUpToken(context, { phone, isGoogleUser }) };
+    return { token: await createSignUpToken(context, phone) };
   }
-
-  const profile = profiles.find(({ deletionRequestedAt }) => !deletionRequestedAt);
-  if (!profile) {
+  if (profiles.every(({ deletionRequestedAt }) => deletionRequestedAt)) {
     throw createPermissionError('Every profile with this phone has deletionRequestedAt', 'account-hidden');
   }
-  if (isGoogleUser) {
-    await linkGoogleIdentity(context, profile);
+  if (profiles.length === 1) {
+    return completeSignIn(context, profiles[0], { canLinkGoogle: true });
   }
-  return { token: await createSignInToken(context.auth, profile) };
+  return { profiles: await describeFamilyProfiles(context.db, profiles), ticket: await issueTicket(context, phone) };
+}
+
+export async function chooseProfile(context, input) {
+  const { ticket, userId, pin } = parseInput(chooseProfileSchema, input);
+  const phone = await verifyTicket(context, ticket);
+  const profile = await getFamilyProfile(context.db, { userId, phone });
+
+  const isParent = profile.role === 'parent';
+  if (isParent) {
+    await ((await hasPin(context.db, userId)) ? verifyPin(context, userId, pin) : savePin(context, userId, pin));
+  }
+  // The Google account of a shared phone would open a parent's profile without the PIN.
+  return completeSignIn(context, profile, { canLinkGoogle: !isParent });
 }
 
 /** Idempotent: a repeated call keeps the stored name and role. */

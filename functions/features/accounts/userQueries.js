@@ -16,3 +16,9 @@ export async function assertNotLastAdmin(db, user, transaction) {
     throw new HttpsError('failed-precondition', `User ${user.id} is the only admin`, { reason: 'last-admin' });
   }
 }
+
+export function assertVisible(user) {
+  if (user.deletionRequestedAt) {
+    throw new HttpsError('failed-precondition', `User ${user.id} has deletionRequestedAt`, { reason: 'user-hidden' });
+  }
+}

@@ -4,12 +4,15 @@ import { Drawer } from 'expo-router/drawer';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FAMILY_ROLES } from '../../../functions/domain/accounts.js';
 import { ROLE_DRAWER_LINKS, ROLE_TABS } from '../../constants/navigation.js';
 import { radii, spacing } from '../../constants/theme.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { useUser } from '../../contexts/UserContext.js';
 import { useInstitute } from '../../services/institute.js';
 import { Avatar, Column, Divider, Gradient, Icon, Logo, Row, Text, Touchable } from '../index.js';
+
+const SWITCH_PROFILE_LINK = { href: '/switch-profile', labelKey: 'family.switchProfile', icon: 'account-switch' };
 
 function DrawerHeader() {
   const { t } = useTranslation();
@@ -71,6 +74,7 @@ function DrawerContent({ navigation }) {
       {ROLE_TABS[role].map((tab) => renderLink({ ...tab, href: `/${tab.routeName}` }))}
       <Divider style={styles.divider} />
       {ROLE_DRAWER_LINKS[role].map(renderLink)}
+      {FAMILY_ROLES.includes(role) ? renderLink(SWITCH_PROFILE_LINK) : null}
     </DrawerContentScrollView>
   );
 }

@@ -1,34 +1,14 @@
 import { useState } from 'react';
-import { FormProvider, useController } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { newProfileSchema } from '../../../functions/domain/accounts.js';
-import { Field, TextField, useSchemaForm } from '../../components/form/index.js';
-import { Button, HeaderButton, Notice, OptionCard, Screen, ScrollBody } from '../../components/index.js';
+import { FAMILY_ROLES, newProfileSchema } from '../../../functions/domain/accounts.js';
+import { TextField, useSchemaForm } from '../../components/form/index.js';
+import { Button, HeaderButton, Notice, Screen, ScrollBody } from '../../components/index.js';
 import { useBackend } from '../../contexts/ServicesContext.js';
 import { useAction } from '../../hooks/useAction.js';
 import { signOutUser } from '../../services/session.js';
 import { useSignInActions } from './queries.js';
-import { ROLE_APPEARANCE } from './roleAppearance.js';
-
-function RoleField() {
-  const { t } = useTranslation();
-  const { field } = useController({ name: 'role' });
-
-  return (
-    <Field label={t('accounts.iAm')} hint={t('accounts.staffHint')}>
-      {['student', 'parent'].map((role) => (
-        <OptionCard
-          key={role}
-          {...ROLE_APPEARANCE[role]}
-          title={t(`roles.${role}`)}
-          subtitle={t(`accounts.roleSummary.${role}`)}
-          isSelected={field.value === role}
-          onPress={() => field.onChange(role)}
-        />
-      ))}
-    </Field>
-  );
-}
+import { RoleField } from './RoleField.js';
 
 export function CreateProfileScreen() {
   const { t } = useTranslation();
@@ -52,7 +32,7 @@ export function CreateProfileScreen() {
         {createAction.errorMessage ? <Notice tone="danger" message={createAction.errorMessage} /> : null}
         <FormProvider {...form}>
           <TextField name="name" label={t('accounts.fullName')} autoCapitalize="words" autoComplete="name" />
-          <RoleField />
+          <RoleField label={t('accounts.iAm')} hint={t('accounts.staffHint')} roles={FAMILY_ROLES} />
         </FormProvider>
       </ScrollBody>
     </Screen>

@@ -11,6 +11,7 @@ import { getServerNow } from '../../services/serverClock.js';
 import { formatTimer } from '../../utils/formatDate.js';
 import { navigateBack } from '../../utils/navigation.js';
 import { CodeInput } from './CodeInput.js';
+import { ChooseProfileStep } from './family/ChooseProfileStep.js';
 import { useSignInActions } from './queries.js';
 
 function getResendTimeMs(resendAfterSeconds) {
@@ -46,9 +47,10 @@ export function VerifyCodeScreen() {
   const codeInputRef = useRef(null);
   const [code, setCode] = useState('');
   const [isVerified, setIsVerified] = useState(false);
+  const [profileChoice, setProfileChoice] = useState(null);
 
   async function submitCode(enteredCode) {
-    await verifyCode(phone, enteredCode);
+    setProfileChoice(await verifyCode(phone, enteredCode));
     setIsVerified(true);
   }
 
@@ -61,6 +63,9 @@ export function VerifyCodeScreen() {
 
   if (!phone) {
     return <Redirect href="/sign-in" />;
+  }
+  if (profileChoice) {
+    return <ChooseProfileStep phone={phone} {...profileChoice} />;
   }
   const verifyButton = (
     <Button

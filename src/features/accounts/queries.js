@@ -2,6 +2,7 @@ import { GoogleAuthProvider, signInWithCredential, signInWithCustomToken } from 
 import { doc, updateDoc } from 'firebase/firestore';
 import { useCallback, useEffect } from 'react';
 import { normalizeSearchTerm } from '../../../functions/domain/accounts.js';
+import { MAX_PROFILES_PER_PHONE } from '../../../functions/domain/family.js';
 import { useBackend, useServices } from '../../contexts/ServicesContext.js';
 import { useUser } from '../../contexts/UserContext.js';
 import { useCollection, usePagedCollection } from '../../hooks/queries.js';
@@ -31,9 +32,20 @@ export function useSignInActions() {
       }
     },
 
+    /** Signs in and resolves to null. For a shared number, it resolves to `{ profiles, ticket }` instead. */
     async verifyCode(phone, code) {
-      const { token } = await callFunction('verifyOtp', { phone, code });
+      const { token, profiles, ticket } = await callFunction('verifyOtp', { phone, code });
+      if (!token) {
+        return { profiles, ticket };
+      }
       await signInWithCustomToken(auth, token);
+      return null;
+    },
+
+    async chooseProfile(choice) {
+      const { token, isGoogleLinkRefused } = await callFunction('chooseProfile', choice);
+      await signInWithCustomToken(auth, token);
+      return { isGoogleLinkRefused };
     },
 
     async signInWithGoogle() {
@@ -88,7 +100,24 @@ export function useTeachers() {
   });
 }
 
-export function useSetUserRole() {
+export function usePeopleWithPhone(phone) {
+  return useCollection({ path: 'users', where: [['phone', '==', phone]], limit: MAX_PROFILES_PER_PHONE });
+}
+
+export function usePersonActions() {
   const { callFunction } = useBackend();
-  return (userId, role) => callFunction('setUserRole', { userId, role });
+  return {
+    setRole: ({ userId, role }) => callFunction('setUserRole', { userId, role }),
+    updatePhone: ({ userId, phone }) => callFunction('updateUserPhone', { userId, phone }),
+    /** Resolves to the new PIN. */
+    resetPin: async (userId) => (await callFunction('resetParentPin', { userId })).pin,
+  };
+}
+
+export function useAuditLog(category) {
+  return usePagedCollection({
+    path: 'auditLog',
+    where: category ? [['category', '==', category]] : [],
+    orderBy: [['createdAt', 'desc']],
+  });
 }

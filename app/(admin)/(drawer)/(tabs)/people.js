@@ -1,1 +1,1 @@
-export { PeopleScreen as default } from '../../../../src/features/accounts/PeopleScreen.js';
+export { PeopleScreen as default } from '../../../../src/features/accounts/people/PeopleScreen.js';

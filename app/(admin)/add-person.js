@@ -1,0 +1,1 @@
+export { AddPersonScreen as default } from '../../src/features/roster/AddPersonScreen.js';

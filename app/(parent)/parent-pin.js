@@ -1,0 +1,1 @@
+export { ParentPinScreen as default } from '../../src/features/accounts/family/ParentPinScreen.js';

@@ -1,0 +1,1 @@
+export { AddFamilyProfileScreen as default } from '../../src/features/accounts/family/AddFamilyProfileScreen.js';

@@ -1,0 +1,1 @@
+export { SwitchProfileScreen as default } from '../../src/features/accounts/family/SwitchProfileScreen.js';

@@ -1,0 +1,79 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/v2/https';
+import { userIdSchema } from '../../domain/accounts.js';
+import { buildSessionRevocation } from '../../domain/sessions.js';
+import { addAuditEntry } from '../../runtime/auditLog.js';
+import { assertRole } from '../../runtime/authorization.js';
+import { getDocument, getRequiredDocument, listDocuments } from '../../runtime/documents.js';
+import { parseInput } from '../../runtime/input.js';
+import { revokeRefreshTokens, setAuthUserDisabled } from '../accounts/authUsers.js';
+import { listTaughtBatches, removeBatchTeacher } from '../accounts/roles.js';
+import { assertNotLastAdmin } from '../accounts/userQueries.js';
+import { refreshStudentCount } from '../fees/importedEnrolment.js';
+import { listHidingUpdates, listRestoringUpdates } from './relationships.js';
+
+async function refreshStudentCounts(db, studentId) {
+  const enrolments = await listDocuments(db.collection('enrolments').where('studentId', '==', studentId));
+  await Promise.all(enrolments.map(({ batchId }) => refreshStudentCount(db, batchId)));
+}
+
+/** Hides the caller's profile and ends its sessions. `restoreUser` reverses it until the removal starts. */
+export async function requestDeletion(context) {
+  const { db, auth, caller, now } = context;
+
+  await db.runTransaction(async (transaction) => {
+    const user = await getRequiredDocument(db, 'users', caller.id, transaction);
+    if (user.deletionRequestedAt) {
+      return;
+    }
+    await assertNotLastAdmin(db, user, transaction);
+    const taughtBatches = await listTaughtBatches(db, user.id, transaction);
+    const updates = await listHidingUpdates(db, user.id, transaction);
+
+    taughtBatches.forEach((batch) => removeBatchTeacher(db, transaction, batch, user.id));
+    updates.forEach(({ reference, changes }) => transaction.update(reference, changes));
+    transaction.update(db.doc(`users/${user.id}`), {
+      deletionRequestedAt: now,
+      taughtBatchIds: taughtBatches.map(({ id }) => id),
+      ...buildSessionRevocation(now),
+    });
+    addAuditEntry(transaction, context, { category: 'access', action: 'deletionRequested', target: user });
+  });
+
+  await setAuthUserDisabled(auth, caller.id, true);
+  await revokeRefreshTokens(auth, caller.id);
+  await refreshStudentCounts(db, caller.id);
+}
+
+function addBatchTeacher(db, transaction, batch, { id, name }) {
+  transaction.update(db.doc(`batches/${batch.id}`), {
+    teacherIds: FieldValue.arrayUnion(id),
+    teacherNames: { ...batch.teacherNames, [id]: name },
+  });
+}
+
+export async function restoreUser(context, input) {
+  const { db, auth, caller } = context;
+  const { userId } = parseInput(userIdSchema, input);
+  assertRole(caller, 'admin');
+
+  await db.runTransaction(async (transaction) => {
+    const { taughtBatchIds = [], ...user } = await getRequiredDocument(db, 'users', userId, transaction);
+    if (user.removalStartedAt) {
+      throw new HttpsError('failed-precondition', `User ${userId} has removalStartedAt`, { reason: 'removal-started' });
+    }
+    if (!user.deletionRequestedAt) {
+      return;
+    }
+    const taughtBatches = await Promise.all(taughtBatchIds.map((id) => getDocument(db, 'batches', id, transaction)));
+    const updates = await listRestoringUpdates(db, userId, transaction);
+
+    taughtBatches.filter(Boolean).forEach((batch) => addBatchTeacher(db, transaction, batch, user));
+    updates.forEach(({ reference, changes }) => transaction.update(reference, changes));
+    transaction.update(db.doc(`users/${userId}`), { deletionRequestedAt: null, taughtBatchIds: FieldValue.delete() });
+    addAuditEntry(transaction, context, { category: 'access', action: 'userRestored', target: user });
+  });
+
+  await setAuthUserDisabled(auth, userId, false);
+  await refreshStudentCounts(db, userId);
+}

@@ -1,0 +1,46 @@
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { columnMappingSchema, REQUIRED_ROSTER_FIELDS, ROSTER_FIELDS } from '../../../functions/domain/roster.js';
+import { SelectField, useSchemaForm } from '../../components/form/index.js';
+import { Button, Notice, Sheet } from '../../components/index.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useRosterActions } from './queries.js';
+
+export function ColumnMappingSheet({ preview, onChangePreview, onClose }) {
+  const { t } = useTranslation();
+  const { previewRoster } = useRosterActions();
+  const form = useSchemaForm(columnMappingSchema, preview.columnMapping);
+  const columnOptions = preview.columns.map(({ header, sample }, columnIndex) => ({
+    value: columnIndex,
+    label: header || t('roster.columnNumber', { number: columnIndex + 1 }),
+    subtitle: sample,
+  }));
+  const optionalColumnOptions = [{ value: null, label: t('roster.noColumn') }, ...columnOptions];
+
+  async function applyMapping(columnMapping) {
+    onChangePreview(await previewRoster({ ...preview, columnMapping }));
+    onClose();
+  }
+
+  const applyAction = useAction(applyMapping, { hasInlineError: true });
+  return (
+    <Sheet title={t('roster.matchColumns')} onClose={onClose}>
+      <FormProvider {...form}>
+        {ROSTER_FIELDS.map((field) => (
+          <SelectField
+            key={field}
+            name={field}
+            label={t(`roster.fields.${field}`)}
+            options={REQUIRED_ROSTER_FIELDS.includes(field) ? columnOptions : optionalColumnOptions}
+          />
+        ))}
+      </FormProvider>
+      {applyAction.errorMessage ? <Notice tone="danger" message={applyAction.errorMessage} /> : null}
+      <Button
+        label={t('roster.applyColumns')}
+        onPress={form.handleSubmit((values) => applyAction.run(values))}
+        isLoading={applyAction.isPending}
+      />
+    </Sheet>
+  );
+}
