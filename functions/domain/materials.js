@@ -9,6 +9,7 @@ export const materialSchema = v.pipe(
   v.object({
     batchId: idSchema,
     format: v.picklist(['file', 'note']),
+    fileId: v.nullable(v.string()),
     title: createTextSchema(100, 2),
     subject: createTextSchema(MAX_SUBJECT_LENGTH),
     chapter: createTextSchema(60),
@@ -21,6 +22,14 @@ export const materialSchema = v.pipe(
       'validation.required',
     ),
     ['text'],
+  ),
+  v.forward(
+    v.partialCheck(
+      [['format'], ['fileId']],
+      ({ format, fileId }) => format === 'note' || fileId !== null,
+      'materials.fileRequired',
+    ),
+    ['fileId'],
   ),
 );
 

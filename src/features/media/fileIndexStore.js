@@ -76,10 +76,10 @@ export function openFileIndex({ userId, fileSystem }) {
       ]);
     },
 
-    /** Deletes every file of the user, including any that arrives later. */
-    closeIndex() {
+    /** Deletes the files of every profile on the phone, because a sign-out ends all of their sessions. */
+    async closeIndex() {
       isClosed = true;
-      return deleteUserFiles();
+      await deleteFiles(await fileSystem.listFiles());
     },
   };
 }

@@ -89,10 +89,9 @@ export function useMediaUri(path) {
   const savedUri = useStore(store, ({ savedFiles }) => savedFiles[path]?.uri);
   const isLoaded = useStore(store, (index) => index.isLoaded);
 
-  return useLoadedData(
-    useCallback(
-      async () => (path && isLoaded ? (savedUri ?? mediaStore.getUrl(path)) : undefined),
-      [mediaStore, path, savedUri, isLoaded],
-    ),
+  const needsUrl = Boolean(path) && isLoaded && !savedUri;
+  const urlQuery = useLoadedData(
+    useCallback(async () => (needsUrl ? mediaStore.getUrl(path) : undefined), [mediaStore, path, needsUrl]),
   );
+  return savedUri ? buildQueryResult({ data: savedUri, retry: urlQuery.retry }) : urlQuery;
 }

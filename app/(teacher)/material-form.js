@@ -1,0 +1,1 @@
+export { MaterialFormScreen as default } from '../../src/features/materials/MaterialFormScreen.js';

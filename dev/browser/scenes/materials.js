@@ -1,0 +1,93 @@
+const student = { userId: 'student-ananya' };
+const teacher = { userId: 'teacher-ravi' };
+const TAB_PATH = '/batches/batch-jee?tab=material';
+const FORM_PATH = '/material-form?batchId=batch-jee';
+
+function clickButton(page, name) {
+  return page.getByRole('button', { name }).click();
+}
+
+function waitForPdfPage(page) {
+  return page.frameLocator('iframe').locator('canvas').first().waitFor();
+}
+
+async function attachFile(page, sourceLabel, file) {
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), clickButton(page, sourceLabel)]);
+  await fileChooser.setFiles(file);
+  await page.getByRole('button', { name: /^Remove / }).waitFor();
+}
+
+function attachPhoto(page) {
+  return attachFile(page, 'Gallery', 'dev/seed/assets/inertiaChart.png');
+}
+
+async function openAndLeaveMaterials(page) {
+  for (const slug of ['equilibrium-problems', 'inertia-chart', 'rotation-notes']) {
+    await page.evaluate((href) => window.marigold.router.push(href), `/materials/batch-jee-${slug}`);
+    const viewer = page.locator('iframe, img[src^="blob:"]');
+    await viewer.waitFor();
+    await page.evaluate(() => window.marigold.router.back());
+    await viewer.waitFor({ state: 'detached' });
+  }
+}
+
+export const scenes = [
+  { name: 'materials-tab', ...student, path: TAB_PATH },
+  {
+    name: 'materials-subject',
+    ...student,
+    path: TAB_PATH,
+    async prepare(page) {
+      await page.getByRole('radio', { name: 'Physics' }).click();
+      await page.getByRole('heading', { name: 'Gravitation' }).waitFor();
+    },
+  },
+  { name: 'materials-teacher-tab', ...teacher, path: TAB_PATH },
+  {
+    name: 'materials-menu',
+    ...teacher,
+    path: TAB_PATH,
+    prepare: (page) => clickButton(page, 'Manage Rotational Motion notes'),
+  },
+  { name: 'materials-pdf', ...student, path: '/materials/batch-jee-rotation-notes', prepare: waitForPdfPage },
+  { name: 'materials-image', ...student, path: '/materials/batch-jee-inertia-chart' },
+  { name: 'materials-note', ...student, path: '/materials/batch-jee-mole-formulas' },
+  { name: 'materials-video', ...student, path: '/materials/batch-jee-torque-video' },
+  { name: 'materials-form', ...teacher, path: FORM_PATH },
+  { name: 'materials-edit-form', ...teacher, path: '/material-form?materialId=batch-jee-rotation-notes' },
+  {
+    name: 'materials-camera-denied',
+    ...teacher,
+    path: FORM_PATH,
+    outcomes: { camera: 'denied' },
+    async prepare(page) {
+      await attachPhoto(page);
+      await clickButton(page, 'Camera');
+    },
+  },
+  {
+    name: 'materials-crop',
+    ...teacher,
+    path: FORM_PATH,
+    async prepare(page) {
+      await attachPhoto(page);
+      await clickButton(page, 'Crop Photo 1');
+    },
+  },
+  {
+    name: 'materials-corrupt-pdf',
+    ...teacher,
+    path: FORM_PATH,
+    async prepare(page) {
+      await attachFile(page, 'Document', {
+        name: 'Scan.pdf',
+        mimeType: 'application/pdf',
+        buffer: Buffer.from('text'),
+      });
+      await clickButton(page, /^PDF 1/);
+      await page.getByText('This PDF is damaged').waitFor();
+    },
+  },
+  { name: 'materials-downloads-empty', ...student, path: '/downloads' },
+  { name: 'materials-downloads', ...student, path: '/downloads', prepare: openAndLeaveMaterials },
+];

@@ -1,0 +1,120 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { parseMediaPath } from '../../../functions/domain/mediaPaths.js';
+import {
+  Card,
+  Notice,
+  QueryView,
+  RowGroup,
+  Screen,
+  ScrollBody,
+  Skeleton,
+  SkeletonBlock,
+  Text,
+} from '../../components/index.js';
+import { spacing } from '../../constants/theme.js';
+import { useIsOffline } from '../../services/connectivity.js';
+import { isNetworkError } from '../../services/errors.js';
+import { FileViewer, useSavedFiles } from '../media/index.js';
+import { MaterialDetails } from './MaterialDetails.js';
+import { useMaterial } from './queries.js';
+import { useSeenMarker } from './seenVersions.js';
+import { getSaveOptions, useSavedCopy } from './useSavedCopy.js';
+import { VideoMaterial } from './VideoMaterial.js';
+
+function SavedCopy({ savedCopy: { path, title, size } }) {
+  return parseMediaPath(path).kind === 'video' ? (
+    <VideoMaterial saveOptions={{ path }} size={size} />
+  ) : (
+    <FileViewer path={path} title={title} />
+  );
+}
+
+function MaterialContent({ material, savedCopy }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const isAvailable = material.kind === 'note' || savedCopy?.path === material.mediaUrl || !isOffline;
+  useSeenMarker(material, isAvailable);
+
+  if (!isAvailable && savedCopy) {
+    return (
+      <>
+        <View style={styles.notice}>
+          <Notice icon="history" message={t('materials.olderCopyNotice')} />
+        </View>
+        <SavedCopy savedCopy={savedCopy} />
+      </>
+    );
+  }
+
+  const details = (
+    <RowGroup>
+      <MaterialDetails material={material} />
+    </RowGroup>
+  );
+  if (material.kind === 'note') {
+    return (
+      <ScrollBody>
+        <Card>
+          <Text variant="question" selectable>
+            {material.text}
+          </Text>
+        </Card>
+        {details}
+      </ScrollBody>
+    );
+  }
+  if (material.kind === 'video') {
+    return (
+      <VideoMaterial saveOptions={getSaveOptions(material)} size={material.size}>
+        {details}
+      </VideoMaterial>
+    );
+  }
+  return <FileViewer {...getSaveOptions(material)} />;
+}
+
+export function MaterialScreen() {
+  const { t } = useTranslation();
+  const { materialId } = useLocalSearchParams();
+  const materialQuery = useMaterial(materialId);
+  const savedCopy = useSavedCopy(materialId);
+  const { removeFile } = useSavedFiles();
+  const material = materialQuery.data;
+
+  // The file of a deleted material, or of one that has become a note, can no longer be opened.
+  const obsoletePath = material === null || material?.kind === 'note' ? savedCopy?.path : undefined;
+  useEffect(() => {
+    if (obsoletePath) {
+      removeFile(obsoletePath);
+    }
+  }, [obsoletePath, removeFile]);
+
+  const skeleton = (
+    <Skeleton>
+      <SkeletonBlock height={460} />
+    </Skeleton>
+  );
+  return (
+    <Screen
+      isPlain
+      hasOfflineBanner={false}
+      title={material?.title ?? savedCopy?.title ?? t('materials.title')}
+      subtitle={material && `${material.subject} · ${material.chapter}`}
+    >
+      {savedCopy && isNetworkError(materialQuery.error) ? (
+        <SavedCopy savedCopy={savedCopy} />
+      ) : (
+        <QueryView query={materialQuery} skeleton={skeleton}>
+          {() => <MaterialContent material={material} savedCopy={savedCopy} />}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});
