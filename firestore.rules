@@ -429,6 +429,8 @@ service cloud.firestore {
     // Tests
 
     match /tests/{testId} {
+      // The editor subscribes to the test of a draft that is not published yet.
+      allow get: if resource == null && hasRole('teacher');
       allow read: if isAdmin()
         || isBatchTeacher(resource.data.batchId)
         || (resource.data.published == true && isActiveStudent(resource.data.batchId));

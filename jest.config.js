@@ -24,7 +24,7 @@ function createProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['<rootDir>/src/**/*.test.js', '<rootDir>/test/{acceptance,app}/**/*.test.js'],
     resolver: '<rootDir>/test/support/app/resolver.cjs',
-    transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions] },
+    transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions], '\\.mjs$': ['babel-jest', babelOptions] },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
     setupFiles: ['<rootDir>/test/support/app/nativeModuleMocks.js'],
     setupFilesAfterEnv: ['<rootDir>/test/support/app/setup.js'],

@@ -1,5 +1,6 @@
 import { HttpsError } from 'firebase-functions/v2/https';
 import { joinIds } from '../domain/ids.js';
+import { isSessionRevoked } from '../domain/sessions.js';
 import { getDocument, getRequiredDocument } from './documents.js';
 
 export function createPermissionError(message, reason = 'permission-denied') {
@@ -14,6 +15,9 @@ export async function loadCaller(db, token) {
   const user = await getDocument(db, 'users', token.uid);
   if (!user || user.deletionRequestedAt) {
     throw createPermissionError(`User ${token.uid} has no visible profile`);
+  }
+  if (isSessionRevoked(token, user)) {
+    throw createPermissionError(`The session of user ${user.id} started before sessionsRevokedAt`);
   }
   if (user.role !== token.role) {
     throw createPermissionError(`Role claim (${token.role}) differs from the role of user ${user.id} (${user.role})`);

@@ -1,10 +1,15 @@
-import { onDocumentWritten } from 'firebase-functions/v2/firestore';
+import { onDocumentUpdated, onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { onCall, onRequest } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { FUNCTIONS_REGION as region } from '../domain/region.js';
 import { loadCaller } from './authorization.js';
 import { createContext } from './context.js';
 import { readSnapshot } from './documents.js';
+
+const TRIGGER_OPTIONS = { region, retry: true, timeoutSeconds: 540 };
+
+/** The handler of every scheduled job that has been defined. */
+export const jobHandlers = [];
 
 // Google's front end appends the peer address. Earlier entries of the header are client-controlled.
 function getIpAddress(httpRequest) {
@@ -37,17 +42,26 @@ export function defineWebhook(handler) {
   });
 }
 
+function createChangeListener(handler) {
+  return ({ data, params }) =>
+    handler(createContext(), { before: readSnapshot(data.before), after: readSnapshot(data.after), params });
+}
+
 /**
  * `handler(context, { before, after, params })` runs after each write, possibly twice, and again after a failure.
  * `before` is null for a creation and `after` is null for a deletion.
  */
 export function defineTrigger(documentPath, handler) {
-  return onDocumentWritten({ region, document: documentPath, retry: true }, ({ data, params }) =>
-    handler(createContext(), { before: readSnapshot(data.before), after: readSnapshot(data.after), params }),
-  );
+  return onDocumentWritten({ ...TRIGGER_OPTIONS, document: documentPath }, createChangeListener(handler));
+}
+
+/** Like `defineTrigger`, for updates only. A bulk creation then costs no invocations. */
+export function defineUpdateTrigger(documentPath, handler) {
+  return onDocumentUpdated({ ...TRIGGER_OPTIONS, document: documentPath }, createChangeListener(handler));
 }
 
 /** `handler(context)` must be idempotent and correct at any frequency. */
 export function defineJob(schedule, handler) {
+  jobHandlers.push(handler);
   return onSchedule({ region, schedule, timeoutSeconds: 540 }, () => handler(createContext()));
 }

@@ -12,7 +12,19 @@ import { Touchable } from './Touchable.js';
  * A row with an icon tile or a `leading` element. A tappable row ends in `trailing`, by default a chevron.
  * `action` is a separate control next to the tappable area.
  */
-export function ListRow({ title, subtitle, icon, tone, leading, trailing, action, titleColor, onPress, label }) {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  action,
+  titleColor,
+  subtitleLineCount = 3,
+  onPress,
+  label,
+}) {
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
@@ -21,7 +33,7 @@ export function ListRow({ title, subtitle, icon, tone, leading, trailing, action
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={3}>
+          <Text variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}

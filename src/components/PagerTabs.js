@@ -10,18 +10,21 @@ import { Touchable } from './Touchable.js';
 
 const TAB_SCROLL_MARGIN = 96;
 
-/** Swipeable pages under a tab strip. `tabs` is `[{ key, label, icon, count, content }]`. A page mounts on its first visit. */
-export function PagerTabs({ tabs, initialKey }) {
+/**
+ * Swipeable pages under a tab strip. `tabs` is `[{ key, label, icon, count, content }]`. A page mounts on its first visit.
+ * It opens at `requestedKey`, follows later changes of it, and calls `onChange(key)` when the page changes.
+ */
+export function PagerTabs({ tabs, requestedKey, onChange }) {
   const { PagerView } = useServices();
   const { colors } = useTheme();
   const pagerRef = useRef(null);
   const stripRef = useRef(null);
-  const [initialIndex] = useState(() =>
-    Math.max(
-      0,
-      tabs.findIndex(({ key }) => key === initialKey),
-    ),
+  const requestedIndex = Math.max(
+    0,
+    tabs.findIndex(({ key }) => key === requestedKey),
   );
+  const [initialIndex] = useState(requestedIndex);
+  const appliedIndexRef = useRef(requestedIndex);
   const [activeIndex, setActiveIndex] = useState(initialIndex);
   const [visitedIndexes, setVisitedIndexes] = useState([initialIndex]);
   const [tabOffsets, setTabOffsets] = useState({});
@@ -31,7 +34,17 @@ export function PagerTabs({ tabs, initialKey }) {
     stripRef.current.scrollTo({ x: Math.max(0, activeTabOffset - TAB_SCROLL_MARGIN) });
   }, [activeTabOffset]);
 
+  useEffect(() => {
+    if (appliedIndexRef.current !== requestedIndex) {
+      appliedIndexRef.current = requestedIndex;
+      pagerRef.current.setPage(requestedIndex);
+    }
+  }, [requestedIndex]);
+
   function activateTab(tabIndex) {
+    if (tabIndex !== activeIndex) {
+      onChange?.(tabs[tabIndex].key);
+    }
     setActiveIndex(tabIndex);
     setVisitedIndexes((indexes) => (indexes.includes(tabIndex) ? indexes : [...indexes, tabIndex]));
   }

@@ -31,7 +31,7 @@ function Handle({ indicatorStyle }) {
   return <View style={[styles.handle, indicatorStyle]} />;
 }
 
-function OpenSheet({ title, onClose, children }) {
+function OpenSheet({ title, label = title, onClose, children }) {
   const { backButton } = useServices();
   const { colors, isDark } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
@@ -71,7 +71,7 @@ function OpenSheet({ title, onClose, children }) {
         <View
           role="dialog"
           aria-modal
-          aria-label={title}
+          aria-label={label}
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: bottom + spacing.lg }]}
         >

@@ -27,6 +27,7 @@ export const ROLE_TABS = {
 };
 
 const announcementsLink = { href: '/announcements', labelKey: 'navigation.announcements', icon: 'bullhorn' };
+const downloadsLink = { href: '/downloads', labelKey: 'navigation.downloads', icon: 'download' };
 const profileLink = { href: '/profile', labelKey: 'navigation.profile', icon: 'account-circle' };
 
 export const ROLE_DRAWER_LINKS = {
@@ -34,10 +35,15 @@ export const ROLE_DRAWER_LINKS = {
     { href: '/assignments', labelKey: 'navigation.assignments', icon: 'file-document-edit' },
     announcementsLink,
     { href: '/fees', labelKey: 'navigation.fees', icon: 'wallet' },
-    { href: '/downloads', labelKey: 'navigation.downloads', icon: 'download' },
+    downloadsLink,
     profileLink,
   ],
   parent: [{ href: '/link-child', labelKey: 'navigation.linkChild', icon: 'account-plus' }, profileLink],
-  teacher: [{ href: '/my-batches', labelKey: 'navigation.batches', icon: 'school' }, announcementsLink, profileLink],
+  teacher: [
+    { href: '/my-batches', labelKey: 'navigation.batches', icon: 'school' },
+    announcementsLink,
+    downloadsLink,
+    profileLink,
+  ],
   admin: [{ href: '/institute-settings', labelKey: 'navigation.instituteSettings', icon: 'cog' }, profileLink],
 };

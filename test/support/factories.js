@@ -1,5 +1,6 @@
 // Each factory writes one document with a unique id and returns `{ id, ...fields }`.
 import { randomInt, randomUUID } from 'node:crypto';
+import { FieldValue } from 'firebase-admin/firestore';
 import { buildUserDocument } from '../../functions/domain/accounts.js';
 import { joinIds } from '../../functions/domain/ids.js';
 
@@ -72,7 +73,10 @@ export async function createEnrolledStudent(db, batch, { status, ...userFields }
   return student;
 }
 
-export function createParentLink(db, { parent, student, status = 'approved' }) {
+export async function createParentLink(db, { parent, student, status = 'approved' }) {
+  if (status === 'approved') {
+    await db.doc(`users/${parent.id}`).update({ wardIds: FieldValue.arrayUnion(student.id) });
+  }
   return createDocument(db, 'parentLinks', {
     id: joinIds(parent.id, student.id),
     parentId: parent.id,

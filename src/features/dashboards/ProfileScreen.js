@@ -2,8 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { HeroScreen } from '../../components/index.js';
 import { useUser } from '../../contexts/UserContext.js';
 import { AppearanceSection } from '../accounts/AppearanceSection.js';
+import { FamilySection } from '../accounts/dashboardParts.js';
 import { ProfileCard } from '../accounts/ProfileCard.js';
 import { SignOutButton } from '../accounts/SignOutButton.js';
+import { NotificationSettings } from '../notifications/NotificationSettings.js';
+import { LinkCodeSection } from '../parents/LinkCodeSection.js';
+import { PrivacySection } from '../privacy/dashboardParts.js';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
@@ -12,6 +16,10 @@ export function ProfileScreen() {
   return (
     <HeroScreen title={t('navigation.profile')} subtitle={t(`roles.${role}`)} hero={<ProfileCard />}>
       <AppearanceSection />
+      {role === 'student' ? <LinkCodeSection /> : null}
+      <FamilySection />
+      <NotificationSettings />
+      <PrivacySection />
       <SignOutButton />
     </HeroScreen>
   );

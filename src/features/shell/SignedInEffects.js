@@ -3,8 +3,16 @@ import { AppState } from 'react-native';
 import { useBackend } from '../../contexts/ServicesContext.js';
 import { useIsOffline } from '../../services/connectivity.js';
 import { synchronizeServerClock } from '../../services/serverClock.js';
+import { trackSignedInScreens } from '../../services/session.js';
 import { useLanguageSync } from '../accounts/queries.js';
+import { useTestDraftUploads } from '../exams/authoring/queries.js';
+import { SubmissionQueueSync } from '../exams/SubmissionQueueSync.js';
+import { PaymentHost } from '../fees/payment/PaymentHost.js';
 import { useInstituteSync } from '../institute/queries.js';
+import { SavedFilesSync } from '../media/SavedFilesSync.js';
+import { PushSync } from '../notifications/PushSync.js';
+import { useReviewUploads } from '../performance/notebook/queries.js';
+import { usePlaybackPositionSync } from '../recordings/playbackPositions.js';
 
 function useServerClockSync() {
   const backend = useBackend();
@@ -24,8 +32,19 @@ function useServerClockSync() {
 
 /** The background work that runs on every screen while a user is signed in. */
 export function SignedInEffects() {
+  useEffect(() => trackSignedInScreens(), []);
   useInstituteSync();
   useServerClockSync();
   useLanguageSync();
-  return null;
+  useTestDraftUploads();
+  useReviewUploads();
+  usePlaybackPositionSync();
+  return (
+    <>
+      <SubmissionQueueSync />
+      <PaymentHost />
+      <SavedFilesSync />
+      <PushSync />
+    </>
+  );
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { setOutcome } from '../../../dev/fakes/outcomes.js';
 
 const TAPPABLE_ROLE_PATTERN = /^(button|tab|radio|checkbox|link)$/;
@@ -20,6 +21,15 @@ export async function tapControl(name) {
 export async function typeText(label, text) {
   const inputs = await screen.findAllByLabelText(label);
   await dispatchEvent(inputs.at(-1), 'changeText', text);
+}
+
+/** Opens the date or time picker that has `label` and confirms the wall-clock fields of `date`. */
+export async function pickDate(label, date) {
+  await tapControl(label);
+  await dispatchEvent(screen.UNSAFE_getByType('NativeDateTimePicker'), 'change', { type: 'set' }, date);
+  if (Platform.OS === 'ios') {
+    await tapControl('Done');
+  }
 }
 
 export async function toggleSwitch(label) {

@@ -1,0 +1,27 @@
+export const scenes = [
+  { name: 'dashboards-student-home', userId: 'student-ananya', path: '/home' },
+  {
+    name: 'dashboards-student-drawer',
+    userId: 'student-ananya',
+    path: '/home',
+    prepare: (page) => page.getByRole('button', { name: 'Open menu' }).click(),
+  },
+  { name: 'dashboards-new-student-home', userId: 'student-neha', path: '/home' },
+  { name: 'dashboards-courses', userId: 'student-ananya', path: '/courses' },
+  { name: 'dashboards-locked-batch', userId: 'student-neha', path: '/batches/batch-jee' },
+  { name: 'dashboards-profile', userId: 'student-ananya', path: '/profile' },
+  {
+    name: 'dashboards-profile-long-name',
+    userId: 'student-venkata',
+    path: '/profile',
+    outcomes: { pushPermission: 'denied' },
+  },
+  { name: 'dashboards-teacher-today', userId: 'teacher-ravi', path: '/today' },
+  { name: 'dashboards-teacher-console', userId: 'teacher-ravi', path: '/console' },
+  { name: 'dashboards-admin-home', userId: 'admin-nisha', path: '/overview' },
+  { name: 'dashboards-admin-console', userId: 'admin-nisha', path: '/admin-console' },
+  { name: 'dashboards-admin-person', userId: 'admin-nisha', path: '/person/student-ananya' },
+  { name: 'dashboards-parent-home', userId: 'parent-lakshmi', path: '/ward' },
+  { name: 'dashboards-parent-fees', userId: 'parent-lakshmi', path: '/ward-fees' },
+  { name: 'dashboards-broken-link', userId: 'student-ananya', path: '/no-such-page' },
+];

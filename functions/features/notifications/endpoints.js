@@ -1,0 +1,26 @@
+import { defineCallable, defineJob, defineTrigger, defineUpdateTrigger } from '../../runtime/defineEndpoint.js';
+import * as classes from './events/classes.js';
+import * as coursework from './events/coursework.js';
+import * as exams from './events/exams.js';
+import * as fees from './events/fees.js';
+import * as institute from './events/institute.js';
+import * as parentLinks from './events/parentLinks.js';
+import * as pushTokens from './pushTokens.js';
+
+export const registerPushToken = defineCallable(pushTokens.registerPushToken);
+export const unregisterPushToken = defineCallable(pushTokens.unregisterPushToken);
+export const notifyUpcomingClasses = defineJob('every 1 minutes', classes.notifyUpcomingClasses);
+export const notifyOnLiveSession = defineTrigger('liveSessions/{id}', classes.notifyOnLiveSession);
+export const notifyOnRecording = defineTrigger('recordings/{id}', classes.notifyOnRecording);
+export const notifyOnAttendance = defineTrigger('attendance/{id}', classes.notifyOnAttendance);
+export const notifyOnMaterial = defineTrigger('materials/{id}', coursework.notifyOnMaterial);
+export const notifyOnAssignment = defineTrigger('assignments/{id}', coursework.notifyOnAssignment);
+export const notifyOnSubmission = defineUpdateTrigger('submissions/{id}', coursework.notifyOnSubmission);
+export const notifyOnDoubt = defineUpdateTrigger('doubts/{id}', coursework.notifyOnDoubt);
+export const notifyOnTest = defineTrigger('tests/{id}', exams.notifyOnTest);
+export const notifyOnTestResult = defineTrigger('testResults/{id}', exams.notifyOnTestResult);
+export const notifyOnInvoice = defineUpdateTrigger('invoices/{id}', fees.notifyOnInvoice);
+export const notifyOnBatch = defineTrigger('batches/{id}', institute.notifyOnBatch);
+export const notifyOnAnnouncement = defineTrigger('announcements/{id}', institute.notifyOnAnnouncement);
+export const notifyOnLinkRequest = defineUpdateTrigger('parentLinkRequests/{id}', parentLinks.notifyOnLinkRequest);
+export const notifyOnParentLink = defineUpdateTrigger('parentLinks/{id}', parentLinks.notifyOnParentLink);

@@ -1,0 +1,105 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import {
+  Avatar,
+  Card,
+  Divider,
+  HeaderButton,
+  ListRow,
+  Pill,
+  QueryView,
+  RowGroup,
+  Screen,
+  ScrollBody,
+  Text,
+} from '../../components/index.js';
+import { useUser } from '../../contexts/UserContext.js';
+import { useAction } from '../../hooks/useAction.js';
+import { requestConfirmation } from '../../services/confirmation.js';
+import { formatDateTime, formatTime, formatWeekdayDate } from '../../utils/formatDate.js';
+import { navigateBack } from '../../utils/navigation.js';
+import { useBatch } from '../courses/queries.js';
+import { AnnouncementTile, formatCountdown } from './AnnouncementRow.js';
+import { useAnnouncement, useAnnouncementActions } from './queries.js';
+
+function AuthorActions({ announcementId }) {
+  const { t } = useTranslation();
+  const deleteAction = useAction(useAnnouncementActions().deleteAnnouncement, {
+    successMessage: t('announcements.deleted'),
+  });
+
+  async function confirmDelete() {
+    const confirmation = {
+      title: t('announcements.deleteTitle'),
+      message: t('announcements.deleteMessage'),
+      confirmLabel: t('courses.deleteConfirm'),
+      isDestructive: true,
+    };
+    if (await requestConfirmation(confirmation)) {
+      navigateBack();
+      await deleteAction.run(announcementId);
+    }
+  }
+
+  return (
+    <>
+      <HeaderButton
+        icon="pencil-outline"
+        label={t('common.edit')}
+        onPress={() => router.push(`/announcement-form?announcementId=${announcementId}`)}
+      />
+      <HeaderButton icon="trash-can-outline" label={t('common.delete')} onPress={confirmDelete} />
+    </>
+  );
+}
+
+function AnnouncementDetails({ announcement }) {
+  const { title, body, eventAt, authorName, createdAt } = announcement;
+  return (
+    <ScrollBody>
+      <Card>
+        <Text variant="title" selectable>
+          {title}
+        </Text>
+        {body ? (
+          <Text variant="question" selectable>
+            {body}
+          </Text>
+        ) : null}
+        {eventAt ? <Divider /> : null}
+        {eventAt ? (
+          <ListRow
+            leading={<AnnouncementTile announcement={announcement} />}
+            title={formatWeekdayDate(eventAt)}
+            subtitle={formatTime(eventAt)}
+            trailing={<Pill label={formatCountdown(eventAt)} tone="accent" />}
+          />
+        ) : null}
+      </Card>
+      {authorName ? (
+        <RowGroup>
+          <ListRow leading={<Avatar name={authorName} />} title={authorName} subtitle={formatDateTime(createdAt)} />
+        </RowGroup>
+      ) : null}
+    </ScrollBody>
+  );
+}
+
+export function AnnouncementScreen() {
+  const { t } = useTranslation();
+  const { announcementId } = useLocalSearchParams();
+  const userId = useUser().id;
+  const announcementQuery = useAnnouncement(announcementId);
+  const announcement = announcementQuery.data;
+  const batchName = useBatch(announcement?.batchId).data?.name;
+
+  return (
+    <Screen
+      title={t(`announcements.kinds.${announcement?.kind ?? 'general'}`)}
+      subtitle={announcement && (announcement.batchId ? batchName : t('announcements.everyone'))}
+      actions={announcement?.authorId === userId ? <AuthorActions announcementId={announcementId} /> : null}
+    >
+      <QueryView query={announcementQuery}>{() => <AnnouncementDetails announcement={announcement} />}</QueryView>
+    </Screen>
+  );
+}

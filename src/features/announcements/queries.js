@@ -1,0 +1,69 @@
+import { deleteDoc, doc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
+import { EVERYONE } from '../../../functions/domain/announcements.js';
+import { splitIntoChunks } from '../../../functions/domain/arrays.js';
+import { useBackend } from '../../contexts/ServicesContext.js';
+import { useUser } from '../../contexts/UserContext.js';
+import { useDocument, usePagedCollection } from '../../hooks/queries.js';
+import { commitWrite } from '../../services/backend.js';
+
+const NEWEST_FIRST = [['createdAt', 'desc']];
+// A query may cause 10 rule lookups: one per batch for a member, and up to one per ward and batch for a parent.
+const AUDIENCES_PER_QUERY = { student: 8, teacher: 8, admin: 30, parent: 1 };
+
+/** The announcements for everyone and for the batches of `batchesQuery`, or only for `audience`. */
+export function useAnnouncements({ batchesQuery, audience, pageSize }) {
+  const { role } = useUser();
+  const audiences = audience ? [audience] : batchesQuery.data && [EVERYONE, ...batchesQuery.data.map(({ id }) => id)];
+  const sources =
+    audiences &&
+    splitIntoChunks(audiences, AUDIENCES_PER_QUERY[role]).map((chunk) => ({
+      path: 'announcements',
+      where: [['audience', 'in', chunk]],
+      orderBy: NEWEST_FIRST,
+    }));
+
+  const announcementsQuery = usePagedCollection(sources, pageSize);
+  return batchesQuery.error ? batchesQuery : announcementsQuery;
+}
+
+export function useAnnouncement(announcementId) {
+  return useDocument(announcementId && `announcements/${announcementId}`);
+}
+
+export function isAnnouncementUnread({ authorId, createdAt }, user, readAt = user.announcementsReadAt) {
+  return authorId !== user.id && createdAt > (readAt ?? user.createdAt);
+}
+
+export function useAnnouncementActions() {
+  const { db } = useBackend();
+  const user = useUser();
+
+  function createAnnouncement(id, audience, content) {
+    return setDoc(doc(db, 'announcements', id), {
+      ...content,
+      audience,
+      batchId: audience === EVERYONE ? null : audience,
+      authorId: user.id,
+      authorName: user.name,
+      createdAt: serverTimestamp(),
+      updatedAt: serverTimestamp(),
+    });
+  }
+
+  return {
+    /** Writes one document per audience. The ids derive from `idPrefix`, so a retry creates no duplicate. */
+    postAnnouncement(idPrefix, { audiences, ...content }) {
+      const distinctAudiences = audiences.includes(EVERYONE) ? [EVERYONE] : audiences;
+      return commitWrite(() =>
+        Promise.all(
+          distinctAudiences.map((audience) => createAnnouncement(`${idPrefix}-${audience}`, audience, content)),
+        ),
+      );
+    },
+    editAnnouncement: (id, { audiences, ...content }) =>
+      commitWrite(() =>
+        updateDoc(doc(db, 'announcements', id), { ...content, authorName: user.name, updatedAt: serverTimestamp() }),
+      ),
+    deleteAnnouncement: (id) => commitWrite(() => deleteDoc(doc(db, 'announcements', id))),
+  };
+}
