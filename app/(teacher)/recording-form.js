@@ -1,0 +1,1 @@
+export { RecordingFormScreen as default } from '../../src/features/recordings/RecordingFormScreen.js';

@@ -1,0 +1,31 @@
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const WAIT_TIMEOUT_MS = 60_000;
+const POLL_INTERVAL_MS = 100;
+
+/** Resolves to the first truthy result of `getResult`. */
+export async function waitUntil(description, getResult) {
+  const deadlineMs = Date.now() + WAIT_TIMEOUT_MS;
+  while (Date.now() < deadlineMs) {
+    const result = await getResult();
+    if (result) {
+      return result;
+    }
+    await sleep(POLL_INTERVAL_MS);
+  }
+  throw new Error(`Timed out after ${WAIT_TIMEOUT_MS} ms waiting for ${description}`);
+}
+
+/** Serves an Express application on a free loopback port. Resolves to `{ url, stop }`. */
+export async function listenOnLoopback(application) {
+  const server = application.listen(0, '127.0.0.1');
+  await once(server, 'listening');
+
+  async function stop() {
+    server.close();
+    server.closeAllConnections();
+    await once(server, 'close');
+  }
+  return { url: `http://127.0.0.1:${server.address().port}`, stop };
+}
