@@ -13,23 +13,18 @@ export function isImageRequired(text) {
   return [...text.trim()].length < MIN_TEXT_ONLY_DOUBT_LENGTH;
 }
 
-export const newDoubtSchema = v.pipe(
-  v.object({
+/** `imageCount` is the number of attached images, which the form does not hold. */
+export function createNewDoubtSchema(imageCount) {
+  return v.object({
     doubtId: idSchema,
     batchId: idSchema,
     subject: createTextSchema(MAX_SUBJECT_LENGTH),
-    text: createTextSchema(MAX_DOUBT_TEXT_LENGTH, 0),
-    imageCount: v.pipe(v.number(), v.maxValue(MAX_DOUBT_IMAGE_COUNT, 'validation.tooMany')),
-  }),
-  v.forward(
-    v.partialCheck(
-      [['text'], ['imageCount']],
-      ({ text, imageCount }) => imageCount > 0 || !isImageRequired(text),
-      'doubts.imageRequired',
+    text: v.pipe(
+      createTextSchema(MAX_DOUBT_TEXT_LENGTH, 0),
+      v.check((text) => imageCount > 0 || !isImageRequired(text), 'doubts.imageRequired'),
     ),
-    ['text'],
-  ),
-);
+  });
+}
 
 export const doubtIdSchema = v.object({ doubtId: idSchema });
 export const doubtAssigneeSchema = v.object({ doubtId: idSchema, teacherId: idSchema });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
+import { useIsOffline } from '../../services/connectivity.js';
 import { formatTime } from '../../utils/formatDate.js';
 import { Avatar } from '../Avatar.js';
 import { TextLink } from '../Button.js';
@@ -25,9 +26,25 @@ function DeliveryStatus({ status, createdAt }) {
   );
 }
 
+function FailureActions({ onRetry, onDiscard }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  return (
+    <Row gap="lg" justify="flex-end">
+      {isOffline ? (
+        <Text variant="caption" color="textSecondary">
+          {t('common.waitingForConnection')}
+        </Text>
+      ) : (
+        <TextLink label={t('thread.sendAgain')} icon="refresh" onPress={onRetry} />
+      )}
+      {onDiscard ? <TextLink label={t('common.delete')} color="textSecondary" onPress={onDiscard} /> : null}
+    </Row>
+  );
+}
+
 /** `status` is 'sent', 'sending' or 'failed'. `children`, such as images, render above the text at full width. */
 export function MessageBubble({ isOwn, authorName, text, createdAt, status = 'sent', onRetry, onDiscard, children }) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const hasAuthor = !isOwn && Boolean(authorName);
   const surfaceStyle = isOwn
@@ -55,12 +72,7 @@ export function MessageBubble({ isOwn, authorName, text, createdAt, status = 'se
           </Column>
         </View>
       </Row>
-      {status === 'failed' ? (
-        <Row gap="lg" justify="flex-end">
-          {onDiscard ? <TextLink label={t('common.delete')} color="textSecondary" onPress={onDiscard} /> : null}
-          <TextLink label={t('thread.sendAgain')} icon="refresh" onPress={onRetry} />
-        </Row>
-      ) : null}
+      {status === 'failed' ? <FailureActions onRetry={onRetry} onDiscard={onDiscard} /> : null}
     </View>
   );
 }

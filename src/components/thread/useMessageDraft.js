@@ -1,26 +1,32 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useUser } from '../../contexts/UserContext.js';
 import { getSessionStorage } from '../../services/storage.js';
 
-/** Returns `[text, setText]`. The text is stored under `threadKey` on every change and restored on mount. */
+/**
+ * Returns `[text, setText]`, like `useState`. The text is stored under `threadKey` and restored on mount.
+ * `setText` also updates the stored text after unmount, for a send that completes once the user has left.
+ */
 export function useMessageDraft(threadKey) {
   const userId = useUser().id;
   const storageKey = `messageDraft:${threadKey}`;
-  // The text is null until the stored draft is read or the user types.
-  const [text, setText] = useState(null);
+  const latestTextRef = useRef('');
+  const [text, setRenderedText] = useState('');
 
   useEffect(() => {
-    getSessionStorage(userId)
-      .getItem(storageKey)
-      .then((storedText) => setText((typedText) => typedText ?? storedText), console.warn);
+    function restoreText(storedText) {
+      latestTextRef.current ||= storedText ?? '';
+      setRenderedText(latestTextRef.current);
+    }
+    getSessionStorage(userId).getItem(storageKey).then(restoreText, console.warn);
   }, [userId, storageKey]);
 
-  useEffect(() => {
-    if (text !== null) {
-      const storage = getSessionStorage(userId);
-      (text ? storage.setItem(storageKey, text) : storage.removeItem(storageKey)).catch(console.warn);
-    }
-  }, [userId, storageKey, text]);
+  function setText(textOrUpdater) {
+    const nextText = typeof textOrUpdater === 'function' ? textOrUpdater(latestTextRef.current) : textOrUpdater;
+    const storage = getSessionStorage(userId);
+    latestTextRef.current = nextText;
+    setRenderedText(nextText);
+    (nextText ? storage.setItem(storageKey, nextText) : storage.removeItem(storageKey)).catch(console.warn);
+  }
 
-  return [text ?? '', setText];
+  return [text, setText];
 }

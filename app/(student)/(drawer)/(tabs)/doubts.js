@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../../src/features/shell/ErrorScreens.js';
+export { DoubtListScreen as default } from '../../../../src/features/doubts/DoubtListScreen.js';

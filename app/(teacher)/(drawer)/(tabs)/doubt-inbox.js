@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../../src/features/shell/ErrorScreens.js';
+export { DoubtInboxScreen as default } from '../../../../src/features/doubts/DoubtInboxScreen.js';

@@ -1,0 +1,1 @@
+export { OverdueDoubtsScreen as default } from '../../src/features/doubts/OverdueDoubtsScreen.js';

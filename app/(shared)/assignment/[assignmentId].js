@@ -1,0 +1,1 @@
+export { AssignmentScreen as default } from '../../../src/features/assignments/AssignmentScreen.js';

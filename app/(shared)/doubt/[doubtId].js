@@ -1,0 +1,1 @@
+export { DoubtScreen as default } from '../../../src/features/doubts/thread/DoubtScreen.js';

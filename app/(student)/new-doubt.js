@@ -1,0 +1,1 @@
+export { NewDoubtScreen as default } from '../../src/features/doubts/NewDoubtScreen.js';

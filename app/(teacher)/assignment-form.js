@@ -1,0 +1,1 @@
+export { AssignmentFormScreen as default } from '../../src/features/assignments/staff/AssignmentFormScreen.js';

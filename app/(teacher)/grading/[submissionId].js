@@ -1,0 +1,1 @@
+export { GradingScreen as default } from '../../../src/features/assignments/staff/GradingScreen.js';

@@ -1,0 +1,1 @@
+export { GradingQueueScreen as default } from '../../../src/features/assignments/staff/GradingQueueScreen.js';
