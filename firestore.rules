@@ -94,7 +94,8 @@ service cloud.firestore {
     // Revoking refresh tokens leaves an ID token valid for up to an hour. See functions/domain/sessions.js.
     function isCurrentSession(user) {
       return user.get('sessionsRevokedAt', null) == null
-        || request.auth.token.get('signedInAtMs', request.auth.token.auth_time * 1000) > user.sessionsRevokedAt.toMillis();
+        || request.auth.token.get('lastRevocationMs', request.auth.token.auth_time * 1000)
+          >= user.sessionsRevokedAt.toMillis();
     }
 
     match /users/{userId} {

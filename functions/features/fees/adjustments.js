@@ -1,0 +1,96 @@
+import { listDueInvoices, sumAmounts } from '../../domain/fees.js';
+import { discountSchema, manualPaymentSchema, refundSchema } from '../../domain/feeSchemas.js';
+import { formatAmount } from '../../domain/money.js';
+import { assertRole } from '../../runtime/authorization.js';
+import { getRequiredDocument } from '../../runtime/documents.js';
+import { parseInput } from '../../runtime/input.js';
+import { auditMoneyChange } from './audit.js';
+import { createPreconditionError, createReferenceUsedError, getOpenInvoice } from './guards.js';
+import { allocateDiscount, findInvoice, listBatchInvoices } from './ledger.js';
+import { updateLedger } from './ledgerStore.js';
+import { getPaymentEvent, settleInvoice } from './settlement.js';
+
+function assertAmountWithinLimit(amount, maxAmount, currency) {
+  if (amount > maxAmount) {
+    throw createPreconditionError('amount-above-limit', `amount (${amount}) exceeds maxAmount (${maxAmount})`, {
+      limit: formatAmount(maxAmount, currency),
+    });
+  }
+}
+
+/** Records money that the institute received outside the app. */
+export async function recordPayment(context, input) {
+  const { db, caller } = context;
+  const { requestId, invoiceId, method, amount, reference } = parseInput(manualPaymentSchema, input);
+  assertRole(caller, 'admin');
+  const { studentId, currency } = await getRequiredDocument(db, 'invoices', invoiceId);
+  const paymentKey = reference
+    ? { source: 'reference', paymentId: reference, reference }
+    : { source: 'manual', paymentId: requestId, reference: null };
+
+  await updateLedger(db, studentId, async (ledger, transaction) => {
+    const event = await getPaymentEvent(db, paymentKey, transaction);
+    if (event?.requestId === requestId) {
+      return;
+    }
+    if (event) {
+      throw createReferenceUsedError(event);
+    }
+    const invoice = getOpenInvoice(ledger, invoiceId);
+
+    const payment = { ...paymentKey, requestId, invoiceId, studentId, method, amount, currency };
+    await settleInvoice(context, transaction, ledger, payment);
+    auditMoneyChange(transaction, context, 'paymentRecorded', invoice, { amount, method });
+  });
+}
+
+/** Reduces what the student owes in one batch. A discount of the whole due amount is a waiver. */
+export async function grantDiscount(context, input) {
+  const { requestId, batchId, studentId, amount } = parseInput(discountSchema, input);
+  assertRole(context.caller, 'admin');
+
+  await updateLedger(context.db, studentId, (ledger, transaction) => {
+    if (ledger.invoices.some(({ discountRequestIds }) => discountRequestIds?.includes(requestId))) {
+      return;
+    }
+    const dueInvoices = listDueInvoices(listBatchInvoices(ledger, batchId));
+    const lastInvoice = dueInvoices.at(-1);
+    if (!lastInvoice) {
+      throw createPreconditionError('nothing-due', `Student ${studentId} has no due invoice in batch ${batchId}`);
+    }
+    const dueAmount = sumAmounts(dueInvoices);
+    assertAmountWithinLimit(amount, dueAmount, lastInvoice.currency);
+
+    allocateDiscount(ledger, batchId, amount, context.now);
+    lastInvoice.discountRequestIds = [...(lastInvoice.discountRequestIds ?? []), requestId];
+    const action = amount === dueAmount ? 'feeWaived' : 'discountGranted';
+    auditMoneyChange(transaction, context, action, lastInvoice, { amount });
+  });
+}
+
+/** Records that the institute returned `amount`. The status `refunded` is final, and the enrolment is unchanged. */
+export async function recordRefund(context, input) {
+  const { db, caller, now } = context;
+  const { invoiceId, amount } = parseInput(refundSchema, input);
+  assertRole(caller, 'admin');
+  const { studentId } = await getRequiredDocument(db, 'invoices', invoiceId);
+
+  await updateLedger(db, studentId, (ledger, transaction) => {
+    const invoice = findInvoice(ledger, invoiceId);
+    if (invoice?.status === 'refunded' && invoice.refundedAmount === amount) {
+      return;
+    }
+    if (invoice?.status !== 'paid') {
+      throw createPreconditionError('invoice-not-paid', `Invoice ${invoiceId} has status ${invoice?.status}`);
+    }
+    assertAmountWithinLimit(amount, invoice.amount, invoice.currency);
+
+    Object.assign(invoice, {
+      status: 'refunded',
+      refundedAmount: amount,
+      refundedAt: now,
+      collectedAmount: Math.max(0, invoice.collectedAmount - amount),
+    });
+    auditMoneyChange(transaction, context, 'refundRecorded', invoice, { amount });
+  });
+}

@@ -1,0 +1,26 @@
+import { defineCallable, defineJob, defineWebhook } from '../../runtime/defineEndpoint.js';
+import * as adjustments from './adjustments.js';
+import * as enrolments from './enrolments.js';
+import * as feePlans from './feePlans.js';
+import * as onlinePayments from './onlinePayments.js';
+import * as paymentReviews from './paymentReviews.js';
+import * as reminders from './reminders.js';
+import * as upiClaims from './upiClaims.js';
+
+export const enrolStudent = defineCallable(enrolments.enrolStudent);
+export const cancelEnrolment = defineCallable(enrolments.cancelEnrolment);
+export const setEnrolmentStatus = defineCallable(enrolments.setEnrolmentStatus);
+export const transferEnrolment = defineCallable(enrolments.transferEnrolment);
+export const saveFeePlan = defineCallable(feePlans.saveFeePlan);
+export const getCheckoutStatus = defineCallable(onlinePayments.getCheckoutStatus);
+export const createOrder = defineCallable(onlinePayments.createOrder);
+export const confirmPayment = defineCallable(onlinePayments.confirmPayment);
+export const receivePaymentWebhook = defineWebhook(onlinePayments.receivePaymentWebhook);
+export const submitUpiClaim = defineCallable(upiClaims.submitUpiClaim);
+export const confirmUpiClaim = defineCallable(upiClaims.confirmUpiClaim);
+export const rejectUpiClaim = defineCallable(upiClaims.rejectUpiClaim);
+export const resolveUnmatchedPayment = defineCallable(paymentReviews.resolveUnmatchedPayment);
+export const recordPayment = defineCallable(adjustments.recordPayment);
+export const grantDiscount = defineCallable(adjustments.grantDiscount);
+export const recordRefund = defineCallable(adjustments.recordRefund);
+export const markFeeReminders = defineJob('every 60 minutes', reminders.markFeeReminders);

@@ -1,0 +1,36 @@
+import { collection, getDocs, query, where } from 'firebase/firestore';
+import { testAccess } from '../support/rules.js';
+import { testServerOwnedDocument } from '../support/serverOwnedRules.js';
+
+const INVOICE_READERS = ['student', 'suspendedStudent', 'linkedParent', 'admin'];
+
+testServerOwnedDocument('an invoice', {
+  readers: INVOICE_READERS,
+  buildDocument: ({ batch, student }) => ({
+    path: 'invoices/invoice',
+    fields: { batchId: batch.id, studentId: student.id, status: 'paid' },
+  }),
+});
+
+testAccess("listing a student's invoices", {
+  allowed: INVOICE_READERS,
+  request: (clientDb, { student }) =>
+    getDocs(query(collection(clientDb, 'invoices'), where('studentId', '==', student.id))),
+});
+
+testServerOwnedDocument('a payment review', {
+  readers: ['admin'],
+  buildDocument: ({ student }) => ({ path: 'paymentReviews/review', fields: { studentId: student.id } }),
+});
+
+for (const [description, path] of [
+  ['a payment order', 'paymentOrders/order'],
+  ['a payment event', 'paymentEvents/event'],
+  ['the receipt counter', 'counters/receipts'],
+]) {
+  testServerOwnedDocument(description, {
+    readers: [],
+    listers: [],
+    buildDocument: ({ student }) => ({ path, fields: { studentId: student.id } }),
+  });
+}
