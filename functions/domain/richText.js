@@ -1,5 +1,6 @@
 // An escaped dollar sign, $$…$$, \[…\], \(…\) or $…$. A closing $ before a digit is a price, as in "$5 and $10".
-const TOKEN_PATTERN = /\\\$|\$\$([^$]+)\$\$|\\\[([\s\S]+?)\\\]|\\\((.+?)\\\)|\$((?:\\.|[^$\\\n])+)\$(?!\d)/g;
+const TOKEN_PATTERN =
+  /\\\$|\$\$([^$]+)\$\$|\\\[((?:(?!\\\[)[\s\S]){1,2000}?)\\\]|\\\(((?:(?!\\\().){1,2000}?)\\\)|\$((?:\\.|[^$\\\n]){1,2000})\$(?!\d)/g;
 
 function getLatex([, dollarDisplay, bracketDisplay, parenthesisInline, dollarInline]) {
   const displayLatex = (dollarDisplay ?? bracketDisplay)?.trim();

@@ -8,7 +8,7 @@ export const MAX_IMPORT_BYTES = 2 * 1024 * 1024;
 export const MAX_QUESTION_TEXT_LENGTH = 4000;
 export const MAX_FORMULAS_PER_REQUEST = 60;
 export const MIN_OPTION_COUNT = 2;
-export const OPTION_LETTERS = ['A', 'B', 'C', 'D', 'E', 'F'];
+export const MAX_OPTION_COUNT = 6;
 export const DEFAULT_SOLUTIONS_DELAY_MIN = 30;
 
 const MAX_DURATION_MIN = 360;
@@ -68,7 +68,10 @@ function createQuestionSchema({ isTextRequired }) {
       type: v.picklist(['mcq', 'numeric']),
       text: createTextSchema(MAX_QUESTION_TEXT_LENGTH, 0),
       imageUrl: v.nullable(filePathSchema),
-      options: v.pipe(v.array(createTextSchema(1000, isTextRequired ? 1 : 0)), v.maxLength(OPTION_LETTERS.length)),
+      options: v.pipe(
+        v.array(createTextSchema(1000, isTextRequired ? 1 : 0)),
+        v.maxLength(MAX_OPTION_COUNT, 'validation.tooMany'),
+      ),
       allowMultiple: v.boolean(),
       correct: createTextSchema(40, 0),
       marks: marksSchema,

@@ -15,7 +15,12 @@ function buildRefusal(error) {
   }
   const details =
     error.details.reason === 'spreadsheet-too-many-rows' ? { reason: 'too-many-questions' } : error.details;
-  return { questions: [], errors: [{ ...details, lineNumber: details.rowNumber ?? null }], skippedTexts: [] };
+  return {
+    questions: [],
+    errors: [{ ...details, lineNumber: details.rowNumber ?? null }],
+    skippedTexts: [],
+    isRefused: true,
+  };
 }
 
 /**

@@ -73,7 +73,7 @@ function rewriteDisplayName(db, rankingPath, studentId) {
 
 /** Rewrites a student's `displayName` in every ranking after a rename, or after the name or account is hidden or restored. */
 export async function propagateLeaderboardName({ db }, { before, after }) {
-  if (!before || !after || getLeaderboardName(before) === getLeaderboardName(after)) {
+  if (getLeaderboardName(before) === getLeaderboardName(after)) {
     return;
   }
   const attempts = await listDocuments(

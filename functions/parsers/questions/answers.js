@@ -7,7 +7,7 @@ export const DIGIT_ALPHABET = '12345678';
 export const ALPHABETS = [LETTER_ALPHABET, DIGIT_ALPHABET, 'कखगघङ', 'अबसद'];
 
 const DEVANAGARI_DIGITS = '०१२३४५६७८९';
-const MAX_NUMERIC_KEY_LENGTH = 40;
+const MAX_NUMBER_LENGTH = 40;
 const RANGE_PATTERN = /^([+-]?\d*\.?\d+)\s*(?:\.\.|…|to|से|-)\s*([+-]?\d*\.?\d+)$/i;
 const LABEL_SEPARATOR_PATTERN = /\band\b|\boptions?\b|और|विकल्प|[\s,;&()[\]]|\.(?!\d)/;
 const LABELLED_TEXT_PATTERN = /^[([]?(\S)[)\].]\s*(.+)$/;
@@ -15,6 +15,11 @@ const LABELLED_TEXT_PATTERN = /^[([]?(\S)[)\].]\s*(.+)$/;
 /** Converts Devanagari digits, and the dashes that stand for a minus sign, to ASCII. */
 export function normalizeNumerals(text) {
   return text.replace(/[०-९]/g, (digit) => DEVANAGARI_DIGITS.indexOf(digit)).replace(/[−–—]/g, '-');
+}
+
+/** `parseDecimal` backtracks quadratically on a long run of digits, so the length is checked first. */
+export function parseShortDecimal(text) {
+  return text.length <= MAX_NUMBER_LENGTH ? parseDecimal(normalizeNumerals(text)) : null;
 }
 
 /** Returns `{ alphabet, optionIndex }` for a one-character label, or null. */
@@ -26,8 +31,7 @@ export function parseOptionLabel(label) {
 
 function parseNumericAnswer(answerText) {
   const text = normalizeNumerals(answerText).replace(/^\((.*)\)$/, '$1');
-  const correct =
-    text.length <= MAX_NUMERIC_KEY_LENGTH && text.replace(RANGE_PATTERN, '$1..$2').replace(/^\+|\.$/g, '');
+  const correct = text.length <= MAX_NUMBER_LENGTH && text.replace(RANGE_PATTERN, '$1..$2').replace(/^\+|\.$/g, '');
   return correct && parseNumericRange(correct) ? { correct } : { reason: 'unreadable-number' };
 }
 
@@ -40,7 +44,7 @@ function parseLabels(answerText) {
 }
 
 function isSameValue(firstText, secondText) {
-  const normalizeValue = (text) => parseDecimal(text) ?? text.toLowerCase().replace(/\s+|\.$/g, '');
+  const normalizeValue = (text) => parseShortDecimal(text) ?? text.toLowerCase().replace(/\s+|\.$/g, '');
   return normalizeValue(firstText) === normalizeValue(secondText);
 }
 

@@ -1,7 +1,7 @@
 // A block is the lines of one question, or of other text between questions:
 // `{ questionNumber, style, section, bodyLines, fields: [{ fieldName, lines }], innerNumber, hasOptions }`.
 // `innerNumber` is the number of the last item of an open list inside the body or the solution.
-import { startsWithOptionMarker } from './options.js';
+import { countFollowingOptions, startsWithOptionMarker } from './options.js';
 
 const USUAL_OPTION_COUNT = 4;
 const LOOKAHEAD_LINE_COUNT = 40;
@@ -51,7 +51,9 @@ function canContinue(block) {
 function appendLine(block, line) {
   (block.fields.at(-1)?.lines ?? block.bodyLines).push(line);
   if (line.kind === 'number') {
-    Object.assign(block, { innerNumber: line.number, hasOptions: false });
+    // One line can hold several numbered options.
+    block.innerNumber = line.number + countFollowingOptions(line.text);
+    block.hasOptions = false;
   } else if (startsWithOptionMarker(line.text)) {
     block.hasOptions = true;
   }

@@ -2,7 +2,6 @@
 // allowMultiple, marks, negative, marksPerCorrectOption, section, topic, solution, fault }`, with numbers still as text.
 // `answers` is `[{ text, lineNumber }]`. A fault is `{ reason, lineNumber, excerpt }`.
 import * as v from 'valibot';
-import { parseDecimal } from '../../domain/scoring.js';
 import {
   marksSchema,
   MAX_QUESTION_COUNT,
@@ -10,7 +9,7 @@ import {
   QUESTION_DEFAULTS,
   QUESTION_SCHEMAS,
 } from '../../domain/testAuthoring.js';
-import { normalizeNumerals, parseAnswer } from './answers.js';
+import { parseAnswer, parseShortDecimal } from './answers.js';
 
 const MAX_EXCERPT_LENGTH = 80;
 const MARKS_SCHEMAS = { marks: marksSchema, negative: negativeSchema, marksPerCorrectOption: negativeSchema };
@@ -51,7 +50,7 @@ function readMarking(entry) {
   const marking = {};
   for (const [fieldName, schema] of Object.entries(MARKS_SCHEMAS).filter(([name]) => entry[name])) {
     // Marks are at most 100, so a comma before one or two digits can only be a decimal separator.
-    const value = parseDecimal(normalizeNumerals(entry[fieldName]).replace(/,(?=\d{1,2}$)/, '.'));
+    const value = parseShortDecimal(entry[fieldName].replace(/,(?=\d{1,2}$)/, '.'));
     // A penalty is written as either 1 or -1.
     const marks = fieldName === 'negative' && value !== null ? Math.abs(value) : value;
     if (!v.is(schema, marks)) {

@@ -21,9 +21,11 @@ const NUMBERED_SECTION_PATTERN =
 const SUBJECT_PATTERN =
   /^(physics|chemistry|math(?:s|ematics)?|biology|botany|zoology|भौतिकी|गणित|(?:भौतिक|रसायन|जीव) विज्ञान):?$/i;
 
+// The dash in "Ans-5", "Ans:-5" or "Ans: - 5" can be punctuation or a minus sign.
+const AMBIGUOUS_SIGN_PATTERN = /^(?:\s*[.:]*[–—-]|\s*[.:=]+\s+[–—-]\s+)[\d.]/;
 const FIELD_PATTERNS = {
   answer:
-    /^(?:(?:(?:correct|right|सही)\s+)?(?:answers?|उत्तर)|correct(?: option)?|key)\s*(?:[.:=]|[–—-](?![\d.])|(?=\(\S\)|[a-f]$|[–-]?[\d.]+$))|^ans\b\s*(?:\.?\s*[:=]|\.|[–—-](?![\d.]))?/i,
+    /^(?:(?:(?:(?:correct|right|सही)\s+)?(?:answers?|उत्तर)|correct(?: option)?|key)(?=\s*(?:[.:=–—-]|\(\S\)|[\d.]+$)|\s+[a-f]$)|ans\b)/i,
   solution: /^(?:sol|soln|solution|explanation|हल|व्याख्या)\s*(?:\.?:|\.|[–—-]|$)/i,
   topic: /^(?:topic|chapter|अध्याय)\s*[:–-]/i,
   marks: /^(?:marks?|अंक)\s*[:=]/i,
@@ -62,9 +64,10 @@ function classifyText(text) {
     return { kind: 'text' };
   }
   const remainder = text.replace(pattern, '');
-  // The hyphen in "Ans:-5" or "Ans-5" can be punctuation or a minus sign.
-  const hasAmbiguousSign = fieldName === 'answer' && /^-[\d.]/.test(remainder);
-  return { kind: 'field', fieldName, hasAmbiguousSign, value: remainder.replace(/^[–-](?![\d.])/, '').trim() };
+  const value = remainder.replace(/^\.?\s*[:=]?\s*(?:[–—-](?![\d.]))?\s*/, '');
+  return fieldName === 'answer' && AMBIGUOUS_SIGN_PATTERN.test(remainder)
+    ? { kind: 'field', fieldName, value: value.replace(/^[–—-]/, ''), hasAmbiguousSign: true }
+    : { kind: 'field', fieldName, value };
 }
 
 /** Returns `[{ lineNumber, text, kind, ... }]`. `kind` is 'blank', 'keyHeading', 'number', 'section', 'field' or 'text'. */

@@ -4,12 +4,20 @@ import { parseOptionLabel } from './answers.js';
 // "(a)", "[a]", "a)" or "a.", after white space. "1.5" is a number, and "A.C." is an abbreviation.
 const MARKER_PATTERN = /(?<=^|\s)(?:\((\S)\)|\[(\S)\]|(\S)\)|(\d)\.(?!\d)|([^\s\d])\.(?![a-z]\.))/gi;
 const MIN_INLINE_OPTION_COUNT = 3;
+const MAX_MARKER_COUNT = 200;
+
+/** True for the last letter in "D. E. coli" or "D. Vitamin E.". */
+function isInitial(text, { 0: marker, index }) {
+  const precedingText = text.slice(text.lastIndexOf('\n', index) + 1, index);
+  const isAtLineEnd = (text[index + marker.length] ?? '\n') === '\n';
+  return /^[A-Z]\.$/.test(marker) && (/^[A-Z]\. $/.test(precedingText) || (isAtLineEnd && /\S $/.test(precedingText)));
+}
 
 function listMarkers(text) {
-  return [...maskFormulas(text).matchAll(MARKER_PATTERN)].flatMap((match) => {
+  return [...maskFormulas(text).matchAll(MARKER_PATTERN)].slice(0, MAX_MARKER_COUNT).flatMap((match) => {
     const labelText = match.slice(1).find(Boolean);
     const label = parseOptionLabel(labelText);
-    if (!label) {
+    if (!label || isInitial(text, match)) {
       return [];
     }
     return {
@@ -53,8 +61,25 @@ function findOptionMarkers(markers) {
   );
 }
 
+/** Returns how many options follow the first one in `lineText`. */
+export function countFollowingOptions(lineText) {
+  const markers = listMarkers(lineText);
+  return buildSequence(markers, markers[0]).slice(1).length;
+}
+
 export function startsWithOptionMarker(lineText) {
   return listMarkers(lineText.slice(0, 8))[0]?.startIndex === 0;
+}
+
+/** True for "(d)" in "(a) x (b) y (d) z". */
+function isAfterMissingLabel(marker, lastOptionMarker) {
+  return (
+    marker.style === lastOptionMarker?.style &&
+    marker.style.endsWith(')') &&
+    marker.alphabet === lastOptionMarker.alphabet &&
+    marker.startIndex > lastOptionMarker.startIndex &&
+    marker.optionIndex >= lastOptionMarker.optionIndex
+  );
 }
 
 /** Splits the body of a question into `{ text, options, alphabet, hasStrayMarker }`. */
@@ -82,14 +107,4 @@ export function splitOptions(body) {
     alphabet: firstMarker?.alphabet,
     hasStrayMarker: markers.some((marker) => isStray(marker) || isAfterMissingLabel(marker, optionMarkers.at(-1))),
   };
-}
-
-function isAfterMissingLabel(marker, lastOptionMarker) {
-  return (
-    marker.style === lastOptionMarker?.style &&
-    marker.style.endsWith(')') &&
-    marker.alphabet === lastOptionMarker.alphabet &&
-    marker.startIndex > lastOptionMarker.startIndex &&
-    marker.optionIndex >= lastOptionMarker.optionIndex
-  );
 }

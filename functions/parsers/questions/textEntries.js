@@ -53,10 +53,7 @@ function readBlock(block) {
     text: collapseGaps(parts.text.replace(TRAILING_MARKS_PATTERN, '')),
     options: options.map(collapseGaps),
     alphabet: parts.alphabet,
-    answers: listFields(block, 'answer').map(({ lines, lineNumber, hasAmbiguousSign }) => ({
-      lineNumber,
-      text: joinLines(lines).slice(hasAmbiguousSign ? 1 : 0),
-    })),
+    answers: listFields(block, 'answer').map(({ lines, lineNumber }) => ({ lineNumber, text: joinLines(lines) })),
     marks: readField(block, 'marks') || TRAILING_MARKS_PATTERN.exec(parts.text)?.[1],
     negative: readField(block, 'negative'),
     section: collapseGaps(block.section),
@@ -77,15 +74,23 @@ function listNumberingFaults(entries) {
     .map((entry) => createFault('skipped-number', { ...entry, text: `${entry.questionNumber}. ${entry.text}` }));
 }
 
+/** A key lasts to the end of the paper, or to the next section heading if another key follows. */
 function splitAtAnswerKey(lines) {
-  const headingIndex = lines.findIndex(({ kind }) => kind === 'keyHeading');
-  if (headingIndex < 0) {
-    return { questionLines: lines, keyLines: [] };
+  const lastHeadingIndex = lines.findLastIndex(({ kind }) => kind === 'keyHeading');
+  const questionLines = [];
+  const keyLines = [];
+  let isInsideKey = false;
+
+  for (const [lineIndex, line] of lines.entries()) {
+    if (line.kind === 'keyHeading') {
+      isInsideKey = true;
+      keyLines.push({ ...line, text: line.value });
+    } else {
+      isInsideKey &&= line.kind !== 'section' || lineIndex > lastHeadingIndex;
+      (isInsideKey ? keyLines : questionLines).push(line);
+    }
   }
-  const keyLines = lines
-    .slice(headingIndex)
-    .map((line) => (line.kind === 'keyHeading' ? { ...line, text: line.value } : line));
-  return { questionLines: lines.slice(0, headingIndex), keyLines };
+  return { questionLines, keyLines };
 }
 
 /** Returns `{ entries, faults, skippedTexts }`. `skippedTexts` are the title lines before the first question. */

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../../src/features/shell/ErrorScreens.js';
+export { PerformanceScreen as default } from '../../../../src/features/performance/PerformanceScreen.js';

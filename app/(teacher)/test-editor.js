@@ -1,0 +1,1 @@
+export { TestEditorScreen as default } from '../../src/features/exams/authoring/editor/TestEditorScreen.js';

@@ -1,0 +1,1 @@
+export { QuestionScreen as default } from '../../src/features/exams/authoring/question/QuestionScreen.js';

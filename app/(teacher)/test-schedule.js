@@ -1,0 +1,1 @@
+export { TestScheduleScreen as default } from '../../src/features/exams/authoring/TestScheduleScreen.js';

@@ -1,0 +1,50 @@
+import { DRAFT_PAPER_TEXT } from '../../seed/testDrafts.js';
+
+const userId = 'teacher-ravi';
+const draftQuery = 'testId=draft-jee-revision';
+
+function clickButton(page, name) {
+  return page.getByRole('button', { name }).last().click();
+}
+
+async function openRangeSheet(page) {
+  await clickButton(page, 'More options');
+  await clickButton(page, 'Change several questions');
+}
+
+async function checkPastedPaper(page) {
+  await page.getByLabel('Question paper').fill(DRAFT_PAPER_TEXT);
+  await clickButton(page, 'Check questions');
+  await page.getByRole('button', { name: 'Add 4 questions' }).waitFor();
+}
+
+export const scenes = [
+  { name: 'authoring-new-test', userId, path: '/test-editor' },
+  { name: 'authoring-editor', userId, path: `/test-editor?${draftQuery}` },
+  { name: 'authoring-editor-paper', userId, path: '/test-editor?testId=draft-foundation-light' },
+  { name: 'authoring-editor-locked', userId, path: '/test-editor?testId=test-jee-14' },
+  {
+    name: 'authoring-question-menu',
+    userId,
+    path: `/test-editor?${draftQuery}`,
+    prepare: (page) => clickButton(page, 'Options for question 1'),
+  },
+  {
+    name: 'authoring-range-sheet',
+    userId,
+    path: '/test-editor?testId=draft-foundation-light',
+    prepare: openRangeSheet,
+  },
+  { name: 'authoring-question', userId, path: `/test-question?${draftQuery}&questionId=q1` },
+  { name: 'authoring-question-numeric', userId, path: `/test-question?${draftQuery}&questionId=q2` },
+  { name: 'authoring-paste', userId, path: `/test-import?${draftQuery}&source=text` },
+  { name: 'authoring-file-import', userId, path: `/test-import?${draftQuery}&source=file` },
+  {
+    name: 'authoring-import-preview',
+    userId,
+    path: `/test-import?${draftQuery}&source=text`,
+    prepare: checkPastedPaper,
+  },
+  { name: 'authoring-preview', userId, path: `/test-preview?${draftQuery}&questionId=q3` },
+  { name: 'authoring-schedule', userId, path: `/test-schedule?${draftQuery}` },
+];

@@ -1,0 +1,18 @@
+import { useLocalSearchParams } from 'expo-router';
+import { QueryView, Screen } from '../../../components/index.js';
+import { useEditableTest } from './queries.js';
+
+/** Renders `children(editableTest)`, a whole screen, for the route's `testId`. See `useEditableTest`. */
+export function EditableTestLoader({ title, children }) {
+  const { testId } = useLocalSearchParams();
+  const editableTestQuery = useEditableTest(testId);
+
+  if (editableTestQuery.data) {
+    return children(editableTestQuery.data);
+  }
+  return (
+    <Screen title={title}>
+      <QueryView query={editableTestQuery} />
+    </Screen>
+  );
+}

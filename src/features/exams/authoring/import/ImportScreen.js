@@ -1,0 +1,142 @@
+import { getStringAsync } from 'expo-clipboard';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import * as v from 'valibot';
+import {
+  marksSchema,
+  MAX_IMPORT_BYTES,
+  negativeSchema,
+  QUESTION_DEFAULTS,
+} from '../../../../../functions/domain/testAuthoring.js';
+import { Field, FormScreen, TextField, useSchemaForm } from '../../../../components/form/index.js';
+import { Button, Card, ListRow, Text } from '../../../../components/index.js';
+import { useServices } from '../../../../contexts/ServicesContext.js';
+import { useAction } from '../../../../hooks/useAction.js';
+import { AppError } from '../../../../services/errors.js';
+import { EditableTestLoader } from '../EditableTestLoader.js';
+import { MarkingFields } from '../fieldPairs.js';
+import { useDraftActions } from '../queries.js';
+import { ImportPreview } from './ImportPreview.js';
+
+const markingEntries = { marks: marksSchema, negative: negativeSchema };
+const fileImportSchema = v.object(markingEntries);
+const textImportSchema = v.object({
+  ...markingEntries,
+  text: v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_IMPORT_BYTES, 'errors.text-above-limit')),
+});
+
+function PastedTextFields() {
+  const { t } = useTranslation();
+  const { field } = useController({ name: 'text' });
+  // A paper often arrives as several messages, so each paste is appended.
+  const pasteAction = useAction(async () =>
+    field.onChange([field.value, await getStringAsync()].filter(Boolean).join('\n')),
+  );
+
+  return (
+    <>
+      <TextField
+        name="text"
+        label={t('authoring.import.paperText')}
+        placeholder={t('authoring.import.textExample')}
+        hint={t('authoring.import.textHint')}
+        multiline
+        autoCorrect={false}
+        autoCapitalize="none"
+        frameStyle={styles.paperText}
+      />
+      <Button variant="secondary" icon="content-paste" label={t('authoring.import.paste')} onPress={pasteAction.run} />
+    </>
+  );
+}
+
+function FileGuide() {
+  const { t } = useTranslation();
+  const { documents } = useServices();
+  const { getQuestionTemplate } = useDraftActions();
+  const shareAction = useAction(async () => {
+    const { csv } = await getQuestionTemplate();
+    await documents.shareText({ fileName: 'question-template.csv', text: csv, contentType: 'text/csv' });
+  });
+
+  return (
+    <Card style={styles.guide}>
+      <ListRow
+        icon="file-table-outline"
+        tone="success"
+        title={t('authoring.import.fileTitle')}
+        subtitle={t('authoring.import.fileLimits')}
+      />
+      <Text color="textSecondary">{t('authoring.import.fileColumns')}</Text>
+      <Text color="textSecondary">{t('authoring.import.fileAnswers')}</Text>
+      <Button
+        variant="muted"
+        icon="share-variant-outline"
+        label={t('authoring.import.shareTemplate')}
+        isLoading={shareAction.isPending}
+        onPress={shareAction.run}
+      />
+    </Card>
+  );
+}
+
+function ImportFlow({ draft, isFile, title }) {
+  const { t } = useTranslation();
+  const { documents } = useServices();
+  const { parseQuestions } = useDraftActions();
+  const [importResult, setImportResult] = useState(null);
+  const { marks, negative } = draft.questions.at(-1) ?? QUESTION_DEFAULTS;
+  const form = useSchemaForm(isFile ? fileImportSchema : textImportSchema, { text: '', marks, negative });
+
+  /** Resolves to the parser's result, or to null if the file picker was cancelled. */
+  async function parseSource({ text, ...marking }) {
+    const source = isFile ? await documents.pickFile({ maxBytes: MAX_IMPORT_BYTES }) : { text };
+    const result = source && (await parseQuestions({ source, ...marking }));
+    if (result?.isRefused) {
+      const [error] = result.errors;
+      throw new AppError(error.reason, 'The parser refused the whole input', error);
+    }
+    return result;
+  }
+
+  if (importResult) {
+    return (
+      <ImportPreview draft={draft} importResult={importResult} isFile={isFile} onBack={() => setImportResult(null)} />
+    );
+  }
+  return (
+    <FormScreen
+      title={title}
+      subtitle={draft.title}
+      form={form}
+      submitLabel={t(isFile ? 'authoring.import.chooseFile' : 'authoring.import.check')}
+      onSubmit={parseSource}
+      onSuccess={setImportResult}
+    >
+      {isFile ? <FileGuide /> : <PastedTextFields />}
+      <Field hint={t('authoring.import.markingHint')}>
+        <MarkingFields />
+      </Field>
+    </FormScreen>
+  );
+}
+
+export function ImportScreen() {
+  const { t } = useTranslation();
+  const isFile = useLocalSearchParams().source === 'file';
+  const title = t(isFile ? 'authoring.sources.fileTitle' : 'authoring.sources.textTitle');
+
+  return (
+    <EditableTestLoader title={title}>
+      {({ draft }) => <ImportFlow draft={draft} isFile={isFile} title={title} />}
+    </EditableTestLoader>
+  );
+}
+
+const styles = StyleSheet.create({
+  paperText: { height: 220 },
+  guide: { paddingTop: 4 },
+});
