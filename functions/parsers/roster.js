@@ -37,7 +37,7 @@ function parseRow({ rowNumber, cells }, { columnMapping, headerCells, defaultCou
   const rowFields = { rowNumber, name: truncateText(texts.name) };
 
   // An unquoted "5,000" in a CSV becomes two cells, and would be read as 5.
-  if (headerCells.length > 0 && cells.slice(headerCells.length).some(Boolean)) {
+  if (headerCells.length > 1 && cells.slice(headerCells.length).some(Boolean)) {
     return { error: { ...rowFields, reason: 'extra-cells' } };
   }
   const results = {

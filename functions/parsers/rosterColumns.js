@@ -57,6 +57,10 @@ export function recognizeColumns(headerCells) {
   );
 }
 
+function hasPhoneCell({ cells }) {
+  return cells.some((cell) => PHONE_CELL_PATTERN.test(cell));
+}
+
 function countRecognizedColumns({ cells }) {
   return Object.values(recognizeColumns(cells)).filter((columnIndex) => columnIndex !== null).length;
 }
@@ -67,11 +71,11 @@ function countRecognizedColumns({ cells }) {
  */
 export function findHeaderIndex(rows) {
   const leadingRows = rows.slice(0, MAX_HEADER_SEARCH_ROW_COUNT);
-  const counts = leadingRows.map(countRecognizedColumns);
+  const counts = leadingRows.map((row) => (hasPhoneCell(row) ? 0 : countRecognizedColumns(row)));
   const maxCount = Math.max(...counts);
   if (maxCount >= 2) {
     return counts.indexOf(maxCount);
   }
-  const firstDataIndex = leadingRows.findIndex(({ cells }) => cells.some((cell) => PHONE_CELL_PATTERN.test(cell)));
+  const firstDataIndex = leadingRows.findIndex(hasPhoneCell);
   return firstDataIndex === -1 ? counts.indexOf(maxCount) : firstDataIndex - 1;
 }

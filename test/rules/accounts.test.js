@@ -33,6 +33,30 @@ test('denies a user creating their own profile', async () => {
   await assertFails(setDoc(doc(clientDb, 'users/new-user'), { name: 'Om', role: 'student' }));
 });
 
+const REVOCATION_MS = 1_800_000_000_000;
+const SESSION_CASES = [
+  {
+    provider: 'OTP',
+    laterClaims: { lastRevocationMs: REVOCATION_MS },
+    earlierClaims: { lastRevocationMs: 0, auth_time: 1_800_000_001 },
+  },
+  { provider: 'Google', laterClaims: { auth_time: 1_800_000_001 }, earlierClaims: { auth_time: 1_799_999_999 } },
+];
+
+async function readAfterRevocation(path, claims) {
+  const student = await createUser(db, 'student', { id: 'student', sessionsRevokedAt: new Date(REVOCATION_MS) });
+  return getDoc(doc(getClientDb(student, claims), path));
+}
+
+for (const { provider, laterClaims, earlierClaims } of SESSION_CASES) {
+  for (const path of ['users/student', 'settings/institute']) {
+    test(`allows reading ${path} to a session by ${provider} that began after sessionsRevokedAt`, () =>
+      assertSucceeds(readAfterRevocation(path, laterClaims)));
+    test(`denies reading ${path} to a session by ${provider} that began before sessionsRevokedAt`, () =>
+      assertFails(readAfterRevocation(path, earlierClaims)));
+  }
+}
+
 const FIELD_CASES = [
   { field: 'name', validValue: 'अनन्या राव', invalidValue: 'Z' },
   { field: 'name', validValue: 'a'.repeat(60), invalidValue: 'a'.repeat(61) },

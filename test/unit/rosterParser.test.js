@@ -145,7 +145,7 @@ test('names a required column that no header matches', async () => {
 });
 
 test('reads the first row of a file without headers through columnMapping', async () => {
-  const { students } = await parseRoster('9000000001,Om Rao', { columnMapping: { name: 1, phone: 0 } });
+  const { students } = await parseRoster('9000000001,Om Rao,Father,Paid', { columnMapping: { name: 1, phone: 0 } });
 
   assert.equal(students[0].name, 'Om Rao');
 });

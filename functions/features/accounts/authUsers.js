@@ -20,9 +20,9 @@ export async function writeRoleClaim(auth, { id, role }) {
 }
 
 /** Returns a custom token for `user`, after aligning the role claim with the user document. */
-export async function createSignInToken(auth, user, now = new Date()) {
+export async function createSignInToken(auth, user) {
   await writeRoleClaim(auth, user);
-  return auth.createCustomToken(user.id, { signedInAtMs: now.getTime() });
+  return auth.createCustomToken(user.id, { lastRevocationMs: user.sessionsRevokedAt?.getTime() ?? 0 });
 }
 
 /** An unexpired ID token stays valid. Write `users.sessionsRevokedAt` to deny it too. */

@@ -18,5 +18,3 @@ export const resetParentPin = defineCallable(parentPins.resetParentPin);
 export const setUserRole = defineCallable(roles.setUserRole);
 export const updateUserPhone = defineCallable(phoneChange.updateUserPhone);
 export const propagateUserName = defineUpdateTrigger('users/{userId}', displayNames.propagateUserName);
-export * from '../roster/endpoints.js';
-export * from '../privacy/endpoints.js';

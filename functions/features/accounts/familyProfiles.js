@@ -42,7 +42,7 @@ export async function listFamilyProfiles({ db, caller }) {
 }
 
 export async function switchProfile(context, input) {
-  const { db, auth, caller, now } = context;
+  const { db, auth, caller } = context;
   const { userId, pin, code } = parseInput(switchProfileSchema, input);
   assertRole(caller, ...FAMILY_ROLES);
   const profile = await getFamilyProfile(db, { userId, phone: caller.phone });
@@ -54,7 +54,7 @@ export async function switchProfile(context, input) {
     await consumeCode(context, caller.phone, parseInput(otpSchema, code));
     await savePin(context, userId, pin);
   }
-  return { token: await createSignInToken(auth, profile, now) };
+  return { token: await createSignInToken(auth, profile) };
 }
 
 /** Creates a student or parent with the caller's phone. Idempotent for the same role and name. */

@@ -56,12 +56,12 @@ async function createSignUpToken(context, phone) {
 }
 
 async function completeSignIn(context, profile, { canLinkGoogle }) {
-  const { auth, token, now } = context;
+  const { auth, token } = context;
   const isGoogleUser = await isUnlinkedGoogleUser(context);
   if (isGoogleUser) {
     await (canLinkGoogle ? linkGoogleIdentity(context, profile) : deleteAuthUser(auth, token.uid));
   }
-  return { token: await createSignInToken(auth, profile, now), isGoogleLinkRefused: isGoogleUser && !canLinkGoogle };
+  return { token: await createSignInToken(auth, profile), isGoogleLinkRefused: isGoogleUser && !canLinkGoogle };
 }
 
 /** Returns `{ token }`, or for a shared number `{ profiles, ticket }`, which `chooseProfile` completes. */

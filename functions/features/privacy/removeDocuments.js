@@ -1,5 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { splitIntoChunks } from '../../domain/arrays.js';
+import { REMOVED_USER_NAME } from '../../domain/deletion.js';
 import { listDocuments, writeInBatches } from '../../runtime/documents.js';
 import { listUsersByPhone } from '../accounts/userQueries.js';
 import { buildRecordsQuery, DELETED_RECORDS, RETAINED_RECORDS } from './userRecords.js';
@@ -45,17 +46,13 @@ export async function removeRankingEntries({ db }, user) {
 
 /** A class deletes these documents when it ends, so only a running class can have them. */
 export async function removeFromLiveClasses({ db }, user) {
-  for (const { id, speaker, pinnedMessage } of await listDocuments(
-    db.collection('liveSessions').where('status', '==', 'live'),
-  )) {
+  const runningClasses = await listDocuments(db.collection('liveSessions').where('status', '==', 'live'));
+  for (const { id, speaker } of runningClasses) {
     const writeBatch = db.batch();
     writeBatch.delete(db.doc(`liveSessions/${id}/participants/${user.id}`));
     writeBatch.delete(db.doc(`liveSessions/${id}/handRaises/${user.id}`));
-    if (pinnedMessage?.authorName === user.name) {
-      writeBatch.update(db.doc(`liveSessions/${id}`), { pinnedMessage: null });
-    }
     if (speaker?.studentId === user.id) {
-      writeBatch.update(db.doc(`liveSessions/${id}`), { speaker: null });
+      writeBatch.update(db.doc(`liveSessions/${id}`), { 'speaker.studentName': REMOVED_USER_NAME });
     }
     await writeBatch.commit();
   }

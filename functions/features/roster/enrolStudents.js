@@ -2,7 +2,7 @@ import { splitIntoChunks, sumValues } from '../../domain/arrays.js';
 import { addAuditEntry } from '../../runtime/auditLog.js';
 import { enrolImportedStudent, refreshStudentCount } from '../fees/importedEnrolment.js';
 
-const CONCURRENT_ENROLMENT_COUNT = 25;
+const CONCURRENT_ENROLMENT_COUNT = 50;
 
 /** Enrols each `{ student, paidAmount }` of `entries` who is not in `batch` yet, and writes one audit entry. */
 export async function enrolStudents(context, batch, entries) {

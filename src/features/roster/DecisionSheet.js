@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPhoneNumber } from '../../../functions/domain/phone.js';
 import { NEW_PERSON } from '../../../functions/domain/roster.js';
-import { Avatar, Button, Column, OptionCard, Sheet, Text } from '../../components/index.js';
+import { Avatar, Button, Column, Notice, OptionCard, Sheet } from '../../components/index.js';
 import { isUndecided } from './rowGroups.js';
 
 /** Lets the admin say whether the student or parent of `row` is one of its near matches. */
@@ -19,9 +19,11 @@ export function DecisionSheet({ row, onDecide, onClose }) {
 
     return (
       <Column key={role} gap="sm">
-        <Text color="textSecondary">
-          {t(`roster.decision.${role}`, { name: name ?? t('roles.parent'), phone: formatPhoneNumber(phone) })}
-        </Text>
+        <Notice
+          icon="file-table-outline"
+          title={name ?? t('roster.noName')}
+          message={t(`roster.decision.${role}`, { phone: formatPhoneNumber(phone) })}
+        />
         {candidates.map((candidate) => (
           <OptionCard
             key={`${candidate.phone} ${candidate.name}`}

@@ -53,6 +53,7 @@ function RunningImport({ rosterImport: { progress, errorMessage } }) {
 function ImportResult({ preview, progress: { rows, skippedRows } }) {
   const { t } = useTranslation();
   const omittedRows = [...preview.rows.filter(({ outcome }) => outcome === 'error'), ...skippedRows];
+  const enrolledCount = rows.filter(({ outcome }) => outcome === 'enrolled').length;
 
   return (
     <QueryList
@@ -60,12 +61,15 @@ function ImportResult({ preview, progress: { rows, skippedRows } }) {
       getSectionTitle={() => t('roster.omitted', { count: omittedRows.length })}
       renderItem={(row) => <ErrorRow row={row} />}
       header={
-        <EmptyState
-          icon="check-bold"
-          petalColor="successTint"
-          title={t('roster.doneTitle', { count: rows.length - skippedRows.length })}
-          message={t('roster.doneMessage')}
-        />
+        <>
+          <EmptyState
+            icon="check-bold"
+            petalColor="successTint"
+            title={t('roster.doneTitle', { count: rows.length - skippedRows.length })}
+            message={t('roster.doneMessage')}
+          />
+          {enrolledCount > 0 ? <Notice message={t('roster.alreadyEnrolled', { count: enrolledCount })} /> : null}
+        </>
       }
     />
   );

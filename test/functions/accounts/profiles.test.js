@@ -74,3 +74,15 @@ test("copies a teacher's new name to their batches", async () => {
 
   assert.deepEqual((await getDocument(db, 'batches', batch.id)).teacherNames, { [teacher.id]: 'Ravi Iyer' });
 });
+
+test("copies a student's new name to due invoices and not to paid ones", async () => {
+  const student = await createUser(db, 'student', { name: 'Om Rao' });
+  for (const status of ['due', 'paid']) {
+    await db.doc(`invoices/${status}`).set({ status, studentId: student.id, studentName: 'Om' });
+  }
+
+  await propagateUserName(createContext(), { before: { ...student, name: 'Om' }, after: student });
+
+  assert.equal((await getDocument(db, 'invoices', 'due')).studentName, 'Om Rao');
+  assert.equal((await getDocument(db, 'invoices', 'paid')).studentName, 'Om');
+});

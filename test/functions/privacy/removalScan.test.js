@@ -49,18 +49,18 @@ async function readFileTexts(mediaStore) {
   return Promise.all((await mediaStore.listPaths('')).map(readFile));
 }
 
-async function listPersonalDataLocations(mediaStore, users) {
+async function readStoredTexts(mediaStore) {
+  const authEntry = { path: 'Auth', text: JSON.stringify(await auth.listUsers()) };
+  return [...(await readDocumentTexts(db)), ...(await readFileTexts(mediaStore)), authEntry];
+}
+
+function findPersonalData(entries, users) {
   const terms = users.flatMap((user) => [
     user.name,
     getLeaderboardName(user),
     getNationalNumber(user.phone),
     user.email,
   ]);
-  const entries = [
-    ...(await readDocumentTexts(db)),
-    ...(await readFileTexts(mediaStore)),
-    { path: 'Auth', text: JSON.stringify(await auth.listUsers()) },
-  ];
   return entries.flatMap(({ path, text }) =>
     terms.filter((term) => `${path} ${text}`.includes(term)).map((term) => `${path}: ${term}`),
   );
@@ -89,6 +89,7 @@ test('removal leaves course content and paid invoices, and no name, phone, e-mai
   }
   await createUser(db, 'admin');
   const users = await Promise.all(REMOVED_USER_IDS.map(addEmail));
+  const remainingTeacher = await addEmail('teacher-farah');
   const expectedCounts = await countRetainedRecords(mediaStore);
   assert.notDeepEqual(await mediaStore.listPaths('users/student-ananya/'), []);
 
@@ -97,7 +98,9 @@ test('removal leaves course content and paid invoices, and no name, phone, e-mai
   }
   await processDeletionRequests(createContext({ mediaStore, now: new Date(Date.now() + REMOVAL_DELAY_MS) }));
 
-  assert.deepEqual(await listPersonalDataLocations(mediaStore, users), []);
+  const entries = await readStoredTexts(mediaStore);
+  assert.deepEqual(findPersonalData(entries, users), []);
+  assert.match(findPersonalData(entries, [remainingTeacher]).join(), /\/replies\/.*Auth/);
   assert.deepEqual(await mediaStore.listPaths('users/student-ananya/'), []);
   assert.deepEqual(await countRetainedRecords(mediaStore), expectedCounts);
 });

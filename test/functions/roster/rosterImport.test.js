@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
-import { NEW_PERSON } from '../../../functions/domain/roster.js';
+import { splitIntoChunks, sumValues } from '../../../functions/domain/arrays.js';
+import { IMPORT_CHUNK_SIZE, NEW_PERSON } from '../../../functions/domain/roster.js';
 import { listUsersByPhone } from '../../../functions/features/accounts/userQueries.js';
 import { revokeParentLink } from '../../../functions/features/parents/parentLinks.js';
 import { importRosterRows } from '../../../functions/features/roster/importRows.js';
@@ -8,7 +9,7 @@ import { previewRoster } from '../../../functions/features/roster/preview.js';
 import { getDocument, listDocuments } from '../../../functions/runtime/documents.js';
 import { createBatch, createEnrolledStudent, createUser } from '../../support/factories.js';
 import { assertRejectsWithReason, auth, createContext, db } from '../../support/functions.js';
-import { buildRosterFile } from '../../support/rosterFactories.js';
+import { buildRosterFile, formatRosterLines, generateRosterRows } from '../../support/rosterFactories.js';
 
 const STUDENT_PHONE = '+919000000111';
 const PARENT_PHONE = '+919000000211';
@@ -98,6 +99,18 @@ test("links a parent's number without a name to the only parent on it", async ()
   await importLines(['Ira Menon,9000000111,,9000000211']);
 
   assert.deepEqual(await listValues('parentLinks', ({ parentId }) => parentId), [parent.id]);
+});
+
+test('600 rows in an empty institute give each student one fee and one parent', async () => {
+  const rows = await previewLines(formatRosterLines(generateRosterRows(600)));
+
+  for (const chunk of splitIntoChunks(rows, IMPORT_CHUNK_SIZE)) {
+    await importRows(chunk);
+  }
+
+  const [users, enrolments, invoices, links] = await readImportedDocuments();
+  assert.deepEqual([users.length, enrolments.length, links.length], [1 + 600 + 300, 600, 600]);
+  assert.equal(sumValues(invoices.map(({ amount }) => amount)), 600 * batch.feeAmount);
 });
 
 test('creates no Auth user', async () => {
