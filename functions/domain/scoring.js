@@ -46,16 +46,16 @@ function getNumericOutcome({ correct }, answer) {
 }
 
 function getChoiceOutcome({ correct, allowMultiple }, answer) {
+  if (!allowMultiple) {
+    return Number(answer) === Number(correct) ? 'correct' : 'wrong';
+  }
   const correctIndexes = parseOptionIndexes(correct);
   const chosenIndexes = parseOptionIndexes(answer);
 
   if (chosenIndexes.some((optionIndex) => !correctIndexes.includes(optionIndex))) {
     return 'wrong';
   }
-  if (chosenIndexes.length === correctIndexes.length) {
-    return 'correct';
-  }
-  return allowMultiple ? 'partial' : 'wrong';
+  return chosenIndexes.length === correctIndexes.length ? 'correct' : 'partial';
 }
 
 function getOutcome(question, answer) {

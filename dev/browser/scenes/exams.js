@@ -5,9 +5,8 @@ import { connectAdminSdk } from '../../adminContext.js';
 import { getPerson } from '../../seed/demoInstitute.js';
 import { previewEnvironment, setPageOutcome, waitForContent } from '../previewPage.js';
 
-// The runner's scenes use students without a demo login, so that the open tests stay unattempted for the demo.
-const QUESTION_MODE = { userId: 'student-kabir', testId: 'test-jee-15' };
-const PAPER_MODE = { userId: 'student-myra', testId: 'test-foundation-4' };
+const QUESTION_TEST_ID = 'test-jee-15';
+const PAPER_TEST_ID = 'test-foundation-4';
 
 let adminSdk;
 
@@ -30,6 +29,7 @@ async function openRunner(page, { userId, testId }) {
   await waitForContent(page);
 }
 
+/** Each runner scene has its own student, so that scenes can overlap and the demo logins keep their attempt. */
 function buildRunnerScene(name, attempt, interact) {
   async function prepare(page) {
     await openRunner(page, attempt);
@@ -88,14 +88,22 @@ export const scenes = [
     prepare: (page) => clickControl(page, 'Start test'),
   },
   { name: 'exams-start-upcoming', userId: 'student-ananya', path: '/tests/test-jee-16' },
-  buildRunnerScene('runner', QUESTION_MODE, (page) => clickControl(page, /3g\/2L/, 'radio')),
-  buildRunnerScene('runner-figure', QUESTION_MODE, (page) => clickControl(page, 'Next')),
-  buildRunnerScene('runner-keypad', QUESTION_MODE, answerFirstQuestions),
-  buildRunnerScene('runner-palette', QUESTION_MODE, openPalette),
-  buildRunnerScene('runner-summary', QUESTION_MODE, openSummary),
-  buildRunnerScene('runner-queued', QUESTION_MODE, submitOffline),
-  buildRunnerScene('paper', PAPER_MODE, (page) => clickControl(page, 'Question 1, option B', 'radio')),
-  buildRunnerScene('paper-grid', PAPER_MODE, (page) => clickControl(page, 'Answer sheet', 'radio')),
+  buildRunnerScene('runner', { userId: 'student-kabir', testId: QUESTION_TEST_ID }, (page) =>
+    clickControl(page, /3g\/2L/, 'radio'),
+  ),
+  buildRunnerScene('runner-figure', { userId: 'student-tanvi', testId: QUESTION_TEST_ID }, (page) =>
+    clickControl(page, 'Next'),
+  ),
+  buildRunnerScene('runner-keypad', { userId: 'student-aditya', testId: QUESTION_TEST_ID }, answerFirstQuestions),
+  buildRunnerScene('runner-palette', { userId: 'student-nikhil', testId: QUESTION_TEST_ID }, openPalette),
+  buildRunnerScene('runner-summary', { userId: 'student-pooja', testId: QUESTION_TEST_ID }, openSummary),
+  buildRunnerScene('runner-queued', { userId: 'student-harsh', testId: QUESTION_TEST_ID }, submitOffline),
+  buildRunnerScene('paper', { userId: 'student-myra', testId: PAPER_TEST_ID }, (page) =>
+    clickControl(page, 'Question 1, option B', 'radio'),
+  ),
+  buildRunnerScene('paper-grid', { userId: 'student-navya', testId: PAPER_TEST_ID }, (page) =>
+    clickControl(page, 'Answer sheet', 'radio'),
+  ),
   { name: 'exams-result', userId: 'student-ananya', path: '/results/test-jee-14' },
   { name: 'exams-result-unranked', userId: 'student-meera', path: '/results/test-jee-15' },
   { name: 'exams-result-late', userId: 'student-dev', path: '/results/test-jee-14' },

@@ -2,11 +2,13 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 import { createPermissionError } from '../../runtime/authorization.js';
 
 /**
- * Returns the part of a `scoreAttempt` result that a student can read before the solutions. It omits the outcomes
+ * The part of a `scoreAttempt` result that a student can read before the solutions. It omits the outcomes
  * and the section totals, because a short section's total reveals which of its answers are correct.
  */
-export function selectScoreFields({ score, maxScore, correctCount, partialCount, wrongCount, skippedCount }) {
-  return { score, maxScore, correctCount, partialCount, wrongCount, skippedCount };
+export const SCORE_FIELD_NAMES = ['score', 'maxScore', 'correctCount', 'partialCount', 'wrongCount', 'skippedCount'];
+
+export function selectScoreFields(result) {
+  return Object.fromEntries(SCORE_FIELD_NAMES.map((name) => [name, result[name]]));
 }
 
 /** Siblings share phones, so a request that one of them queued must not run under the other's token. */

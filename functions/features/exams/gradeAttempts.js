@@ -3,15 +3,10 @@ import { selectAnswers } from '../../domain/attempts.js';
 import { rankScores } from '../../domain/ranking.js';
 import { scoreAttempt } from '../../domain/scoring.js';
 import { writeInBatches } from '../../runtime/documents.js';
-import { selectScoreFields } from './attemptFields.js';
+import { SCORE_FIELD_NAMES, selectScoreFields } from './attemptFields.js';
 
 const UNRANKED_FIELDS = { rank: null, percentile: null, participantCount: null };
-const GRADED_FIELD_NAMES = [
-  ...Object.keys(selectScoreFields({})),
-  ...Object.keys(UNRANKED_FIELDS),
-  'sections',
-  'needsRanking',
-];
+const GRADED_FIELD_NAMES = [...SCORE_FIELD_NAMES, ...Object.keys(UNRANKED_FIELDS), 'sections', 'needsRanking'];
 
 /** Submits each attempt that has no submission from its draft. A concurrent submission makes the write fail. */
 export async function submitAbandonedAttempts(db, answerKey) {

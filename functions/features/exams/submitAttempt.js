@@ -12,16 +12,33 @@ import { scoreAttempt } from '../../domain/scoring.js';
 import { assertRole, createPermissionError, loadCaller } from '../../runtime/authorization.js';
 import { getDocument, readSnapshot } from '../../runtime/documents.js';
 import { parseInput } from '../../runtime/input.js';
-import { assertRequestOwner, isWriteConflict, selectScoreFields } from './attemptFields.js';
+import { getCachedAnswerKey } from './answerKeyCache.js';
+import { assertRequestOwner, isWriteConflict, SCORE_FIELD_NAMES, selectScoreFields } from './attemptFields.js';
+
+// The fields of the attempt, and the enrolment's status. Only the update time of the key is read.
+const READ_FIELD_NAMES = [
+  'batchId',
+  'startedAt',
+  'deadline',
+  'submittedAt',
+  'isFromDraft',
+  ...SCORE_FIELD_NAMES,
+  'status',
+];
 
 async function readDocuments(db, { testId, batchId, studentId }) {
-  const snapshots = await db.getAll(
+  const [attemptSnapshot, enrolmentSnapshot, keySnapshot] = await db.getAll(
     db.doc(`attempts/${joinIds(testId, studentId)}`),
     db.doc(`enrolments/${joinIds(batchId, studentId)}`),
     db.doc(`answerKeys/${testId}`),
+    { fieldMask: READ_FIELD_NAMES },
   );
-  const [attempt, enrolment, answerKey] = snapshots.map(readSnapshot);
-  return { attempt, enrolment, answerKey, attemptSnapshot: snapshots[0] };
+  return {
+    attempt: readSnapshot(attemptSnapshot),
+    enrolment: readSnapshot(enrolmentSnapshot),
+    attemptSnapshot,
+    keySnapshot,
+  };
 }
 
 function assertCanSubmit(caller, { attempt, enrolment }, { testId, batchId, studentId }) {
@@ -86,11 +103,12 @@ async function storeSubmission(context, submission) {
   const [caller, documents] = await Promise.all([loadCaller(db, token), token && readDocuments(db, submission)]);
   assertCanSubmit(caller, documents, submission);
 
-  const { attempt, attemptSnapshot } = documents;
+  const { attempt, attemptSnapshot, keySnapshot } = documents;
   if (hasFinalSubmission(attempt)) {
     return selectScoreFields(attempt);
   }
-  const fields = await buildSubmittedFields(context, documents, submission);
+  const answerKey = await getCachedAnswerKey(keySnapshot);
+  const fields = await buildSubmittedFields(context, { attempt, answerKey }, submission);
   await attemptSnapshot.ref.update(fields, { lastUpdateTime: attemptSnapshot.updateTime });
   return selectScoreFields(fields);
 }

@@ -15,10 +15,10 @@ import {
 import { useAction } from '../../hooks/useAction.js';
 import { requestConfirmation } from '../../services/confirmation.js';
 import { useIsOffline } from '../../services/connectivity.js';
-import { formatDateTime } from '../../utils/formatDate.js';
 import { navigateBack } from '../../utils/navigation.js';
 import { formatAnswer } from './answerInput.js';
 import { useLocalAttempts } from './localAttempts.js';
+import { formatInlineDateTime } from './testFormats.js';
 import { usePaper } from './usePaper.js';
 
 function KeptAnswers({ testId, answers }) {
@@ -116,7 +116,7 @@ export function QueuedSubmission({ submission }) {
   return (
     <Screen
       title={submission.testTitle}
-      subtitle={t('exams.submittedAt', { time: formatDateTime(new Date(submission.input.submittedAt)) })}
+      subtitle={t('exams.submittedAt', { time: formatInlineDateTime(new Date(submission.input.submittedAt)) })}
     >
       <Body submission={submission} manager={manager} />
     </Screen>

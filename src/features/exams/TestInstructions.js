@@ -17,11 +17,12 @@ import { useAction } from '../../hooks/useAction.js';
 import { useNow } from '../../hooks/useNow.js';
 import { requestConfirmation } from '../../services/confirmation.js';
 import { useIsOffline } from '../../services/connectivity.js';
-import { formatDateTime, formatDuration, formatTime } from '../../utils/formatDate.js';
+import { formatDuration, formatTime } from '../../utils/formatDate.js';
 import { formatNumber } from '../../utils/formatNumber.js';
 import { navigateBack } from '../../utils/navigation.js';
 import { useBatch } from '../courses/queries.js';
 import { useLocalAttempts } from './localAttempts.js';
+import { formatInlineDateTime } from './testFormats.js';
 import { getStudentTestStatus } from './testStatus.js';
 
 const RULES = [
@@ -32,7 +33,7 @@ const RULES = [
 
 function WindowNotice({ test, attempt, status, now }) {
   const { t } = useTranslation();
-  const closingText = t('exams.closes', { time: formatDateTime(test.endAt) });
+  const closingText = t('exams.closes', { time: formatInlineDateTime(test.endAt) });
 
   if (status === 'inProgress') {
     return (
@@ -48,7 +49,7 @@ function WindowNotice({ test, attempt, status, now }) {
     return (
       <Notice
         icon="calendar-clock-outline"
-        title={t('exams.opens', { time: formatDateTime(test.startAt) })}
+        title={t('exams.opens', { time: formatInlineDateTime(test.startAt) })}
         message={closingText}
       />
     );
@@ -103,7 +104,7 @@ function ClosedTestState({ test, status }) {
       icon={isMissed ? 'calendar-remove-outline' : 'timer-sand-complete'}
       title={t(isMissed ? 'exams.start.missedTitle' : 'exams.start.expiredTitle')}
       message={t(isMissed ? 'exams.start.missedMessage' : 'exams.start.expiredMessage', {
-        time: formatDateTime(isMissed ? test.endAt : test.solutionsReleaseAt),
+        time: formatInlineDateTime(isMissed ? test.endAt : test.solutionsReleaseAt),
       })}
       action={{ label: t('common.goBack'), onPress: navigateBack }}
     />
@@ -158,7 +159,7 @@ export function TestInstructions({ test, attempt }) {
                 key={name}
                 {...iconProps}
                 title={t(`exams.rules.${name}.title`)}
-                subtitle={t(`exams.rules.${name}.message`, { time: formatDateTime(test.solutionsReleaseAt) })}
+                subtitle={t(`exams.rules.${name}.message`, { time: formatInlineDateTime(test.solutionsReleaseAt) })}
               />
             ))}
           </RowGroup>

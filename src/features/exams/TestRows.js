@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { getTestPhase } from '../../../functions/domain/attempts.js';
 import { Column, ListRow, Pill, Text } from '../../components/index.js';
 import { i18n } from '../../services/i18n.js';
-import { formatDateTime, formatDay } from '../../utils/formatDate.js';
+import { formatDay } from '../../utils/formatDate.js';
 import { formatPercent } from '../../utils/formatNumber.js';
 import { useTestResult } from './queries.js';
-import { formatScore, formatTestSize, getStudentTestStatus, useOwnAttempt } from './testStatus.js';
+import { formatInlineDateTime, formatScore, formatTestSize } from './testFormats.js';
+import { getStudentTestStatus, useOwnAttempt } from './testStatus.js';
 
 const STATUS_PILLS = {
   open: { tone: 'primary', labelKey: 'exams.status.start' },
@@ -17,13 +18,15 @@ const STATUS_PILLS = {
   missed: { tone: 'danger', labelKey: 'exams.status.missed' },
 };
 
-function formatTestTime(test, phase) {
+function formatTestDetails(test, phase) {
   if (phase === 'closed') {
-    return formatDay(test.endAt);
+    return `${formatDay(test.endAt)} · ${i18n.t('exams.questionCount', { count: test.questionCount })}`;
   }
-  return phase === 'open'
-    ? i18n.t('exams.closes', { time: formatDateTime(test.endAt) })
-    : i18n.t('exams.opens', { time: formatDateTime(test.startAt) });
+  const timeText =
+    phase === 'open'
+      ? i18n.t('exams.closes', { time: formatInlineDateTime(test.endAt) })
+      : i18n.t('exams.opens', { time: formatInlineDateTime(test.startAt) });
+  return `${timeText}\n${formatTestSize(test)}`;
 }
 
 function TestRow({ test, now, href, trailing }) {
@@ -33,7 +36,7 @@ function TestRow({ test, now, href, trailing }) {
       icon={phase === 'closed' ? 'clipboard-check-outline' : 'timer-outline'}
       tone={{ upcoming: 'info', open: 'highlight', closed: 'neutral' }[phase]}
       title={test.title}
-      subtitle={`${formatTestTime(test, phase)}\n${formatTestSize(test)}`}
+      subtitle={formatTestDetails(test, phase)}
       trailing={trailing}
       onPress={() => router.push(href)}
     />

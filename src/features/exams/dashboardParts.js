@@ -7,7 +7,8 @@ import { useNow } from '../../hooks/useNow.js';
 import { formatDeadline, formatTime } from '../../utils/formatDate.js';
 import { useLocalAttempts } from './localAttempts.js';
 import { useAttempts, useCurrentTests } from './queries.js';
-import { formatTestSize, getStudentTestStatus } from './testStatus.js';
+import { formatTestSize } from './testFormats.js';
+import { getStudentTestStatus } from './testStatus.js';
 
 const PENDING_STATUSES = ['inProgress', 'open', 'upcoming'];
 

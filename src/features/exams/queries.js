@@ -72,8 +72,10 @@ export function useTestResult(test) {
   return useDocument(test?.rankedAt && `testResults/${test.id}`);
 }
 
-export function useAnswerKey(testId) {
-  return useDocument(testId && `answerKeys/${testId}`);
+/** The batch's average score in the attempt's test, or null before the ranking. */
+export function useBatchAverage({ batchId, studentId, testId }) {
+  const summaryQuery = useDocument(`studentSummaries/${joinIds(batchId, studentId)}`);
+  return mapQuery(summaryQuery, (summary) => summary?.results?.[testId]?.averageScore ?? null);
 }
 
 function useFormulaChunks(documentPath) {
@@ -99,7 +101,7 @@ function buildSolvedPaper({ paper, answerKey, questionChunks, solutionChunks, st
 export function useSolvedPaper(testId) {
   const partsQuery = combineQueries({
     paper: useDocument(`testQuestions/${testId}`),
-    answerKey: useAnswerKey(testId),
+    answerKey: useDocument(`answerKeys/${testId}`),
     questionChunks: useFormulaChunks(`testQuestions/${testId}`),
     solutionChunks: useFormulaChunks(`answerKeys/${testId}`),
     statistics: useDocument(`answerKeys/${testId}/statistics/questions`),

@@ -1,7 +1,5 @@
 import { getTestPhase } from '../../../functions/domain/attempts.js';
 import { useUser } from '../../contexts/UserContext.js';
-import { i18n } from '../../services/i18n.js';
-import { formatNumber } from '../../utils/formatNumber.js';
 import { useLocalAttempts } from './localAttempts.js';
 import { useAttempt } from './queries.js';
 
@@ -33,14 +31,4 @@ export function useOwnAttempt(testId) {
     session: useLocalAttempts((state) => state.sessions[testId]),
     submission: useLocalAttempts((state) => state.submissions[testId]),
   };
-}
-
-/** "25 questions · 60 min" */
-export function formatTestSize({ questionCount, durationMin }) {
-  return `${i18n.t('exams.questionCount', { count: questionCount })} · ${i18n.t('dates.minutes', { count: durationMin })}`;
-}
-
-/** "35 / 40" */
-export function formatScore({ score, maxScore }) {
-  return `${formatNumber(score)} / ${formatNumber(maxScore)}`;
 }

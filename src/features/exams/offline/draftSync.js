@@ -9,15 +9,17 @@ const FINAL_MINUTE_UPLOAD_INTERVAL_MS = 3 * SECOND_MS;
  * uploads this phone's answers. A pull always precedes a push, so that another phone's answers are not overwritten.
  */
 export function createDraftSync({ deviceClock, pullState, pushDraft, isInitiallyCurrent }) {
-  let needsPull = !isInitiallyCurrent;
+  // Requests are counted, because a pull that is in flight when the phone sleeps returns an outdated time.
+  let pendingPullCount = isInitiallyCurrent ? 0 : 1;
   let needsPush = !isInitiallyCurrent;
   let lastRunAtMs = -Infinity;
   let pendingRun = null;
 
   async function exchangeState() {
-    if (needsPull) {
+    const servedPullCount = pendingPullCount;
+    if (servedPullCount > 0) {
       await pullState();
-      needsPull = false;
+      pendingPullCount -= servedPullCount;
     }
     if (needsPush) {
       needsPush = false;
@@ -30,7 +32,7 @@ export function createDraftSync({ deviceClock, pullState, pushDraft, isInitially
     lastRunAtMs = deviceClock.getMonotonicTimeMs();
     pendingRun ??= exchangeState()
       .catch(() => {
-        needsPull = true;
+        pendingPullCount += 1;
         needsPush = true;
       })
       .finally(() => {
@@ -41,16 +43,16 @@ export function createDraftSync({ deviceClock, pullState, pushDraft, isInitially
 
   return {
     runNow,
-    isPullNeeded: () => needsPull,
+    isPullNeeded: () => pendingPullCount > 0,
     requestPull() {
-      needsPull = true;
+      pendingPullCount += 1;
     },
     requestPush() {
       needsPush = true;
     },
     async runIfDue(remainingMs) {
       const intervalMs = remainingMs > MINUTE_MS ? UPLOAD_INTERVAL_MS : FINAL_MINUTE_UPLOAD_INTERVAL_MS;
-      if ((needsPull || needsPush) && deviceClock.getMonotonicTimeMs() - lastRunAtMs >= intervalMs) {
+      if ((pendingPullCount > 0 || needsPush) && deviceClock.getMonotonicTimeMs() - lastRunAtMs >= intervalMs) {
         await runNow();
       }
     },

@@ -49,8 +49,3 @@ export async function loadPaper({ storage, fetchData }, testId) {
   const isComplete = storedPaper.formulas.length === storedPaper.formulaCount;
   return isComplete ? storedPaper : downloadPaper({ storage, fetchData }, testId).catch(() => storedPaper);
 }
-
-/** Returns the media paths of the PDF and the images of `paper`. */
-export function listPaperFiles({ paperPath, questions }) {
-  return [...new Set([paperPath, ...questions.map(({ imageUrl }) => imageUrl)].filter(Boolean))];
-}

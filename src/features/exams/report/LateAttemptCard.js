@@ -6,7 +6,7 @@ import { useIsOffline } from '../../../services/connectivity.js';
 import { formatDuration } from '../../../utils/formatDate.js';
 import { formatAnswer } from '../answerInput.js';
 import { useReportActions } from '../queries.js';
-import { formatScore } from '../testStatus.js';
+import { formatScore } from '../testFormats.js';
 
 const COLLAPSED_CHANGE_COUNT = 8;
 

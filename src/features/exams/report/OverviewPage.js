@@ -16,7 +16,7 @@ import { formatDateTime } from '../../../utils/formatDate.js';
 import { formatNumber, formatPercent } from '../../../utils/formatNumber.js';
 import { useAttemptCount, useLateAttempts, useTestResult } from '../queries.js';
 import { HistogramCard } from '../result/HistogramCard.js';
-import { formatTestSize } from '../testStatus.js';
+import { formatTestSize } from '../testFormats.js';
 import { LateAttemptCard } from './LateAttemptCard.js';
 
 const MISSING_VALUE = '–';

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, EmptyState, FilterPills, ListRow, Pill, QueryList, Text } from '../../../components/index.js';
-import { formatDateTime, formatDuration } from '../../../utils/formatDate.js';
+import { formatDuration } from '../../../utils/formatDate.js';
 import { useBatchStudents } from '../../courses/queries.js';
 import { useAttempt, useTestAttempts } from '../queries.js';
-import { formatScore } from '../testStatus.js';
+import { formatInlineDateTime, formatScore } from '../testFormats.js';
 
 function StudentRow({ name, ...rowProps }) {
   return <ListRow leading={<Avatar name={name} />} title={name} {...rowProps} />;
@@ -19,7 +19,7 @@ function AttemptRow({ attempt }) {
     return (
       <StudentRow
         name={studentName}
-        subtitle={t('exams.report.startedAt', { time: formatDateTime(attempt.startedAt) })}
+        subtitle={t('exams.report.startedAt', { time: formatInlineDateTime(attempt.startedAt) })}
         trailing={<Pill tone="warning" label={t('exams.status.expired')} />}
       />
     );

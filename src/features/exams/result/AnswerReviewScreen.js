@@ -7,10 +7,10 @@ import { EmptyState, FilterPills, QueryList, QueryView, Screen, ScrollBody } fro
 import { useUser } from '../../../contexts/UserContext.js';
 import { combineQueries, mapQuery } from '../../../hooks/queries.js';
 import { useNow } from '../../../hooks/useNow.js';
-import { formatDateTime } from '../../../utils/formatDate.js';
 import { navigateBack } from '../../../utils/navigation.js';
 import { AttachmentList } from '../../media/index.js';
 import { useAttempt, useSolvedPaper, useTest } from '../queries.js';
+import { formatInlineDateTime } from '../testFormats.js';
 import { ReviewCard } from './ReviewCard.js';
 
 const OUTCOME_FILTERS = ['wrong', 'skipped', 'partial', 'correct'];
@@ -57,7 +57,7 @@ export function AnswerReviewScreen() {
   const now = useNow();
   const { testId, studentId = user.id } = useLocalSearchParams();
   const query = combineQueries({ test: useTest(testId), attempt: useAttempt(testId, studentId) });
-  const subtitleParts = [query.data?.test.title, studentId !== user.id && query.data?.attempt?.studentName];
+  const subtitleParts = [query.data?.test?.title, studentId !== user.id && query.data?.attempt?.studentName];
 
   function renderBody({ test, attempt }) {
     if (user.role === 'student' && now < test.solutionsReleaseAt) {
@@ -66,7 +66,7 @@ export function AnswerReviewScreen() {
           <EmptyState
             icon="lock-clock"
             title={t('exams.review.lockedTitle')}
-            message={t('exams.review.lockedMessage', { time: formatDateTime(test.solutionsReleaseAt) })}
+            message={t('exams.review.lockedMessage', { time: formatInlineDateTime(test.solutionsReleaseAt) })}
             action={{ label: t('common.goBack'), onPress: navigateBack }}
           />
         </ScrollBody>

@@ -28,6 +28,8 @@ export function HistogramCard({ title, testResult, marker }) {
     Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * count) / Math.max(1, ...histogram)),
   );
 
+  const isHighlighted = (binIndex) => (marker ? binIndex === markedBinIndex : histogram[binIndex] > 0);
+
   function renderBar(height, binIndex) {
     return (
       <Rect
@@ -37,13 +39,13 @@ export function HistogramCard({ title, testResult, marker }) {
         width={`${0.84 * binPercent}%`}
         height={height}
         rx={Math.min(6, height / 2)}
-        fill={!marker || binIndex === markedBinIndex ? colors.primary : colors.border}
+        fill={isHighlighted(binIndex) ? colors.primary : colors.border}
       />
     );
   }
 
   function renderLabel(height, binIndex) {
-    if (marker ? binIndex !== markedBinIndex : histogram[binIndex] === 0) {
+    if (!isHighlighted(binIndex)) {
       return null;
     }
     return (

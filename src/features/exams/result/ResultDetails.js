@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { groupByKey } from '../../../../functions/domain/arrays.js';
 import { scoreQuestion } from '../../../../functions/domain/scoring.js';
-import { Card, ListRow, RowGroup } from '../../../components/index.js';
-import { useSolvedPaper } from '../queries.js';
-import { formatScore } from '../testStatus.js';
+import { Card, ListRow, RowGroup, Text, TextLink } from '../../../components/index.js';
+import { getFirstName } from '../../../utils/names.js';
+import { useBatchAverage, useSolvedPaper } from '../queries.js';
+import { formatScore } from '../testFormats.js';
 import { LabelledBar } from './LabelledBar.js';
 
 const WEAK_SECTION_RATIO = 0.5;
@@ -26,6 +27,35 @@ export function SectionBreakdown({ sections }) {
   );
 }
 
+/** The comparison for a parent, who cannot read the batch's results. */
+export function AverageComparison({ attempt }) {
+  const { t } = useTranslation();
+  const { data: averageScore } = useBatchAverage(attempt);
+  const { score, maxScore } = attempt;
+
+  if (averageScore == null) {
+    return null;
+  }
+  return (
+    <Card gap="lg">
+      <Text variant="heading" role="heading">
+        {t('exams.result.comparisonTitle')}
+      </Text>
+      <LabelledBar
+        label={getFirstName(attempt.studentName)}
+        ratio={score / maxScore}
+        valueText={formatScore(attempt)}
+      />
+      <LabelledBar
+        label={t('exams.report.average')}
+        ratio={averageScore / maxScore}
+        valueText={formatScore({ score: Math.round(averageScore), maxScore })}
+        color="textSecondary"
+      />
+    </Card>
+  );
+}
+
 /** Returns `{ topic, correctCount, questionCount }` for the topic with the most mistakes, or null without one. */
 function findWeakestTopic(questions, missedQuestions) {
   const mistakesByTopic = groupByKey(
@@ -39,6 +69,10 @@ function findWeakestTopic(questions, missedQuestions) {
   const [topic, mistakes] = weakestEntry;
   const questionCount = questions.filter((question) => question.topic === topic).length;
   return { topic, correctCount: questionCount - mistakes.length, questionCount };
+}
+
+function openTopicPractice(topic) {
+  router.push({ pathname: '/notebook-practice', params: { topic, scope: 'topic' } });
 }
 
 /** What to revise. Its query also caches the solutions, so that the answer review opens offline. */
@@ -61,6 +95,7 @@ export function RevisionLinks({ attempt }) {
           tone="danger"
           title={weakestTopic.topic}
           subtitle={t('exams.result.weakestTopic', weakestTopic)}
+          action={<TextLink label={t('exams.result.practise')} onPress={() => openTopicPractice(weakestTopic.topic)} />}
         />
       ) : null}
       <ListRow

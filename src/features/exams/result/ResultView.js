@@ -21,8 +21,9 @@ import { formatDateTime, formatLongDate } from '../../../utils/formatDate.js';
 import { formatNumber } from '../../../utils/formatNumber.js';
 import { getInitials } from '../../../utils/names.js';
 import { useTest, useTestResult } from '../queries.js';
+import { formatInlineDateTime } from '../testFormats.js';
 import { HistogramCard } from './HistogramCard.js';
-import { RevisionLinks, SectionBreakdown } from './ResultDetails.js';
+import { AverageComparison, RevisionLinks, SectionBreakdown } from './ResultDetails.js';
 import { ScoreSummary } from './ScoreSummary.js';
 
 function ShareButton({ attempt: { testTitle, score, maxScore, rank, participantCount } }) {
@@ -87,7 +88,8 @@ function ReviewButton({ test, attempt, areSolutionsReleased }) {
     <Button
       label={t('exams.review.title')}
       disabledReason={
-        !areSolutionsReleased && t('exams.review.lockedMessage', { time: formatDateTime(test.solutionsReleaseAt) })
+        !areSolutionsReleased &&
+        t('exams.review.lockedMessage', { time: formatInlineDateTime(test.solutionsReleaseAt) })
       }
       onPress={() => router.push({ pathname: `/answer-review/${test.id}`, params: { studentId: attempt.studentId } })}
     />
@@ -129,6 +131,7 @@ export function ResultView({ attempt }) {
       ) : null}
       <OutcomeCounts attempt={attempt} />
       {test?.rankedAt ? <PeerChart test={test} attempt={attempt} isOwn={isOwn} /> : null}
+      {user.role === 'parent' ? <AverageComparison attempt={attempt} /> : null}
       {attempt.sections?.length > 1 ? <SectionBreakdown sections={attempt.sections} /> : null}
       {test && !areSolutionsReleased ? <UpcomingSteps test={test} /> : null}
       {isOwn && areSolutionsReleased ? <RevisionLinks attempt={attempt} /> : null}

@@ -13,7 +13,7 @@ import { RichText } from '../RichText.js';
 
 const MAX_QUOTED_LENGTH = 600;
 
-function Solution({ text, formulas }) {
+export function Solution({ text, formulas }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (

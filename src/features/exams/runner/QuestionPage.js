@@ -42,33 +42,42 @@ function QuestionResponse({ session, question, formulas }) {
   );
 }
 
+/** The number of a question and its marking scheme. */
+export function QuestionHeading({ paper, questionIndex }) {
+  const { t } = useTranslation();
+  const question = paper.questions[questionIndex];
+
+  return (
+    <Row justify="space-between" canWrap>
+      <Text variant="heading" role="heading">
+        {t('exams.questionNumber', { number: questionIndex + 1 })}{' '}
+        <Text variant="bodyLarge" color="textSecondary">
+          {t('exams.ofTotal', { total: paper.questions.length })}
+        </Text>
+      </Text>
+      <Row gap="xs" canWrap>
+        <Pill tone="success" label={`+${formatNumber(question.marks)}`} />
+        {question.marksPerCorrectOption ? (
+          <Pill
+            tone="info"
+            label={t('exams.runner.partialMarks', { marks: formatNumber(question.marksPerCorrectOption) })}
+          />
+        ) : null}
+        {question.negative > 0 ? <Pill tone="danger" label={formatNumber(-question.negative)} /> : null}
+      </Row>
+    </Row>
+  );
+}
+
 /** Only the current question is mounted, so the length of the paper does not affect rendering. */
 export function QuestionPage({ session, paper, questionIndex, onMove }) {
-  const { t } = useTranslation();
   const question = paper.questions[questionIndex];
 
   return (
     <GestureDetector gesture={createSwipeGesture(onMove)} touchAction="pan-y">
       <View collapsable={false} style={styles.page}>
         <ScrollBody key={question.id}>
-          <Row justify="space-between" canWrap>
-            <Text variant="heading" role="heading">
-              {t('exams.questionNumber', { number: questionIndex + 1 })}{' '}
-              <Text variant="bodyLarge" color="textSecondary">
-                {t('exams.ofTotal', { total: paper.questions.length })}
-              </Text>
-            </Text>
-            <Row gap="xs" canWrap>
-              <Pill tone="success" label={`+${formatNumber(question.marks)}`} />
-              {question.marksPerCorrectOption ? (
-                <Pill
-                  tone="info"
-                  label={t('exams.runner.partialMarks', { marks: formatNumber(question.marksPerCorrectOption) })}
-                />
-              ) : null}
-              {question.negative > 0 ? <Pill tone="danger" label={formatNumber(-question.negative)} /> : null}
-            </Row>
-          </Row>
+          <QuestionHeading paper={paper} questionIndex={questionIndex} />
           <QuestionResponse session={session} question={question} formulas={paper.formulas} />
         </ScrollBody>
       </View>

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listTestFilePaths } from '../../../../functions/domain/testAuthoring.js';
 import { Notice } from '../../../components/index.js';
 import { subscribeToReconnect } from '../../../services/connectivity.js';
 import { useSavedFiles } from '../../media/index.js';
-import { listPaperFiles } from '../offline/paperStore.js';
 import { useAnswerStore } from './responses.js';
 
 /** Downloads the images and the PDF of the paper while the student starts, and says so until all are on the phone. */
@@ -11,13 +11,13 @@ export function PaperFilesNotice({ paper }) {
   const { t } = useTranslation();
   const { saveFile, getSavedFile, isLoaded } = useSavedFiles();
   const [isDownloading, setIsDownloading] = useState(true);
-  const missingCount = listPaperFiles(paper).filter((path) => !getSavedFile(path)).length;
+  const missingCount = listTestFilePaths(paper).filter((path) => !getSavedFile(path)).length;
 
   useEffect(() => {
     if (!isDownloading) {
       return subscribeToReconnect(() => setIsDownloading(true));
     }
-    Promise.allSettled(listPaperFiles(paper).map((path) => saveFile({ path }))).then(() => setIsDownloading(false));
+    Promise.allSettled(listTestFilePaths(paper).map((path) => saveFile({ path }))).then(() => setIsDownloading(false));
     return undefined;
   }, [paper, saveFile, isDownloading]);
 

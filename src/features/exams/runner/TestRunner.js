@@ -1,12 +1,12 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorState, ScrollBody, Skeleton, SkeletonBlock } from '../../../components/index.js';
+import { Button, Column, ErrorState, ScrollBody, Skeleton, SkeletonBlock } from '../../../components/index.js';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard.js';
 import { usePaper } from '../usePaper.js';
 import { PaletteSheet } from './Palette.js';
 import { PaperPage, ResponseRow } from './PaperPage.js';
-import { QuestionPage } from './QuestionPage.js';
+import { QuestionHeading, QuestionPage } from './QuestionPage.js';
 import { RunnerToolbar, StepButtons } from './RunnerControls.js';
 import { RunnerFrame } from './RunnerFrame.js';
 import { PaperFilesNotice, StorageNotice } from './RunnerNotices.js';
@@ -83,7 +83,10 @@ function LoadedRunner({ session, paper }) {
       <StorageNotice session={session} />
       <PaperFilesNotice paper={paper} />
       {paperPath && !isGridVisible ? (
-        <ResponseRow session={session} question={questions[questionIndex]} questionIndex={questionIndex} />
+        <Column>
+          <QuestionHeading paper={paper} questionIndex={questionIndex} />
+          <ResponseRow session={session} question={questions[questionIndex]} questionIndex={questionIndex} />
+        </Column>
       ) : null}
       {isGridVisible ? (
         <Button label={t('exams.runner.submit')} onPress={openSummary} />
