@@ -82,7 +82,8 @@ function buildLedger(batch, student, now) {
   const dueInvoices = listDueInvoices(ledger.invoices);
   for (const invoice of dueInvoices.slice(0, dueInvoices.length - (UNPAID_INSTALMENT_COUNTS[student.id] ?? 0))) {
     const latestTimeMs = Math.min(Date.parse(`${invoice.dueDate}T11:00Z`), now.getTime());
-    const leadTimeMs = Math.floor(getRandom() * 12) * DAY_MS + Math.floor(getRandom() * 6 * HOUR_MS);
+    const maxLeadDayCount = invoice.instalmentNumber === 2 ? 35 : 8;
+    const leadTimeMs = Math.floor(getRandom() * maxLeadDayCount) * DAY_MS + Math.floor(getRandom() * 6 * HOUR_MS);
     const paidAt = invoice.instalmentNumber === 1 ? enrolledAt : new Date(latestTimeMs - leadTimeMs);
     allocatePayment(ledger, [invoice], buildPayment(invoice, getRandom), paidAt);
   }

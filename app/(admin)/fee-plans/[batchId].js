@@ -1,0 +1,1 @@
+export { FeePlanFormScreen as default } from '../../../src/features/fees/admin/FeePlanFormScreen.js';

@@ -1,0 +1,1 @@
+export { FeePlansScreen as default } from '../../../src/features/fees/admin/FeePlansScreen.js';

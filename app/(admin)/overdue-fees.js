@@ -1,0 +1,1 @@
+export { OverdueFeesScreen as default } from '../../src/features/fees/admin/OverdueFeesScreen.js';

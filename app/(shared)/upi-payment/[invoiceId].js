@@ -1,0 +1,1 @@
+export { UpiPaymentScreen as default } from '../../../src/features/fees/payment/UpiPaymentScreen.js';

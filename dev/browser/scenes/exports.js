@@ -1,0 +1,1 @@
+export const scenes = [{ name: 'exports-form', userId: 'admin-nisha', path: '/exports' }];
