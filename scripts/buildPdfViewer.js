@@ -1,28 +1,28 @@
-// Writes assets/generated/pdfViewer.html: the viewer page with pdf.js, its image decoders and its symbol fonts inlined.
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+// Writes assets/generated/pdfViewer.html: the viewer page with pdf.js, its image decoders and the standard fonts inlined.
+import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 
 const OUTPUT_DIRECTORY = new URL('../assets/generated/', import.meta.url);
-// The phone's own fonts substitute for the other standard PDF fonts.
-const BINARY_FILE_PATHS = [
-  'wasm/jbig2.wasm',
-  'wasm/openjpeg.wasm',
-  'standard_fonts/FoxitDingbats.pfb',
-  'standard_fonts/FoxitSymbol.pfb',
-];
+const PACKAGE_DIRECTORY = new URL('./', import.meta.resolve('pdfjs-dist/package.json'));
 
 function readPackageFile(filePath, encoding = 'utf8') {
-  return readFileSync(new URL(import.meta.resolve(`pdfjs-dist/${filePath}`)), encoding);
+  return readFileSync(new URL(filePath, PACKAGE_DIRECTORY), encoding);
 }
 
 function readPageSource(fileName) {
   return readFileSync(new URL(`./pdfViewer/${fileName}`, import.meta.url), 'utf8');
 }
 
+// A PDF often names Arial or Times without embedding it, and Android's fonts have different glyph widths.
+const fontPaths = readdirSync(new URL('standard_fonts/', PACKAGE_DIRECTORY))
+  .filter((fileName) => /\.(pfb|ttf)$/.test(fileName))
+  .map((fileName) => `standard_fonts/${fileName}`);
+const binaryFilePaths = ['wasm/jbig2.wasm', 'wasm/openjpeg.wasm', ...fontPaths];
+
 const resources = {
   librarySource: readPackageFile('legacy/build/pdf.min.mjs'),
   workerSource: readPackageFile('legacy/build/pdf.worker.min.mjs'),
   binaryFiles: Object.fromEntries(
-    BINARY_FILE_PATHS.map((filePath) => [filePath.split('/').at(-1), readPackageFile(filePath, 'base64')]),
+    binaryFilePaths.map((filePath) => [filePath.split('/').at(-1), readPackageFile(filePath, 'base64')]),
   ),
 };
 const scriptElements = `

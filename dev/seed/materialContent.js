@@ -50,7 +50,7 @@ export const MATERIAL_CONTENT = [
   {
     slug: 'torque-video',
     batchIds: ['batch-jee'],
-    title: 'Torque in two minutes',
+    title: 'Solving problems step by step',
     subject: 'Physics',
     chapter: 'Rotational Motion',
     ageDays: 9,

@@ -25,7 +25,8 @@ export async function buildSeedPdf({ title, pages }) {
     const page = pdf.addPage(PageSizes.A4);
     page.drawText(title, { x: MARGIN, y: PAGE_HEIGHT - 84, size: 26, font: boldFont });
     page.drawRectangle({ x: MARGIN, y: PAGE_HEIGHT - 106, width, height: 5, color: RULE_COLOR });
-    page.drawText(lines.join('\n'), {
+    // pdf-lib drops an empty line when it wraps text.
+    page.drawText(lines.map((line) => line || ' ').join('\n'), {
       x: MARGIN,
       y: PAGE_HEIGHT - 150,
       size: 18,

@@ -35,6 +35,7 @@ async function openDocument(pdfjs, initialView) {
     const pdf = await pdfjs.getDocument({
       data: fileBytes,
       isEvalSupported: false,
+      useSystemFonts: false,
       useWorkerFetch: false,
       StandardFontDataFactory: InlineFileFactory,
       WasmFactory: InlineFileFactory,

@@ -23,7 +23,9 @@
         background: #fff;
         box-shadow: 0 1px 3px rgba(0, 0, 0, 0.2);
       }
+      /* A canvas is replaced during a pinch, and a removed touch target stops delivering events to the list. */
       .page canvas {
+        pointer-events: none;
         position: absolute;
         width: 100%;
         height: 100%;

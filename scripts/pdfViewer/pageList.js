@@ -8,6 +8,10 @@ function getTouchDistance([first, second]) {
   return Math.hypot(first.clientX - second.clientX, first.clientY - second.clientY);
 }
 
+function getTouchCenter([first, second]) {
+  return { x: (first.clientX + second.clientX) / 2, y: (first.clientY + second.clientY) / 2 };
+}
+
 window.PageList = class PageList {
   constructor(pdf, onViewChange) {
     this.pdf = pdf;
@@ -40,17 +44,18 @@ window.PageList = class PageList {
 
   addListeners() {
     let zoomPerPixel = 0;
-    this.scroller.addEventListener('touchstart', ({ touches }) => {
+    const handleTouchStart = ({ touches }) => {
       zoomPerPixel = touches.length === 2 ? this.zoom / getTouchDistance(touches) : 0;
-    });
-    this.scroller.addEventListener('touchmove', (event) => {
-      if (event.touches.length === 2 && zoomPerPixel > 0) {
-        const [first, second] = event.touches;
-        const center = { x: (first.clientX + second.clientX) / 2, y: (first.clientY + second.clientY) / 2 };
-        event.preventDefault();
-        this.setZoom(zoomPerPixel * getTouchDistance(event.touches), center);
+    };
+    const handleTouchMove = ({ touches }) => {
+      if (touches.length === 2 && zoomPerPixel > 0) {
+        this.setZoom(zoomPerPixel * getTouchDistance(touches), getTouchCenter(touches));
       }
-    });
+    };
+
+    // Passive listeners let the list scroll while a page is rendering.
+    this.scroller.addEventListener('touchstart', handleTouchStart, { passive: true });
+    this.scroller.addEventListener('touchmove', handleTouchMove, { passive: true });
     this.scroller.addEventListener('dblclick', ({ clientX, clientY }) =>
       this.setZoom(this.zoom > 1 ? 1 : DOUBLE_TAP_ZOOM, { x: clientX, y: clientY }),
     );
@@ -78,7 +83,7 @@ window.PageList = class PageList {
   }
 
   /** Keeps the content under `center`, a point in the viewport, in place. */
-  setZoom(requestedZoom, center = { x: this.scroller.clientWidth / 2, y: 0 }) {
+  setZoom(requestedZoom, center = { x: 0, y: 0 }) {
     const zoom = Math.min(Math.max(requestedZoom, 1), MAX_ZOOM);
     const left = ((this.scroller.scrollLeft + center.x) * zoom) / this.zoom - center.x;
     const top = ((this.scroller.scrollTop + center.y) * zoom) / this.zoom - center.y;

@@ -51,6 +51,22 @@ export const scenes = [
   },
   { name: 'materials-pdf', ...student, path: '/materials/batch-jee-rotation-notes', prepare: waitForPdfPage },
   { name: 'materials-image', ...student, path: '/materials/batch-jee-inertia-chart' },
+  {
+    name: 'materials-image-zoomed',
+    ...student,
+    path: '/materials/batch-jee-inertia-chart',
+    prepare: (page) => page.mouse.dblclick(100, 300, { delay: 40 }),
+  },
+  {
+    name: 'materials-pdf-page-input',
+    ...student,
+    path: '/materials/batch-jee-rotation-notes',
+    async prepare(page) {
+      await clickButton(page, 'Zoom in');
+      await clickButton(page, 'Page 1 of 3');
+      await waitForPdfPage(page);
+    },
+  },
   { name: 'materials-note', ...student, path: '/materials/batch-jee-mole-formulas' },
   { name: 'materials-video', ...student, path: '/materials/batch-jee-torque-video' },
   { name: 'materials-form', ...teacher, path: FORM_PATH },

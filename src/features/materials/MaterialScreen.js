@@ -16,7 +16,8 @@ import {
 } from '../../components/index.js';
 import { spacing } from '../../constants/theme.js';
 import { useIsOffline } from '../../services/connectivity.js';
-import { isNetworkError } from '../../services/errors.js';
+import { getErrorMessage, isNetworkError } from '../../services/errors.js';
+import { showToast } from '../../services/toast.js';
 import { FileViewer, useSavedFiles } from '../media/index.js';
 import { MaterialDetails } from './MaterialDetails.js';
 import { useMaterial } from './queries.js';
@@ -32,21 +33,36 @@ function SavedCopy({ savedCopy: { path, title, size } }) {
   );
 }
 
-function MaterialContent({ material, savedCopy }) {
+/** Keeps the earlier version readable until its replacement has downloaded, which can fail on a weak connection. */
+function OutdatedCopy({ material, savedCopy }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const isAvailable = material.kind === 'note' || savedCopy?.path === material.mediaUrl || !isOffline;
+  const { saveFile } = useSavedFiles();
+
+  useEffect(() => {
+    if (!isOffline) {
+      saveFile(getSaveOptions(material)).catch((error) => showToast(getErrorMessage(error), 'danger'));
+    }
+  }, [saveFile, material, isOffline]);
+
+  return (
+    <>
+      <View style={styles.notice}>
+        <Notice icon="history" message={t('materials.olderCopyNotice')} />
+      </View>
+      <SavedCopy savedCopy={savedCopy} />
+    </>
+  );
+}
+
+function MaterialContent({ material, savedCopy }) {
+  const isOffline = useIsOffline();
+  const canStream = material.kind === 'video' && !isOffline;
+  const isAvailable = material.kind === 'note' || savedCopy?.path === material.mediaUrl || canStream;
   useSeenMarker(material, isAvailable);
 
   if (!isAvailable && savedCopy) {
-    return (
-      <>
-        <View style={styles.notice}>
-          <Notice icon="history" message={t('materials.olderCopyNotice')} />
-        </View>
-        <SavedCopy savedCopy={savedCopy} />
-      </>
-    );
+    return <OutdatedCopy material={material} savedCopy={savedCopy} />;
   }
 
   const details = (

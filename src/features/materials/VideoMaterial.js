@@ -7,13 +7,17 @@ import { getErrorMessage } from '../../services/errors.js';
 import { formatFileSize } from '../../utils/fileSize.js';
 import { formatPercent } from '../../utils/formatNumber.js';
 import { useDownloadProgress, useMediaUri, useSavedFiles } from '../media/index.js';
+import { useVideoPosition } from './useVideoPosition.js';
 
 function VideoArea({ path }) {
   const { t } = useTranslation();
   const { data: uri, error, retry } = useMediaUri(path);
+  const { initialPositionSec, savePosition } = useVideoPosition(path);
 
-  if (uri) {
-    return <VideoPlayer uri={uri} onRetry={retry} />;
+  if (uri && initialPositionSec !== null) {
+    return (
+      <VideoPlayer uri={uri} initialPositionSec={initialPositionSec} onPositionChange={savePosition} onRetry={retry} />
+    );
   }
   return (
     <VideoFrame>
@@ -74,7 +78,7 @@ function DownloadControl({ saveOptions, size }) {
 export function VideoMaterial({ saveOptions, size, children }) {
   return (
     <ScrollBody>
-      <VideoArea path={saveOptions.path} />
+      <VideoArea key={saveOptions.path} path={saveOptions.path} />
       {children}
       <DownloadControl saveOptions={saveOptions} size={size} />
     </ScrollBody>

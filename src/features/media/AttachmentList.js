@@ -20,7 +20,7 @@ export function AttachmentList({ paths }) {
     <>
       <Row canWrap>
         {files.map((file, fileIndex) => (
-          <FileTile key={file.path} file={file} label={file.title} size={92} onPress={() => setOpenIndex(fileIndex)} />
+          <FileTile key={file.path} file={file} label={file.title} onPress={() => setOpenIndex(fileIndex)} />
         ))}
       </Row>
       {openIndex === null ? null : (

@@ -6,7 +6,7 @@ import { useTheme } from '../../contexts/ThemeContext.js';
 import { KIND_APPEARANCE } from './fileKinds.js';
 import { MediaImage } from './MediaImage.js';
 
-export const TILE_SIZE = 96;
+export const TILE_SIZE = 92;
 
 /** The square thumbnail of `file` (`{ kind, name }` with a local `uri` or a stored `path`). */
 export function FileTile({ file: { kind, name, uri, path }, label, size = TILE_SIZE, onPress }) {

@@ -6,6 +6,7 @@ import { useFileLibrary } from './savedFiles.js';
 export function SavedFilesSync() {
   const library = useFileLibrary();
 
+  useEffect(() => library.cancelDownloads, [library]);
   useEffect(
     () =>
       useSession.subscribe(({ user, status }) => {

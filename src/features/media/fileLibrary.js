@@ -54,10 +54,15 @@ export function createFileLibrary({ userId, fileSystem, mediaStore }) {
     return downloadsByPath.get(path).promise.finally(unsubscribe);
   }
 
+  function cancelDownloads() {
+    downloadsByPath.forEach(({ controller }) => controller.abort());
+  }
+
   return {
     ...fileIndex,
     progressStore,
     indexFile,
+    cancelDownloads,
 
     /**
      * Downloads `path` unless the phone has it, and resolves to its local uri. With `isListed`, the file is never
@@ -81,7 +86,7 @@ export function createFileLibrary({ userId, fileSystem, mediaStore }) {
     },
 
     closeLibrary() {
-      downloadsByPath.forEach(({ controller }) => controller.abort());
+      cancelDownloads();
       return fileIndex.closeIndex();
     },
   };

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useTheme } from '../../../contexts/ThemeContext.js';
 import { fitSize, rotateSize } from '../geometry.js';
 
 const MAX_SCALE = 5;
@@ -26,6 +27,7 @@ function zoomView(view, requestedScale, focus, { frame, content }) {
 
 /** Fills its parent with an image that a pinch or a double tap enlarges. */
 export function ZoomableImage({ uri, label, rotation = 0, onError }) {
+  const { colors } = useTheme();
   const [frame, setFrame] = useState({ width: 1, height: 1 });
   const [imageSize, setImageSize] = useState({ width: 1, height: 1 });
   // Panning is off at normal size, so that an enclosing pager receives the swipe.
@@ -63,7 +65,11 @@ export function ZoomableImage({ uri, label, rotation = 0, onError }) {
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
-      <View collapsable={false} onLayout={handleLayout} style={styles.frame}>
+      <View
+        collapsable={false}
+        onLayout={handleLayout}
+        style={[styles.frame, { backgroundColor: colors.surfaceMuted }]}
+      >
         <Animated.View style={[StyleSheet.absoluteFill, styles.content, zoomStyle]}>
           <Image
             source={{ uri }}
