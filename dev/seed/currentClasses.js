@@ -1,11 +1,10 @@
 import { MINUTE_MS, SECOND_MS } from '../../functions/domain/durations.js';
-import { TEACHER_STREAM } from '../../functions/domain/liveClasses.js';
+import { getSpeakerStream, TEACHER_STREAM } from '../../functions/domain/liveClasses.js';
 import { buildSession } from './classTimetable.js';
 import { BATCHES, getPerson } from './demoInstitute.js';
 import { writeDocuments } from './support.js';
 
 export const NEXT_SESSION_ID = 'class-jee-next';
-export const RUNNING_SESSION_ID = 'class-neet-live';
 
 const MESSAGES = [
   ['student-mohit', 'Good to go, the board is clear.'],
@@ -29,16 +28,11 @@ export function seedNextClass({ db, now }) {
 
 /** The seeded people send no heartbeats, so their `lastSeenAt` is the end of the class and they do not expire. */
 function buildRoomDocuments({ id: sessionId, teacherId, startedAt, endAt, speaker, poll }, students, now) {
+  const publication = { connectionId: 'seeded', isMicrophoneOn: true, lastSeenAt: endAt };
   return {
     publishers: [
-      {
-        id: teacherId,
-        streamName: TEACHER_STREAM,
-        connectionId: 'seeded',
-        isCameraOn: true,
-        isMicrophoneOn: true,
-        lastSeenAt: endAt,
-      },
+      { ...publication, id: teacherId, streamName: TEACHER_STREAM, isCameraOn: true },
+      { ...publication, id: speaker.studentId, streamName: getSpeakerStream(speaker.grantId), isCameraOn: false },
     ],
     participants: students.map(({ id, name }, studentIndex) => {
       const joinedAt = new Date(startedAt.getTime() + studentIndex * 20 * SECOND_MS);
@@ -67,12 +61,12 @@ function buildRoomDocuments({ id: sessionId, teacherId, startedAt, endAt, speake
 }
 
 /** Writes a NEET class that has been live for half an hour, with a speaker, raised hands, chat and an optional poll. */
-export async function seedRunningClass({ db, now }, { poll = null } = {}) {
+export async function seedRunningClass({ db, now }, { sessionId = 'class-neet-live', poll = null } = {}) {
   const students = BATCHES.find(({ id }) => id === 'batch-neet').students.slice(0, 17);
   const startAt = new Date((Math.floor(now / (5 * MINUTE_MS)) - 6) * 5 * MINUTE_MS);
   const since = new Date(now - 40 * SECOND_MS);
   const fields = {
-    id: RUNNING_SESSION_ID,
+    id: sessionId,
     batchId: 'batch-neet',
     teacherId: 'teacher-leela',
     title: 'The Human Heart',

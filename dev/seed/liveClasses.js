@@ -2,9 +2,9 @@ import { groupByKey } from '../../functions/domain/arrays.js';
 import { summarizeAttendance } from '../../functions/domain/attendance.js';
 import { HOUR_MS, MINUTE_MS } from '../../functions/domain/durations.js';
 import { joinIds } from '../../functions/domain/ids.js';
+import { DEFAULT_INSTITUTE_SETTINGS } from '../../functions/domain/institute.js';
 import { expandRecurrence } from '../../functions/domain/recurrence.js';
 import { writeInBatches } from '../../functions/runtime/documents.js';
-import { DEFAULT_INSTITUTE_SETTINGS } from '../../functions/domain/institute.js';
 import { createRandomGenerator } from '../random.js';
 import { buildSession, getClassTitle, TIMETABLES } from './classTimetable.js';
 import { seedNextClass, seedRunningClass } from './currentClasses.js';
@@ -77,13 +77,15 @@ function writeSummaries(db, batchId, records) {
   });
 }
 
-/** The latest ended class of `batch-jee` has the id `class-jee-past-1`, and its next one `class-jee-upcoming-1`. */
+/** In `batch-jee`, the latest ended class is `class-jee-past-1`, and Ravi's next is `class-jee-teacher-ravi-1`. */
 async function seedBatchClasses({ db, now }, batch) {
   const slots = listTimetableSlots(batch.id, now);
   const idPrefix = batch.id.replace('batch', 'class');
-  const upcomingSessions = slots
-    .filter(({ startAt }) => startAt > now)
-    .map((slot, slotIndex) => buildSession({ ...slot, id: `${idPrefix}-upcoming-${slotIndex + 1}` }, now));
+  const upcomingSessions = batch.teacherIds.flatMap((teacherId) =>
+    slots
+      .filter((slot) => slot.teacherId === teacherId && slot.startAt > now)
+      .map((slot, slotIndex) => buildSession({ ...slot, id: `${idPrefix}-${teacherId}-${slotIndex + 1}` }, now)),
+  );
   const endedClasses = slots
     .filter(({ startAt }) => startAt < now)
     .reverse()

@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { connectAdminSdk } from '../../adminContext.js';
-import { NEXT_SESSION_ID, RUNNING_SESSION_ID, seedNextClass, seedRunningClass } from '../../seed/currentClasses.js';
+import { NEXT_SESSION_ID, seedNextClass, seedRunningClass } from '../../seed/currentClasses.js';
 import { previewEnvironment, waitForContent } from '../previewPage.js';
 
 const OPEN_POLL = { id: 'poll1', correctOption: null, voteCounts: null };
@@ -18,17 +19,21 @@ async function openTab(page, name) {
   await waitForContent(page);
 }
 
-/** The scheduled jobs end the seeded classes over time, so a classroom scene writes its class again. */
+/** Each classroom scene writes its own class and deletes it afterwards, so scenes can run at once and at any time. */
 function defineRoomScene({ poll, readyText = 'attending', interact, ...scene }) {
+  const sessionId = randomUUID();
+
   async function prepare(page) {
     const context = createSeedContext();
-    await context.db.doc(`liveSessions/${RUNNING_SESSION_ID}/handRaises/student-diya`).delete();
-    await seedRunningClass(context, { poll });
+    page.once('close', () => context.db.recursiveDelete(context.db.doc(`liveSessions/${sessionId}`)));
+    await seedRunningClass(context, { sessionId, poll });
+    // The page opened before the class existed.
+    await tapButton(page, 'Try again');
     await page.getByText(readyText).waitFor();
     await page.getByText('Connecting…').waitFor({ state: 'hidden' });
     await interact?.(page);
   }
-  return { ...scene, path: `/live/${RUNNING_SESSION_ID}`, prepare };
+  return { ...scene, path: `/live/${sessionId}`, prepare };
 }
 
 function defineNextClassScene(scene) {
@@ -87,7 +92,7 @@ export const scenes = [
       await page.getByRole('button', { name: 'Manage' }).first().click();
     },
   },
-  { name: 'liveClasses-form-edit', userId: 'teacher-ravi', path: '/class-form?sessionId=class-jee-upcoming-1' },
+  { name: 'liveClasses-form-edit', userId: 'teacher-ravi', path: '/class-form?sessionId=class-jee-teacher-ravi-1' },
   {
     name: 'liveClasses-form-series',
     userId: 'teacher-ravi',

@@ -39,7 +39,7 @@ export function ScheduleTab({ batch }) {
   const weekDates = listWeekDates(selectedDate);
   const weekQuery = useWeekSessions(batch.id, weekDates);
   const listQuery = mapQuery(weekQuery, (sessions) =>
-    sessions.filter(({ startAt, status }) => status === 'live' || getInstituteDate(startAt) >= selectedDate),
+    sessions.filter(({ endAt, status }) => status === 'live' || getInstituteDate(endAt) >= selectedDate),
   );
 
   const listedDates = listQuery.data?.map(({ startAt }) => getInstituteDate(startAt)) ?? [];

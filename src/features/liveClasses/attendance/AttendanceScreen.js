@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { groupByKey } from '../../../../functions/domain/arrays.js';
@@ -40,11 +40,17 @@ function MonthTotals({ records }) {
 }
 
 function DayRecords({ date, records }) {
+  const canOpenClass = useUser().role === 'student';
   return (
     <Section title={formatWeekdayDate(date)}>
       <RowGroup>
         {records.map((record) => (
-          <AttendanceRow key={record.id} record={record} title={record.sessionTitle} />
+          <AttendanceRow
+            key={record.id}
+            record={record}
+            title={record.sessionTitle}
+            onPress={canOpenClass ? () => router.push(`/live/${record.sessionId}`) : undefined}
+          />
         ))}
       </RowGroup>
     </Section>

@@ -32,6 +32,14 @@ function returnToBatch(batchId) {
 
 function ClosedRoom({ session, reason }) {
   const { t } = useTranslation();
+  const action = session.recordingId
+    ? {
+        label: t('liveClasses.closed.watchRecording'),
+        icon: 'play',
+        onPress: () => router.replace(`/recordings/${session.recordingId}`),
+      }
+    : { label: t('liveClasses.closed.viewSchedule'), onPress: () => returnToBatch(session.batchId) };
+
   return (
     <Screen isPlain title={session.title} subtitle={formatDateTime(session.startAt)} hasOfflineBanner={false}>
       <ScrollBody>
@@ -39,7 +47,7 @@ function ClosedRoom({ session, reason }) {
           icon={CLOSED_ROOM_ICONS[reason]}
           title={t(`liveClasses.closed.${reason}.title`)}
           message={t(`liveClasses.closed.${reason}.message`, { teacherName: session.teacherName })}
-          action={{ label: t('liveClasses.closed.viewSchedule'), onPress: () => returnToBatch(session.batchId) }}
+          action={action}
         />
       </ScrollBody>
     </Screen>

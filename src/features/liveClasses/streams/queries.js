@@ -5,10 +5,10 @@ export function fetchLiveAccess({ callFunction }, sessionId) {
   return callFunction('getLiveAccess', { sessionId });
 }
 
-/** The state that a teacher or speaker reports for their stream. `connectionId` changes each time they publish. */
-export function usePublisher(sessionId, userId) {
+/** The state that a teacher or speaker reports for `streamName`, or null. Each publication has a new `connectionId`. */
+export function usePublisher(sessionId, userId, streamName) {
   const { data, isStale } = useDocument(userId && `liveSessions/${sessionId}/publishers/${userId}`);
-  return isStale ? undefined : data;
+  return data && !isStale && data.streamName === streamName ? data : null;
 }
 
 /** The SDK queues the write while offline. The rules reject it after the class or the grant ends, which is harmless. */

@@ -11,8 +11,8 @@ import { useConnection } from './useConnection.js';
  */
 export function useRemoteStream({ sessionId, publisherId, streamName, isAudioOnly }) {
   const { backend, liveRoom } = useServices();
-  const publisher = usePublisher(sessionId, publisherId);
-  const connectionId = publisher?.streamName === streamName ? publisher.connectionId : null;
+  const publisher = usePublisher(sessionId, publisherId, streamName);
+  const connectionId = publisher?.connectionId ?? null;
 
   const connect = useMemo(() => {
     if (!connectionId) {

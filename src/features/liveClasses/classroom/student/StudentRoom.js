@@ -44,7 +44,7 @@ function HandPill({ hand, microphone }) {
     const label = t(isMuted ? 'liveClasses.hands.youAreMuted' : 'liveClasses.stage.connecting');
     return <Pill tone="warning" icon="microphone-off" label={label} />;
   }
-  if (!hand.isWaiting) {
+  if (hand.state !== 'raised') {
     return null;
   }
   const position = t('liveClasses.hands.position', { count: hand.position, ordinal: true });
@@ -59,7 +59,7 @@ function StudentClassroom({ session, stage }) {
   // A change to another field of the user document must not restart the visit or lower the hand.
   const student = useMemo(() => ({ id, name }), [id, name]);
   const hand = useHand(session.id, student);
-  const microphone = useStudentMicrophone(session);
+  const microphone = useStudentMicrophone(session, hand.state);
 
   useEffect(() => startPresence(backend, session.id, student), [backend, session.id, student]);
 

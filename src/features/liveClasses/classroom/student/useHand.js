@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useBackend } from '../../../../contexts/ServicesContext.js';
 import { getErrorMessage } from '../../../../services/errors.js';
 import { showToast } from '../../../../services/toast.js';
@@ -10,32 +10,41 @@ import { useHandQueue, useOwnHandRaise, writeHandState } from '../queries.js';
  */
 export function useHand(sessionId, student) {
   const backend = useBackend();
+  const [wasRaisedInVisit, setWasRaisedInVisit] = useState(false);
   const { data: handRaise, isStale } = useOwnHandRaise(sessionId);
-  const state = handRaise && !isStale ? handRaise.state : 'lowered';
-  const isWaiting = state === 'raised';
+  const storedState = handRaise && !isStale ? handRaise.state : 'lowered';
+  const state = wasRaisedInVisit ? storedState : 'lowered';
   const isUp = state !== 'lowered';
-  const queue = useHandQueue(isWaiting ? sessionId : null).data ?? [];
+  const queue = useHandQueue(state === 'raised' ? sessionId : null).data ?? [];
+
+  // If this write fails, the server lowers the hand when the presence expires.
+  const lowerSilently = useCallback(() => {
+    writeHandState(backend, sessionId, student, 'lowered').catch(() => {});
+  }, [backend, sessionId, student]);
+
+  // A hand that a killed app left up must not open the microphone on rejoining.
+  const isLeftOver = state !== storedState;
+  useEffect(() => {
+    if (isLeftOver) {
+      lowerSilently();
+    }
+  }, [isLeftOver, lowerSilently]);
 
   const isUpRef = useRef(isUp);
   useEffect(() => {
     isUpRef.current = isUp;
   }, [isUp]);
-
   useEffect(() => {
-    return function lowerOnLeave() {
-      if (isUpRef.current) {
-        // If this write fails, the server lowers the hand when the presence expires.
-        writeHandState(backend, sessionId, student, 'lowered').catch(() => {});
-      }
-    };
-  }, [backend, sessionId, student]);
+    return () => isUpRef.current && lowerSilently();
+  }, [lowerSilently]);
 
   // The snapshot reflects a pending write at once, so the button stays usable on a slow connection.
   function toggle() {
+    setWasRaisedInVisit(true);
     writeHandState(backend, sessionId, student, isUp ? 'lowered' : 'raised').catch((error) =>
       showToast(getErrorMessage(error), 'danger'),
     );
   }
 
-  return { isUp, isWaiting, position: queue.findIndex(({ id }) => id === student.id) + 1, toggle };
+  return { state, isUp, position: queue.findIndex(({ id }) => id === student.id) + 1, toggle };
 }

@@ -7,10 +7,10 @@ import { showToast } from '../../../../services/toast.js';
 import { useLocalMedia } from '../../streams/useLocalMedia.js';
 import { usePublication } from '../../streams/usePublication.js';
 
-/** Opens and publishes the microphone only while the student is the session's speaker. */
-export function useStudentMicrophone({ id: sessionId, speaker }) {
+/** Opens and publishes the microphone only while the student is the speaker. Lowering the hand closes it at once. */
+export function useStudentMicrophone({ id: sessionId, speaker }, handState) {
   const { liveRoom } = useServices();
-  const isSpeaker = speaker?.studentId === useUser().id;
+  const isSpeaker = speaker?.studentId === useUser().id && handState === 'speaking';
   const localMedia = useLocalMedia({ isEnabled: isSpeaker, hasVideo: false });
   const streamName = isSpeaker ? getSpeakerStream(speaker.grantId) : null;
   const { isConnected } = usePublication({ sessionId, streamName, localMedia });

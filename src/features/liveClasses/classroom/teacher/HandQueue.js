@@ -3,27 +3,31 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MINUTE_MS, SECOND_MS } from '../../../../../functions/domain/durations.js';
+import { getSpeakerStream } from '../../../../../functions/domain/liveClasses.js';
 import { Avatar, Button, ListRow, Row, Text, TextLink } from '../../../../components/index.js';
 import { radii, spacing } from '../../../../constants/theme.js';
 import { useTheme } from '../../../../contexts/ThemeContext.js';
 import { useAction } from '../../../../hooks/useAction.js';
 import { useNow } from '../../../../hooks/useNow.js';
 import { formatDuration, formatTimer } from '../../../../utils/formatDate.js';
+import { usePublisher } from '../../streams/queries.js';
 import { PanelPlaceholder } from '../PanelPlaceholder.js';
 import { useTeacherActions } from '../queries.js';
 
-function SpeakerRow({ sessionId, speaker: { studentId, studentName, since } }) {
+function SpeakerRow({ sessionId, speaker: { studentId, studentName, grantId, since } }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const muteAction = useAction(useTeacherActions(sessionId).muteSpeaker);
-  const now = useNow(SECOND_MS);
+  const time = formatTimer(useNow(SECOND_MS) - since);
+  const publisher = usePublisher(sessionId, studentId, getSpeakerStream(grantId));
+  const isAudible = Boolean(publisher?.connectionId && publisher.isMicrophoneOn);
 
   return (
     <View style={[styles.row, { backgroundColor: colors.accentTint }]}>
       <ListRow
         leading={<Avatar name={studentName} />}
         title={studentName}
-        subtitle={t('liveClasses.hands.speakingFor', { time: formatTimer(now - since) })}
+        subtitle={t(isAudible ? 'liveClasses.hands.speakingFor' : 'liveClasses.hands.silentFor', { time })}
         action={
           <Button
             isCompact

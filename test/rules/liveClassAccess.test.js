@@ -1,0 +1,83 @@
+import { collection, deleteDoc, getDoc, getDocs, query, where } from 'firebase/firestore';
+import { createSession } from '../support/liveClassFactories.js';
+import {
+  getRoomReference,
+  OPEN_POLL,
+  writeHandRaise,
+  writeJoin,
+  writeMessage,
+  writePublisher,
+  writeVote,
+} from '../support/liveClassWrites.js';
+import { db, testAccess } from '../support/rules.js';
+import { testServerOwnedDocument } from '../support/serverOwnedRules.js';
+
+const BATCH_READERS = ['student', 'otherStudent', 'teacher', 'admin'];
+const SHARED_COLLECTIONS = ['participants', 'handRaises', 'publishers', 'messages'];
+
+async function arrange({ batch, teacher }) {
+  return { session: await createSession(db, { batch, teacher, status: 'live', poll: OPEN_POLL }) };
+}
+
+testServerOwnedDocument('a live session', {
+  readers: BATCH_READERS,
+  buildDocument: ({ batch, teacher }) => ({
+    path: 'liveSessions/session1',
+    fields: { batchId: batch.id, teacherId: teacher.id, status: 'live' },
+  }),
+});
+
+testServerOwnedDocument('an attendance record', {
+  readers: ['student', 'suspendedStudent', 'linkedParent', 'teacher', 'admin'],
+  buildDocument: ({ batch, student }) => ({
+    path: `attendance/session1_${student.id}`,
+    fields: { batchId: batch.id, studentId: student.id, minutes: 60 },
+  }),
+});
+
+testAccess("listing a student's attendance in every batch", {
+  allowed: ['student', 'suspendedStudent', 'linkedParent', 'admin'],
+  request: (clientDb, { student }) =>
+    getDocs(query(collection(clientDb, 'attendance'), where('studentId', '==', student.id))),
+});
+
+for (const [collectionName, allowed] of [
+  ...SHARED_COLLECTIONS.map((name) => [name, BATCH_READERS]),
+  ['votes', ['teacher']],
+  ['chatCooldowns', []],
+]) {
+  testAccess(`listing the ${collectionName} of a class`, {
+    allowed,
+    arrange,
+    request: (clientDb, { session }) => getDocs(collection(clientDb, 'liveSessions', session.id, collectionName)),
+  });
+}
+
+testAccess("reading the student's vote", {
+  allowed: ['student', 'teacher'],
+  arrange,
+  request: (clientDb, { session, student }) => getDoc(getRoomReference(clientDb, session, 'votes', student.id)),
+});
+
+testAccess("writing the student's presence", { allowed: ['student'], arrange, request: writeJoin });
+testAccess("raising the student's hand", { allowed: ['student'], arrange, request: writeHandRaise });
+testAccess("casting the student's vote", { allowed: ['student'], arrange, request: writeVote });
+testAccess("sending the student's message", { allowed: ['student'], arrange, request: writeMessage });
+testAccess("reporting the teacher's stream", { allowed: ['teacher'], arrange, request: writePublisher });
+
+testAccess("sending the teacher's message", {
+  allowed: ['teacher'],
+  arrange,
+  request: (clientDb, { session, teacher }) => writeMessage(clientDb, { session, author: teacher }),
+});
+
+testAccess('deleting any document of a class', {
+  allowed: [],
+  arrange,
+  request(clientDb, { session, student }) {
+    const deletions = [...SHARED_COLLECTIONS, 'votes', 'chatCooldowns'].map((collectionName) =>
+      deleteDoc(getRoomReference(clientDb, session, collectionName, student.id)),
+    );
+    return Promise.any(deletions).catch(({ errors }) => Promise.reject(errors[0]));
+  },
+});
