@@ -13,7 +13,7 @@ const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256
 const keyMetadata = { kid: randomUUID(), alg: 'ES256', use: 'sig' };
 const exportJwk = (key) => ({ ...key.export({ format: 'jwk' }), ...keyMetadata });
 
-// Earlier keys stay valid, so that Cloud Functions can change to the new key during a class.
+// Earlier keys stay in the file, because Cloud Functions signs with one of them until its next deployment.
 const earlierKeys = existsSync(jwksPath) ? JSON.parse(readFileSync(jwksPath, 'utf8')).keys : [];
 writeFileSync(jwksPath, `${JSON.stringify({ keys: [...earlierKeys, exportJwk(publicKey)] }, null, 2)}\n`);
 

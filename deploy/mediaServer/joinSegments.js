@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { planTimeline, probeMedia, probeSegments } from './segments.js';
 
-const FRAME_RATE = 15;
+export const FRAME_RATE = 15;
 const KEYFRAME_INTERVAL_SEC = 4;
 const FFMPEG_OPTIONS = { timeout: 6 * 60 * 60 * 1000, killSignal: 'SIGKILL', maxBuffer: 256 * 1024 * 1024 };
 

@@ -3,9 +3,9 @@ import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterEach, beforeEach, test } from 'node:test';
-import { joinSegments } from '../../deploy/mediaServer/joinSegments.js';
+import { FRAME_RATE, joinSegments } from '../../deploy/mediaServer/joinSegments.js';
 import { listSegments, probeMedia } from '../../deploy/mediaServer/segments.js';
-import { findFirstSoundSec, listCodecNames, runFfmpeg } from '../support/liveVideo/mediaAnalysis.js';
+import { countVideoFrames, findFirstSoundSec, listCodecNames, runFfmpeg } from '../support/liveVideo/mediaAnalysis.js';
 
 let directory;
 
@@ -97,6 +97,27 @@ test('keeps the sound of a segment without video', async () => {
   const { path } = await joinRoom();
 
   assertCloseTo(await findFirstSoundSec(path), 1);
+});
+
+test('keeps the timing after a camera stops sending frames', async () => {
+  await writeSegment('teacher', { startSec: 100, durationSec: 3, sources: ['testsrc2=duration=1', 'anullsrc'] });
+  await writeSegment('teacher', { startSec: 110, durationSec: 1, sources: ['testsrc2', 'sine'] });
+
+  const { path } = await joinRoom();
+
+  assertCloseTo(await findFirstSoundSec(path), 3);
+});
+
+test('joins a segment whose resolution changes midway', async () => {
+  const encodeSecond = async (size) =>
+    (await runFfmpeg(['-f', 'lavfi', '-i', `testsrc2=size=${size}:duration=1`, '-bf', '0', '-f', 'h264', '-'])).stdout;
+  const streamPath = join(directory, 'stream.h264');
+  await writeFile(streamPath, [await encodeSecond('320x180'), await encodeSecond('360x640')]);
+  await runFfmpeg(['-i', streamPath, '-c', 'copy', await createSegmentPath('teacher', 100)]);
+
+  const { path } = await joinRoom();
+
+  assertCloseTo((await countVideoFrames(path)) / FRAME_RATE, 2);
 });
 
 test('skips an empty segment', async () => {

@@ -7,14 +7,8 @@ function tapButton(page, name) {
   return page.getByRole('button', { name }).first().click();
 }
 
-/** Pauses the video, which keeps its controls on screen. */
-async function pauseVideo(page) {
-  await tapButton(page, 'Show controls');
-  await tapButton(page, 'Pause');
-}
-
 async function tapPlayerControl(page, name) {
-  await pauseVideo(page);
+  await tapButton(page, 'Pause');
   await tapButton(page, name);
 }
 
@@ -28,7 +22,12 @@ export const scenes = [
     prepare: (page) => tapButton(page, 'Manage How to solve'),
   },
   { name: 'recordings-player', userId: STUDENT_ID, path: PLAYER_PATH },
-  { name: 'recordings-player-paused', userId: STUDENT_ID, path: PLAYER_PATH, prepare: pauseVideo },
+  {
+    name: 'recordings-player-downloaded',
+    userId: STUDENT_ID,
+    path: PLAYER_PATH,
+    prepare: (page) => tapPlayerControl(page, 'Download'),
+  },
   {
     name: 'recordings-player-speed',
     userId: STUDENT_ID,

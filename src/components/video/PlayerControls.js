@@ -1,144 +1,93 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
-import { SECOND_MS } from '../../../functions/domain/durations.js';
-import { radii, spacing } from '../../constants/theme.js';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { IconButton, TextLink } from '../Button.js';
-import { Icon } from '../Icon.js';
-import { Row } from '../Layout.js';
-import { Touchable } from '../Touchable.js';
+import { Column, Row } from '../Layout.js';
 import { SeekBar } from './SeekBar.js';
 import { formatPlaybackRate, SpeedPicker } from './SpeedPicker.js';
 import { SKIP_SEC } from './usePlayback.js';
 
-const AUTO_HIDE_DELAY_MS = 4 * SECOND_MS;
+export const CONTROLS_HEIGHT = 108;
 
-/** Returns `[panelName, showPanel]`. While `canAutoHide`, 'transport' becomes 'hidden' unless a screen reader is on. */
-function usePanel(canAutoHide) {
-  // Each call of `showPanel` stores a new object, which restarts the timer.
-  const [panel, setPanel] = useState({ name: 'transport' });
-
-  useEffect(() => {
-    if (!canAutoHide || panel.name !== 'transport') {
-      return undefined;
-    }
-    const timer = setTimeout(async () => {
-      if (!(await AccessibilityInfo.isScreenReaderEnabled())) {
-        setPanel({ name: 'hidden' });
-      }
-    }, AUTO_HIDE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [canAutoHide, panel]);
-
-  return [panel.name, (name) => setPanel({ name })];
-}
-
-function PlayButton({ playback: { isPaused, isBuffering, hasEnded }, onPress }) {
+function TransportButtons({ playback: { positionSec, durationSec, isPaused, hasEnded, seekTo, togglePlayback } }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const toggleAction = isPaused ? 'play' : 'pause';
-  const action = hasEnded ? 'replay' : toggleAction;
+  const mainAction = hasEnded ? 'replay' : toggleAction;
 
   return (
-    <Touchable
-      label={t(`recordings.player.${action}`)}
-      onPress={onPress}
-      style={[styles.playButton, { backgroundColor: colors.primary }]}
-    >
-      {isBuffering && !isPaused ? (
-        <ActivityIndicator color={colors.onPrimary} aria-hidden />
-      ) : (
-        <Icon name={action} size={34} color="onPrimary" />
-      )}
-    </Touchable>
+    <Row gap="md">
+      <IconButton
+        icon="rewind-10"
+        label={t('recordings.player.back', { seconds: SKIP_SEC })}
+        isDisabled={durationSec === 0}
+        onPress={() => seekTo(positionSec - SKIP_SEC)}
+      />
+      <IconButton
+        icon={mainAction}
+        variant="primary"
+        label={t(`recordings.player.${mainAction}`)}
+        onPress={togglePlayback}
+        style={styles.mainButton}
+      />
+      <IconButton
+        icon="fast-forward-10"
+        label={t('recordings.player.forward', { seconds: SKIP_SEC })}
+        isDisabled={durationSec === 0}
+        onPress={() => seekTo(positionSec + SKIP_SEC)}
+      />
+    </Row>
   );
 }
 
 export function PlayerControls({ playback, isFullScreen, onToggleFullScreen }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { positionSec, durationSec, playbackRate, isPaused, isBuffering, hasEnded } = playback;
-  const [panelName, showPanel] = usePanel(!isPaused && !isBuffering);
-  const showTransport = () => showPanel('transport');
-
-  function seekTo(targetSec) {
-    playback.seekTo(targetSec);
-    showTransport();
-  }
-
-  function togglePlayback() {
-    playback.togglePlayback();
-    showTransport();
-  }
+  const [isChoosingSpeed, setIsChoosingSpeed] = useState(false);
+  const { positionSec, durationSec, playbackRate } = playback;
+  const panelStyle = [styles.panel, { backgroundColor: isFullScreen ? colors.surfaceTranslucent : colors.surface }];
 
   function changePlaybackRate(newRate) {
     playback.changePlaybackRate(newRate);
-    showTransport();
+    setIsChoosingSpeed(false);
   }
 
-  if (panelName === 'hidden' && !hasEnded) {
+  if (isChoosingSpeed) {
     return (
-      <Touchable label={t('recordings.player.showControls')} onPress={showTransport} style={styles.overlay}>
-        {isBuffering ? <ActivityIndicator size="large" color={colors.primary} aria-hidden /> : null}
-      </Touchable>
+      <View style={panelStyle}>
+        <SpeedPicker playbackRate={playbackRate} onChange={changePlaybackRate} />
+      </View>
     );
   }
-
   return (
-    <View style={[styles.overlay, { backgroundColor: colors.backdrop }]}>
-      <Touchable
-        label={t('recordings.player.hideControls')}
-        onPress={() => showPanel('hidden')}
-        style={StyleSheet.absoluteFill}
-      />
-      {panelName === 'speed' ? (
-        <SpeedPicker playbackRate={playbackRate} onChange={changePlaybackRate} />
-      ) : (
-        <>
-          <Row gap="xxl">
-            <IconButton
-              icon="rewind-10"
-              variant="onHero"
-              label={t('recordings.player.back', { seconds: SKIP_SEC })}
-              isDisabled={durationSec === 0}
-              onPress={() => seekTo(positionSec - SKIP_SEC)}
-            />
-            <PlayButton playback={playback} onPress={togglePlayback} />
-            <IconButton
-              icon="fast-forward-10"
-              variant="onHero"
-              label={t('recordings.player.forward', { seconds: SKIP_SEC })}
-              isDisabled={durationSec === 0}
-              onPress={() => seekTo(positionSec + SKIP_SEC)}
-            />
-          </Row>
-          <Row gap="xs" style={styles.bottomBar}>
-            <SeekBar positionSec={positionSec} durationSec={durationSec} onDrag={showTransport} onSeek={seekTo} />
-            <TextLink
-              color="onHero"
-              label={formatPlaybackRate(playbackRate)}
-              accessibilityLabel={`${t('recordings.player.speed')}: ${formatPlaybackRate(playbackRate)}`}
-              onPress={() => showPanel('speed')}
-              style={styles.speedButton}
-            />
-            <IconButton
-              icon={isFullScreen ? 'fullscreen-exit' : 'fullscreen'}
-              variant="onHero"
-              label={t(isFullScreen ? 'recordings.player.exitFullScreen' : 'recordings.player.fullScreen')}
-              onPress={onToggleFullScreen}
-              style={{ backgroundColor: colors.transparent }}
-            />
-          </Row>
-        </>
-      )}
+    <View style={panelStyle}>
+      <SeekBar positionSec={positionSec} durationSec={durationSec} onSeek={playback.seekTo} />
+      <Row gap="xs" style={styles.buttons}>
+        <Column isFlexible align="flex-start">
+          <TextLink
+            color={playbackRate === 1 ? 'text' : 'accent'}
+            label={formatPlaybackRate(playbackRate)}
+            accessibilityLabel={`${t('recordings.player.speed')}: ${formatPlaybackRate(playbackRate)}`}
+            onPress={() => setIsChoosingSpeed(true)}
+          />
+        </Column>
+        <TransportButtons playback={playback} />
+        <Column isFlexible align="flex-end">
+          <IconButton
+            icon={isFullScreen ? 'fullscreen-exit' : 'fullscreen'}
+            label={t(isFullScreen ? 'recordings.player.exitFullScreen' : 'recordings.player.fullScreen')}
+            onPress={onToggleFullScreen}
+            style={{ backgroundColor: colors.transparent }}
+          />
+        </Column>
+      </Row>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { ...StyleSheet.absoluteFillObject, alignItems: 'center', justifyContent: 'center' },
-  playButton: { width: 60, height: 60, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
-  bottomBar: { position: 'absolute', left: spacing.lg, right: spacing.xs, bottom: 0 },
-  speedButton: { marginLeft: spacing.xs },
+  panel: { minHeight: CONTROLS_HEIGHT, justifyContent: 'center', paddingHorizontal: spacing.lg },
+  buttons: { paddingBottom: spacing.md },
+  mainButton: { width: 52, height: 52 },
 });

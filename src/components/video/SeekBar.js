@@ -20,8 +20,8 @@ function TimeLabel({ children }) {
   );
 }
 
-/** A drag previews the time, calls `onDrag` on each move, and calls `onSeek(positionSec)` once, on release. */
-export function SeekBar({ positionSec, durationSec, onDrag, onSeek }) {
+/** A drag previews the time and calls `onSeek(positionSec)` once, on release. */
+export function SeekBar({ positionSec, durationSec, onSeek }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const trackRef = useRef({ pageX: 0, width: 1 });
@@ -39,7 +39,6 @@ export function SeekBar({ positionSec, durationSec, onDrag, onSeek }) {
 
   function handleMove(event) {
     setDraggedSec(getTouchedSec(event));
-    onDrag();
   }
 
   function handleGrant(event) {
@@ -53,7 +52,7 @@ export function SeekBar({ positionSec, durationSec, onDrag, onSeek }) {
   }
 
   return (
-    <Row gap="md" isFlexible>
+    <Row gap="md">
       <TimeLabel>{position}</TimeLabel>
       <View
         accessible

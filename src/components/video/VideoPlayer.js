@@ -1,7 +1,7 @@
 import { VideoView } from 'expo-video';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme.js';
 import { ThemeProvider, useTheme } from '../../contexts/ThemeContext.js';
 import { Button } from '../Button.js';
@@ -10,16 +10,19 @@ import { Column, Row } from '../Layout.js';
 import { Skeleton } from '../Skeleton.js';
 import { Text } from '../Text.js';
 import { FullScreenFrame } from './FullScreenFrame.js';
-import { PlayerControls } from './PlayerControls.js';
+import { CONTROLS_HEIGHT, PlayerControls } from './PlayerControls.js';
 import { usePlayback } from './usePlayback.js';
 
-/** The black 16:9 area of a video. Its content uses the dark theme. */
-export function VideoFrame({ children }) {
+/** A 16:9 area with an optional `footer`, both in the dark theme. */
+export function VideoFrame({ footer, children }) {
   const { colors } = useTheme();
   return (
-    <View style={[styles.frame, { backgroundColor: colors.ink }]}>
-      <ThemeProvider scheme="dark">{children}</ThemeProvider>
-    </View>
+    <ThemeProvider scheme="dark">
+      <View style={styles.frame}>
+        <View style={[styles.picture, { backgroundColor: colors.ink }]}>{children}</View>
+        {footer}
+      </View>
+    </ThemeProvider>
   );
 }
 
@@ -27,7 +30,9 @@ export function VideoSkeleton() {
   const { colors } = useTheme();
   return (
     <Skeleton>
-      <View style={[styles.frame, { backgroundColor: colors.surfaceMuted }]} />
+      <View style={[styles.frame, { paddingBottom: CONTROLS_HEIGHT, backgroundColor: colors.surfaceMuted }]}>
+        <View style={styles.picture} />
+      </View>
     </Skeleton>
   );
 }
@@ -36,7 +41,7 @@ export function VideoSkeleton() {
 export function VideoMessage({ icon, message, children }) {
   const { colors } = useTheme();
   return (
-    <Column gap="sm" align="center" style={[styles.message, { backgroundColor: colors.surface }]}>
+    <Column gap="md" align="center" style={[styles.message, { backgroundColor: colors.surface }]}>
       <Icon name={icon} size={30} color="primary" />
       <Text align="center" aria-live="polite" maxFontSizeMultiplier={1.3}>
         {message}
@@ -47,11 +52,13 @@ export function VideoMessage({ icon, message, children }) {
 }
 
 /**
- * Plays `uri` and calls `onPositionChange({ positionSec, durationSec })` about twice a second.
- * After a failure, "Try again" reloads the source and calls `onRetry`, with which the parent can renew an expired `uri`.
+ * Plays `uri` and calls `onPositionChange({ positionSec, durationSec })` about twice a second. The controls are below
+ * the picture, so that a paused board stays readable. After a failure, "Try again" reloads the source and calls
+ * `onRetry`, with which the parent can renew an expired `uri`.
  */
 export function VideoPlayer({ uri, initialPositionSec = 0, onPositionChange, onRetry }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const playback = usePlayback({ uri, initialPositionSec, onPositionChange });
   const [isFullScreen, setIsFullScreen] = useState(false);
   const toggleFullScreen = () => setIsFullScreen(!isFullScreen);
@@ -61,8 +68,8 @@ export function VideoPlayer({ uri, initialPositionSec = 0, onPositionChange, onR
     onRetry?.();
   }
 
-  const content = (
-    <View style={styles.content}>
+  const picture = (
+    <>
       <VideoView
         player={playback.player}
         nativeControls={false}
@@ -72,34 +79,43 @@ export function VideoPlayer({ uri, initialPositionSec = 0, onPositionChange, onR
         onFirstFrameRender={playback.handleSourceReady}
         style={styles.video}
       />
+      {playback.isBuffering ? (
+        <ActivityIndicator size="large" color={colors.primary} aria-label={t('common.loading')} style={styles.video} />
+      ) : null}
       {playback.hasFailed ? (
         <VideoMessage icon="alert-circle-outline" message={t('recordings.player.failed')}>
           <Button isCompact icon="refresh" label={t('common.tryAgain')} onPress={retryPlayback} />
           {isFullScreen ? (
             <Button
               isCompact
-              variant="onHero"
+              variant="muted"
               label={t('recordings.player.exitFullScreen')}
               onPress={toggleFullScreen}
             />
           ) : null}
         </VideoMessage>
-      ) : (
-        <PlayerControls playback={playback} isFullScreen={isFullScreen} onToggleFullScreen={toggleFullScreen} />
-      )}
-    </View>
+      ) : null}
+    </>
+  );
+  const controls = playback.hasFailed ? null : (
+    <PlayerControls playback={playback} isFullScreen={isFullScreen} onToggleFullScreen={toggleFullScreen} />
   );
 
+  if (!isFullScreen) {
+    return <VideoFrame footer={controls}>{picture}</VideoFrame>;
+  }
   return (
     <VideoFrame>
-      {isFullScreen ? <FullScreenFrame onClose={toggleFullScreen}>{content}</FullScreenFrame> : content}
+      <FullScreenFrame controls={controls} canAutoHide={!playback.isPaused} onClose={toggleFullScreen}>
+        {picture}
+      </FullScreenFrame>
     </VideoFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', aspectRatio: 16 / 9, borderRadius: radii.card, overflow: 'hidden' },
-  content: { flex: 1 },
+  frame: { width: '100%', borderRadius: radii.card, overflow: 'hidden' },
+  picture: { width: '100%', aspectRatio: 16 / 9 },
   video: { position: 'absolute', width: '100%', height: '100%' },
-  message: { ...StyleSheet.absoluteFillObject, justifyContent: 'center', padding: spacing.lg },
+  message: { ...StyleSheet.absoluteFillObject, justifyContent: 'center', paddingHorizontal: spacing.xl },
 });

@@ -10,9 +10,17 @@ export function runFfmpeg(args) {
   return runProgram('ffmpeg', ['-v', 'error', ...args], { encoding: 'buffer', maxBuffer: 64 * 1024 ** 2 });
 }
 
+async function listStreams(path) {
+  const { stdout } = await runProgram('ffprobe', ['-v', 'error', '-show_streams', '-of', 'json', path]);
+  return JSON.parse(stdout).streams;
+}
+
 export async function listCodecNames(path) {
-  const args = ['-v', 'error', '-show_entries', 'stream=codec_name', '-of', 'json', path];
-  return JSON.parse((await runProgram('ffprobe', args)).stdout).streams.map((stream) => stream.codec_name);
+  return (await listStreams(path)).map((stream) => stream.codec_name);
+}
+
+export async function countVideoFrames(path) {
+  return Number((await listStreams(path)).find((stream) => stream.codec_type === 'video').nb_frames);
 }
 
 /** Returns the time in seconds of the first audible sample, or null for a silent file. */

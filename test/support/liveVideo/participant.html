@@ -10,11 +10,18 @@
   const peerConnections = [];
   const connections = [];
   let localMedia;
+  let isDecodingSkipped = false;
 
   class ObservedPeerConnection extends RTCPeerConnection {
     constructor(configuration) {
-      super(configuration);
+      super({ ...configuration, encodedInsertableStreams: isDecodingSkipped });
       peerConnections.push(this);
+      // One browser cannot decode 100 streams, so the viewers of a load test discard their encoded frames.
+      if (isDecodingSkipped) {
+        this.addEventListener('track', ({ receiver }) =>
+          receiver.createEncodedStreams().readable.pipeTo(new WritableStream()),
+        );
+      }
     }
   }
 
@@ -27,6 +34,7 @@
 
   async function openConnection(connect, options) {
     const connection = { states: [] };
+    isDecodingSkipped = Boolean(options.isDecodingSkipped);
     try {
       const resultPromise = connect({ ...options, onStateChange: (state) => connection.states.push(state) });
       connection.peerConnection = peerConnections.at(-1);
