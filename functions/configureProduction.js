@@ -2,6 +2,11 @@ import { initializeApp } from 'firebase-admin/app';
 import { defineJsonSecret } from 'firebase-functions/params';
 import { onInit } from 'firebase-functions/v2/core';
 import { setGlobalOptions } from 'firebase-functions/v2/options';
+import { createS3MediaStore } from './adapters/s3MediaStore.js';
+import { createMediaMtxServer } from './adapters/mediaMtxServer.js';
+import { createHookRecorder } from './adapters/hookRecorder.js';
+import { createCheckout } from './adapters/checkout.js';
+import { createPushSender } from './adapters/pushSender.js';
 import { createSmtpSmsSender } from './adapters/smtpSmsSender.js';
 import { configureServices } from './runtime/context.js';
 import { getRequiredSetting } from './runtime/settings.js';
@@ -16,6 +21,11 @@ function createProductionServices(environment) {
       allowedCountries: getRequiredSetting(environment, 'OTP_ALLOWED_COUNTRIES').split(/\s*,\s*/),
       hourlySendLimits: { phone: 5, ipAddress: 100, total: 2000 },
     },
+    mediaStore: createS3MediaStore(environment),
+    mediaServer: createMediaMtxServer(environment),
+    recorder: createHookRecorder(environment),
+    checkout: createCheckout(environment),
+    pushSender: createPushSender(environment),
     smsSender: createSmtpSmsSender(environment),
   };
 }

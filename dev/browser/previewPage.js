@@ -9,6 +9,19 @@ export const previewEnvironment = ENVIRONMENTS[process.env.MARIGOLD_ENVIRONMENT 
 export const PREVIEW_URL = `http://localhost:${previewEnvironment.ports.preview}`;
 
 const ACTION_TIMEOUT_MS = 45_000;
+// These features start extra renderer processes per window or make background network requests.
+const UNUSED_FEATURES = [
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIReloadButton',
+  'MediaRouter',
+  'DialMediaRouteProvider',
+  'OptimizationHints',
+  'Translate',
+];
 const IDLE_INTERVAL_MS = 400;
 const MAX_IDLE_WAIT_MS = 4000;
 
@@ -17,7 +30,13 @@ export function launchChromium(extraArgs = []) {
     executablePath:
       process.env.CHROMIUM_PATH ??
       findExecutable(['chromium', 'chromium-browser', 'google-chrome'], 'Chromium or set CHROMIUM_PATH'),
-    args: ['--disable-gpu', '--font-render-hinting=none', '--disable-quic', ...extraArgs],
+    args: [
+      '--disable-gpu',
+      '--font-render-hinting=none',
+      '--disable-quic',
+      `--disable-features=${UNUSED_FEATURES}`,
+      ...extraArgs,
+    ],
   });
 }
 

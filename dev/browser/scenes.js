@@ -8,7 +8,7 @@ export const STATES = ['data', ...FORCED_READ_STATES, 'offline'];
 
 /**
  * Returns the scenes of every file in scenes/. A scene is `{ name, userId, path, outcomes, prepare }`,
- * where the optional `prepare(page)` opens a sheet or fills in a form.
+ * where the optional `prepare(page)` opens a sheet or fills in a form. If it navigates, `finalPath` names the route.
  */
 export async function loadScenes() {
   const sceneModules = await Promise.all(

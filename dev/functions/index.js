@@ -7,4 +7,5 @@ initializeApp();
 configureServices(createFakeServerServices(ENVIRONMENTS[process.env.MARIGOLD_ENVIRONMENT ?? 'development']));
 
 export * from '../../functions/endpoints.js';
+export * from './fakeCheckoutEndpoints.js';
 export { runScheduledJobs } from './runScheduledJobs.js';

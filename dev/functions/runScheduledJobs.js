@@ -1,15 +1,14 @@
-import * as endpoints from '../../functions/endpoints.js';
-import { defineWebhook } from '../../functions/runtime/defineEndpoint.js';
+import { createContext } from '../../functions/runtime/context.js';
+import { defineWebhook, jobHandlers } from '../../functions/runtime/defineEndpoint.js';
 import { logError } from '../../functions/runtime/logger.js';
 
-const endpointsByName = new Map(Object.entries(endpoints));
-
-/** The emulator never fires `onSchedule`. This endpoint runs the jobs named in `body.jobNames`. */
+/** The emulator never fires `onSchedule`. This endpoint runs the jobs in `body.jobNames`, by default all of them. */
 export const runScheduledJobs = defineWebhook(async (_context, { body }) => {
   const failedJobNames = [];
-  for (const jobName of body.jobNames) {
+  for (const jobName of body.jobNames ?? jobHandlers.map(({ name }) => name)) {
     try {
-      await endpointsByName.get(jobName).run();
+      const runJob = jobHandlers.find(({ name }) => name === jobName);
+      await runJob(createContext());
     } catch (error) {
       logError(`Job ${jobName} failed`, error);
       failedJobNames.push(jobName);

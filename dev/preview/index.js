@@ -8,6 +8,7 @@ import { DevFrame } from '../panel/DevFrame.js';
 import { exposeAutomationApi } from './automationApi.js';
 import { DateTimePicker } from './DateTimePicker.js';
 import { documents } from './documents.js';
+import { createMediaDeviceServices } from './mediaDeviceServices.js';
 import { PagerView } from './PagerView.js';
 
 const backButton = {
@@ -19,7 +20,14 @@ const backButton = {
 };
 
 const services = createDevServices({
-  deviceServices: { backButton, documents, PagerView, DateTimePicker, SheetTextInput: TextInput },
+  deviceServices: {
+    ...createMediaDeviceServices(),
+    backButton,
+    documents,
+    PagerView,
+    DateTimePicker,
+    SheetTextInput: TextInput,
+  },
   environment: Object.values(ENVIRONMENTS).find(({ ports }) => String(ports.preview) === window.location.port),
   host: window.location.hostname,
   authPersistence: browserSessionPersistence,

@@ -1,9 +1,36 @@
 import { connectAdminSdk } from '../adminContext.js';
 import { createFakeServerServices } from '../fakes/server/index.js';
+import { seedAccounts } from './accounts.js';
+import { seedAnnouncements } from './announcements.js';
+import { seedAssignments } from './assignments.js';
+import { seedDoubts } from './doubts.js';
+import { seedExams } from './exams.js';
+import { seedFees } from './fees.js';
+import { seedLiveClasses } from './liveClasses.js';
+import { seedMaterials } from './materials.js';
+import { seedNotifications } from './notifications.js';
+import { seedParents } from './parents.js';
+import { seedRecordings } from './recordings.js';
+import { seedTestDrafts } from './testDrafts.js';
 import { seedCourses } from './courses.js';
 import { seedEmptyInstitute, seedPeople } from './people.js';
 
-const DEMO_SEED_STEPS = [seedPeople, seedCourses];
+export const DEMO_SEED_STEPS = [
+  seedPeople,
+  seedCourses,
+  seedFees,
+  seedMaterials,
+  seedDoubts,
+  seedAssignments,
+  seedLiveClasses,
+  seedRecordings,
+  seedExams,
+  seedTestDrafts,
+  seedAccounts,
+  seedParents,
+  seedAnnouncements,
+  seedNotifications,
+];
 
 async function setTriggersEnabled({ ports }, isEnabled) {
   const action = isEnabled ? 'enableBackgroundTriggers' : 'disableBackgroundTriggers';

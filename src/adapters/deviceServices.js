@@ -6,6 +6,7 @@ import { BackHandler } from 'react-native';
 import PagerView from 'react-native-pager-view';
 import { DateTimePicker } from './DateTimePicker.js';
 import { documents } from './documents.js';
+import { createMediaDeviceServices } from './mediaDeviceServices.js';
 
 export function createAuthPersistence() {
   return getReactNativePersistence(AsyncStorage);
@@ -33,6 +34,7 @@ const backButton = {
 /** The services that the phone itself provides. They need no settings and run in Expo Go. */
 export function createDeviceServices() {
   return {
+    ...createMediaDeviceServices(),
     network: createNetwork(),
     backButton,
     documents,

@@ -67,6 +67,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }) {
       hitSlop={spacing.md}
       trackColor={{ false: colors.textSecondary, true: colors.primary }}
       thumbColor={colors.paper}
+      activeThumbColor={colors.paper}
     />
   );
   return <ListRow {...rowProps} action={toggle} />;

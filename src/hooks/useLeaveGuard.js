@@ -1,4 +1,5 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { usePreventRemove } from '@react-navigation/native';
+import { useNavigationContainerRef } from 'expo-router';
 import { useCallback, useRef } from 'react';
 import { requestConfirmation } from '../services/confirmation.js';
 
@@ -7,7 +8,8 @@ import { requestConfirmation } from '../services/confirmation.js';
  * Returns `allowLeave`, which disables the guard before a navigation that the screen itself starts.
  */
 export function useLeaveGuard(isActive, confirmation) {
-  const navigation = useNavigation();
+  // The intercepted action can target any navigator, so it is dispatched again from the container.
+  const navigation = useNavigationContainerRef();
   const isLeaveAllowedRef = useRef(false);
 
   usePreventRemove(isActive, async ({ data }) => {

@@ -38,3 +38,15 @@ test("a doubt with a photo reaches the teacher's inbox, and the reply marks it a
   expect(await screen.findByText(ANSWER)).toBeOnTheScreen();
   expect(screen.getByText('Answered')).toBeOnTheScreen();
 });
+
+test("the teacher's reply notifies the student", async () => {
+  const { student, teacher } = await createBatchWithMembers(db);
+  await askDoubtWithPhoto(student);
+
+  await replyFromInbox(teacher, student);
+
+  await renderApp({ user: student });
+  await tapControl(/^Notifications/);
+  await tapControl('Your Physics doubt has an answer');
+  expect(await screen.findByText(ANSWER)).toBeOnTheScreen();
+});

@@ -20,9 +20,9 @@ const testEnvironment = await initializeTestEnvironment({
 after(() => testEnvironment.cleanup());
 
 /** Returns a client SDK database whose token has the id and role of `user`, or no token for null. */
-export function getClientDb(user) {
+export function getClientDb(user, extraClaims = {}) {
   const context = user
-    ? testEnvironment.authenticatedContext(user.id, { role: user.role })
+    ? testEnvironment.authenticatedContext(user.id, { role: user.role, ...extraClaims })
     : testEnvironment.unauthenticatedContext();
   return context.firestore();
 }

@@ -1,5 +1,9 @@
 import { createEmulatorBackend } from './emulatorBackend.js';
 import { createFakeGoogleSignIn } from './fakeGoogleSignIn.js';
+import { createFakeMediaStore } from './fakeMediaStore.js';
+import { createFakeLiveRoom } from './fakeLiveRoom.js';
+import { createFakePayments } from './fakePayments.js';
+import { createFakePush } from './fakePush.js';
 import { createFakeNetwork } from './fakeNetwork.js';
 
 /** Returns the app's services: `deviceServices`, the emulators on `host`, and stand-ins for the rest. */
@@ -13,6 +17,10 @@ export function createDevServices({ deviceServices, environment: { ports }, host
     standInUrl,
     signInCountries: ['IN', 'NP', 'AE'],
     network: createFakeNetwork({ db: backend.db, deviceNetwork: deviceServices.network }),
+    mediaStore: createFakeMediaStore({ backend, deviceServices, standInUrl }),
+    liveRoom: createFakeLiveRoom(),
+    payments: createFakePayments({ backend }),
+    push: createFakePush({ standInUrl }),
     googleSignIn: createFakeGoogleSignIn(),
   };
 }

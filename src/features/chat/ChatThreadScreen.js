@@ -37,6 +37,7 @@ function ChatThread({ channel }) {
         text={message.text}
         createdAt={message.createdAt}
         status={message.status}
+        error={message.error}
         onRetry={outbox.retryFailedMessages}
         onDiscard={() => outbox.discardMessage(message.id)}
       />

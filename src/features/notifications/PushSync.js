@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import { SECOND_MS } from '../../../functions/domain/durations.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useUser } from '../../contexts/UserContext.js';
@@ -91,8 +92,20 @@ function isTestRunning() {
 function useMessageHandling() {
   const { push } = useServices();
   const { markRead, fetchNotification } = useNotificationActions();
+  const pathname = usePathname();
+  const pathnameRef = useRef(pathname);
+  // At start, the root route redirects to the role's home, which would replace a screen opened earlier.
+  const isRedirecting = pathname === '/';
 
   useEffect(() => {
+    pathnameRef.current = pathname;
+  }, [pathname]);
+
+  useEffect(() => {
+    if (isRedirecting) {
+      return undefined;
+    }
+
     async function openMessage({ notificationId, href }) {
       openNotificationTarget(href);
       const notification = await fetchNotification(notificationId);
@@ -107,11 +120,11 @@ function useMessageHandling() {
     return push.onMessage(({ title, data, wasTapped }) => {
       if (wasTapped) {
         openMessage(data).catch(warnUnlessNetworkError);
-      } else if (!isTestRunning()) {
+      } else if (data.href !== pathnameRef.current && !isTestRunning()) {
         showToast(title, 'info');
       }
     });
-  }, [push, markRead, fetchNotification]);
+  }, [push, markRead, fetchNotification, isRedirecting]);
 }
 
 export function PushSync() {

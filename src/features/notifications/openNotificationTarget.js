@@ -3,11 +3,9 @@ import { ROLE_TABS } from '../../constants/navigation.js';
 
 const TAB_PATHS = Object.values(ROLE_TABS).flatMap((tabs) => tabs.map(({ routeName }) => `/${routeName}`));
 
-/** A tab is reached by closing the screens above it. Pushing it would mount a second set of tabs. */
+/** Avoids `router.push`, which would mount a second set of tabs or a second copy of an open live class. */
 export function openNotificationTarget(href) {
-  if (!TAB_PATHS.includes(href.split('?')[0])) {
-    router.push(href);
-  } else if (router.canDismiss()) {
+  if (TAB_PATHS.includes(href.split('?')[0]) && router.canDismiss()) {
     router.dismissTo(href);
   } else {
     router.navigate(href);

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { useMessageOutboxSync } from '../../components/thread/index.js';
 import { useBackend } from '../../contexts/ServicesContext.js';
 import { useIsOffline } from '../../services/connectivity.js';
 import { synchronizeServerClock } from '../../services/serverClock.js';
@@ -36,6 +37,7 @@ export function SignedInEffects() {
   useInstituteSync();
   useServerClockSync();
   useLanguageSync();
+  useMessageOutboxSync();
   useTestDraftUploads();
   useReviewUploads();
   usePlaybackPositionSync();

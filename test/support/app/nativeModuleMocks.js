@@ -1,5 +1,6 @@
 // Native modules that jest-expo does not mock.
 import 'react-native-gesture-handler/jestSetup';
+import './videoMocks.js';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({

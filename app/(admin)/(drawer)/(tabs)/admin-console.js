@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../../src/features/shell/ErrorScreens.js';
+export { AdminConsoleScreen as default } from '../../../../src/features/dashboards/AdminConsoleScreen.js';

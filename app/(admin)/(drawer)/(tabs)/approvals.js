@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../../src/features/shell/ErrorScreens.js';
+export { ApprovalsScreen as default } from '../../../../src/features/dashboards/ApprovalsScreen.js';

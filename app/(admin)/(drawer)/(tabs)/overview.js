@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../../src/features/shell/ErrorScreens.js';
+export { AdminHomeScreen as default } from '../../../../src/features/dashboards/AdminHomeScreen.js';

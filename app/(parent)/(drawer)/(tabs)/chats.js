@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../../src/features/shell/ErrorScreens.js';
+export { WardChatsScreen as default } from '../../../../src/features/chat/WardChatsScreen.js';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../../src/features/shell/ErrorScreens.js';
+export { ParentNoticesScreen as default } from '../../../../src/features/announcements/AnnouncementsScreen.js';

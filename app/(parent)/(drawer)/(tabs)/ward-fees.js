@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../../src/features/shell/ErrorScreens.js';
+export { ParentFeesScreen as default } from '../../../../src/features/dashboards/ParentFeesScreen.js';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../../src/features/shell/ErrorScreens.js';
+export { ParentHomeScreen as default } from '../../../../src/features/dashboards/ParentHomeScreen.js';

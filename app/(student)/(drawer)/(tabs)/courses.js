@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../../src/features/shell/ErrorScreens.js';
+export { CoursesScreen as default } from '../../../../src/features/dashboards/CoursesScreen.js';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../../src/features/shell/ErrorScreens.js';
+export { StudentHomeScreen as default } from '../../../../src/features/dashboards/StudentHomeScreen.js';

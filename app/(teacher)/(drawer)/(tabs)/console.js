@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../../src/features/shell/ErrorScreens.js';
+export { TeacherConsoleScreen as default } from '../../../../src/features/dashboards/TeacherConsoleScreen.js';

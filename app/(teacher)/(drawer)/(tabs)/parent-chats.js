@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../../src/features/shell/ErrorScreens.js';
+export { ParentChatsScreen as default } from '../../../../src/features/chat/ParentChatsScreen.js';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../../src/features/shell/ErrorScreens.js';
+export { TeacherTodayScreen as default } from '../../../../src/features/dashboards/TeacherTodayScreen.js';

@@ -42,7 +42,7 @@ function RecentScores({ student, progress: { results, latestResult, batches } })
       {latestResult ? (
         <ListRow
           title={latestResult.title}
-          subtitle={t('parents.batchAverage', { score: formatNumber(latestResult.averageScore) })}
+          subtitle={t('parents.batchAverage', { score: formatNumber(Math.round(latestResult.averageScore)) })}
           trailing={
             <Text variant="heading">{`${formatNumber(latestResult.score)} / ${formatNumber(latestResult.maxScore)}`}</Text>
           }

@@ -1,0 +1,1 @@
+export { LinkChildScreen as default } from '../../src/features/parents/LinkChildScreen.js';

@@ -1,0 +1,1 @@
+export { BatchDetailScreen as default } from '../../../../src/features/dashboards/BatchDetailScreen.js';
