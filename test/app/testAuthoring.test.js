@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
+import { HOUR_MS } from '../../functions/domain/durations.js';
 import { db, renderApp } from '../support/app/renderApp.js';
 import { fillQuestionForm, publishOpenDraft, startDraftFromConsole, typeQuestions } from '../support/app/testEditor.js';
 import { chooseOutcome, tapControl, typeText } from '../support/app/userActions.js';
@@ -177,4 +178,37 @@ test('an unpublished test returns to the drafts', async () => {
 
   expect(await screen.findByRole('button', { name: 'Publish' })).toBeEnabled();
   expect((await db.doc(`tests/${id}`).get()).exists).toBe(false);
+});
+
+test('a change of marks for a range of questions shows in the preview', async () => {
+  await startDraft();
+  await pastePaper('1. One?\nAns: 1\n2. Two?\nAns: 2\nSol: Count them.');
+  await tapControl('Add 2 questions');
+
+  await tapControl('More options');
+  await tapControl('Change several questions');
+  await typeText('From question', '2');
+  await typeText('Marks', '6');
+  await tapControl('Apply');
+  await screen.findByText('10 marks');
+  await tapControl('Preview');
+  await tapControl('Next');
+  await tapControl('Show answer');
+
+  expect(await screen.findByText('Count them.')).toBeOnTheScreen();
+  expect(screen.getByText('+6')).toBeOnTheScreen();
+});
+
+test('a teacher delays the solutions of a started test', async () => {
+  const { teacher, batch } = await createBatchWithMembers(db);
+  const { id, endAt } = await createTest(db, { batch, hasAttempts: true });
+  await renderApp({ user: teacher, initialUrl: `/test-editor?testId=${id}` });
+
+  await tapControl('Change closing time');
+  await tapControl('2 hours');
+  await tapControl('Update test');
+  await screen.findByText('Test updated');
+
+  const answerKey = await db.doc(`answerKeys/${id}`).get();
+  expect(answerKey.get('solutionsReleaseAt').toDate() - endAt).toBe(2 * HOUR_MS);
 });

@@ -79,6 +79,24 @@ for (const header of ['question_text,opt1,opt2,ans', 'QUESTION,A,B,Key', 'प्
   });
 }
 
+test('reads marks with an exponent, a decimal comma or full-width digits', async () => {
+  const { questions } = await parseCsv('Question;Answer;Marks\nOne?;1;2.5E-01\nTwo?;2;0,25\nThree?;3;０.２５');
+
+  assert.deepEqual(
+    questions.map(({ marks }) => marks),
+    [0.25, 0.25, 0.25],
+  );
+});
+
+test('merges section names that differ only in case', async () => {
+  const { questions } = await parseCsv('Question,Answer,Section\nOne?,1,Maths\nTwo?,2,MATHS');
+
+  assert.deepEqual(
+    questions.map(({ section }) => section),
+    ['Maths', 'Maths'],
+  );
+});
+
 test('names the columns that it does not import', async () => {
   assert.deepEqual((await parseCsv('Question,Answer,Difficulty\nValue?,4,easy')).skippedTexts, ['Difficulty']);
 });
@@ -87,6 +105,8 @@ const FAULTY_FILES = {
   'a row without an answer': ['Title\n\nQuestion,Answer\nOne?,1\nTwo?,', 'missing-answer', 5],
   'a row without a question': ['Question,Answer\n,4', 'missing-question-text', 2],
   'a blank option before a filled one': ['Question,A,B,C,Answer\nColour?,red,,blue,C', 'incomplete-options', 2],
+  'a row of totals': ['Question,Answer,Marks\nValue?,1,4\n,,4', 'unrecognized-text', 3],
+  'a spreadsheet error as marks': ['Question,Answer,Marks\nValue?,1,#REF!', 'unreadable-marks', 2],
   'an unquoted comma': ['Question,Answer\nAdd 1,2,3', 'extra-cells', 2],
   'an MCQ row without options': ['Question,Type,Answer\nColour?,MCQ,2', 'type-mismatch', 2],
   'a number that the spreadsheet rounded': ['Question,Answer\nValue?,6.02E+23', 'unreadable-number', 2],

@@ -73,6 +73,7 @@ const EQUIVALENT_FORMS = {
   'WhatsApp message prefixes': (text) => text.replace(/^Q/gm, '[08/01, 6:15\u202fpm] Ravi Sir: Q'),
   'exported chat prefixes': (text) => text.replace(/^Q/gm, '08/01/27, 18:15 - Ravi Sir: Q'),
   'WhatsApp bold markers': (text) => text.replace(/^(Q\d[.)]|Ans.*)/gm, '*$1*'),
+  'an emoji before each number and answer': (text) => text.replace(/^(Q\d[.)]|Ans.*)/gm, '👉🏽 *$1*'),
   'Devanagari digits': (text) => text.replace('4. कार्य', 'प्रश्न ४. कार्य').replace('उत्तर: 2', 'उत्तर: २'),
 };
 for (const [formName, convertText] of Object.entries(EQUIVALENT_FORMS)) {

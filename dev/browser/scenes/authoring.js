@@ -1,10 +1,18 @@
 import { DRAFT_PAPER_TEXT } from '../../seed/testDrafts.js';
+import { setPageOutcome } from '../previewPage.js';
 
 const userId = 'teacher-ravi';
 const draftQuery = 'testId=draft-jee-revision';
 
 function clickButton(page, name) {
   return page.getByRole('button', { name }).last().click();
+}
+
+// Offline, the draft stays in this page's storage, so the scene can be repeated.
+async function startDraftOffline(page) {
+  await setPageOutcome(page, 'network', 'offline');
+  await page.getByLabel('Test name').fill('Full Syllabus Mock Test for the January Session, Paper 2 of 3');
+  await clickButton(page, 'Continue');
 }
 
 async function openRangeSheet(page) {
@@ -20,6 +28,7 @@ async function checkPastedPaper(page) {
 
 export const scenes = [
   { name: 'authoring-new-test', userId, path: '/test-editor' },
+  { name: 'authoring-editor-empty', userId, path: '/test-editor?batchId=batch-jee', prepare: startDraftOffline },
   { name: 'authoring-editor', userId, path: `/test-editor?${draftQuery}` },
   { name: 'authoring-editor-paper', userId, path: '/test-editor?testId=draft-foundation-light' },
   { name: 'authoring-editor-locked', userId, path: '/test-editor?testId=test-jee-14' },

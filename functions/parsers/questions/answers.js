@@ -12,13 +12,16 @@ const RANGE_PATTERN = /^([+-]?\d*\.?\d+)\s*(?:\.\.|…|to|से|-)\s*([+-]?\d*\
 const LABEL_SEPARATOR_PATTERN = /\band\b|\boptions?\b|और|विकल्प|[\s,;&()[\]]|\.(?!\d)/;
 const LABELLED_TEXT_PATTERN = /^[([]?(\S)[)\].]\s*(.+)$/;
 
-/** Converts Devanagari digits, and the dashes that stand for a minus sign, to ASCII. */
+/** Converts Devanagari and full-width digits, and the dashes that stand for a minus sign, to ASCII. */
 export function normalizeNumerals(text) {
-  return text.replace(/[०-९]/g, (digit) => DEVANAGARI_DIGITS.indexOf(digit)).replace(/[−–—]/g, '-');
+  return text
+    .replace(/[०-९]/g, (digit) => DEVANAGARI_DIGITS.indexOf(digit))
+    .replace(/[０-９．－]/g, (character) => character.normalize('NFKC'))
+    .replace(/[−–—]/g, '-');
 }
 
 /** `parseDecimal` backtracks quadratically on a long run of digits, so the length is checked first. */
-export function parseShortDecimal(text) {
+function parseShortDecimal(text) {
   return text.length <= MAX_NUMBER_LENGTH ? parseDecimal(normalizeNumerals(text)) : null;
 }
 

@@ -9,7 +9,7 @@ import {
   QUESTION_DEFAULTS,
   QUESTION_SCHEMAS,
 } from '../../domain/testAuthoring.js';
-import { parseAnswer, parseShortDecimal } from './answers.js';
+import { normalizeNumerals, parseAnswer } from './answers.js';
 
 const MAX_EXCERPT_LENGTH = 80;
 const MARKS_SCHEMAS = { marks: marksSchema, negative: negativeSchema, marksPerCorrectOption: negativeSchema };
@@ -50,9 +50,9 @@ function readMarking(entry) {
   const marking = {};
   for (const [fieldName, schema] of Object.entries(MARKS_SCHEMAS).filter(([name]) => entry[name])) {
     // Marks are at most 100, so a comma before one or two digits can only be a decimal separator.
-    const value = parseShortDecimal(entry[fieldName].replace(/,(?=\d{1,2}$)/, '.'));
+    const value = Number(normalizeNumerals(entry[fieldName]).replace(/,(?=\d{1,2}$)/, '.'));
     // A penalty is written as either 1 or -1.
-    const marks = fieldName === 'negative' && value !== null ? Math.abs(value) : value;
+    const marks = fieldName === 'negative' ? Math.abs(value) : value;
     if (!v.is(schema, marks)) {
       const fault = createFault('unreadable-marks', { lineNumber: entry.lineNumber, text: entry[fieldName] });
       return { marking: { ...marking, [fieldName]: null }, fault };
@@ -73,7 +73,7 @@ function findSchemaFault(question, entry) {
 }
 
 function buildQuestion(entry, id, defaults) {
-  const { text, options, section = '', topic = '', solution = '' } = entry;
+  const { text, options, section, topic, solution = '' } = entry;
   const { correct = '', fault: keyFault } = entry.fault ? {} : readKey(entry);
   const { marking, fault: markingFault } = readMarking(entry);
   const allowMultiple = options.length > 0 && (Boolean(entry.allowMultiple) || correct.includes(','));
@@ -105,7 +105,9 @@ export function buildImportResult({ entries, faults, skippedTexts }, defaults) {
   const questions = [];
   const errors = [...faults];
   for (const [entryIndex, entry] of entries.entries()) {
-    const { question, fault } = buildQuestion(entry, `q${entryIndex + 1}`, defaults);
+    // Names that differ only in case are one section, with the first spelling.
+    const { section } = entries.find((other) => other.section.toLowerCase() === entry.section.toLowerCase());
+    const { question, fault } = buildQuestion({ ...entry, section }, `q${entryIndex + 1}`, defaults);
     if (fault) {
       const questionNumber = entry.questionNumber ?? entryIndex + 1;
       errors.push({ ...fault, questionNumber, question, insertionIndex: entryIndex });

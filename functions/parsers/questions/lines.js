@@ -10,6 +10,7 @@ const WHATSAPP_PREFIX_PATTERN =
   /^(?:\[(?=[^\]]{0,20}\d:\d\d)[\d/.,: apm-]{8,30}\]|[\d/.]{6,10}, \d{1,2}:\d\d(?: [ap]m)? -) [^:]{1,60}: ?/i;
 const LEADING_EMPHASIS_PATTERN = /^(\*{1,2}|_)([^*_\s][^*]*?)\1(?=[\s:.]|$)/;
 
+const DECORATION_PATTERN = /^[\p{Extended_Pictographic}\p{Emoji_Modifier}\ufe0f•●#> ]{1,8}/u;
 const PREFIXED_NUMBER_PATTERN =
   /^(?:q|que|ques|question|प्रश्न|प्र)[\s.-]*(?:no\.?\s*)?([\d०-९]{1,4})(?:\s*[.):]-?|\s*[–-]\s|\s|$)\s*/i;
 const BARE_NUMBER_PATTERN = /^([\d०-९]{1,3}) ?(\.?\)|\.(?![\d०-९]))\s*/;
@@ -70,6 +71,12 @@ function classifyText(text) {
     : { kind: 'field', fieldName, value };
 }
 
+/** An emoji or bullet is ignored before a question number, a heading or a label, and is kept before other text. */
+function classifyLine(text) {
+  const classification = classifyText(text.replace(DECORATION_PATTERN, '').replace(LEADING_EMPHASIS_PATTERN, '$2'));
+  return classification.kind === 'blank' ? classifyText(text) : classification;
+}
+
 /** Returns `[{ lineNumber, text, kind, ... }]`. `kind` is 'blank', 'keyHeading', 'number', 'section', 'field' or 'text'. */
 export function readLines(paperText) {
   const rawTexts = paperText.split(LINE_BREAK_PATTERN, MAX_LINE_COUNT + 1);
@@ -78,5 +85,5 @@ export function readLines(paperText) {
   }
   return rawTexts
     .map(normalizeLine)
-    .map((text, lineIndex) => ({ lineNumber: lineIndex + 1, text, ...classifyText(text) }));
+    .map((text, lineIndex) => ({ lineNumber: lineIndex + 1, text, ...classifyLine(text) }));
 }

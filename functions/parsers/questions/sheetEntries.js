@@ -107,9 +107,19 @@ export function readSheetEntries(rows) {
   const questionRows = rows
     .slice(headerIndex + 1)
     .filter(({ cells }) => cells.some((cell, index) => cell !== headerCells[index]));
+  const entries = [];
+  const faults = [];
+  for (const row of questionRows) {
+    const entry = readEntry(columns, row);
+    if (entry.text || entry.options.length > 0 || entry.answers[0].text) {
+      entries.push(entry);
+    } else {
+      faults.push(createFault('unrecognized-text', { ...entry, text: row.cells.filter(Boolean).join(', ') }));
+    }
+  }
   return {
-    entries: questionRows.map((row) => readEntry(columns, row)),
-    faults: [],
+    entries,
+    faults,
     skippedTexts: columns.filter(({ name, fieldName }) => name && !fieldName).map(({ name }) => name),
   };
 }

@@ -11,8 +11,16 @@ import { RichText } from '../RichText.js';
 import { findInvalidField } from './draftEdits.js';
 import { useFormulas } from './useFormulas.js';
 
-export function InvalidFormulaNotice({ invalidSources }) {
+export function FormulaStatus({ invalidSources, isPending }) {
   const { t } = useTranslation();
+
+  if (isPending) {
+    return (
+      <Text variant="caption" color="textSecondary" aria-busy>
+        {t('authoring.question.drawingFormulas')}
+      </Text>
+    );
+  }
   return invalidSources.length > 0 ? (
     <Notice tone="danger" title={t('authoring.question.invalidFormula')} message={invalidSources.join('\n')} />
   ) : null;
@@ -56,7 +64,7 @@ function AnswerLine({ label, text, formulas, isCorrect }) {
 export function QuestionCard({ question, questionNumber, hasSolutionText = false, action, onPress }) {
   const { t } = useTranslation();
   const { text, options, correct, topic, solution } = question;
-  const { formulas, invalidSources } = useFormulas([...listQuestionTexts(question), hasSolutionText ? solution : '']);
+  const { formulas, ...formulaStatus } = useFormulas([...listQuestionTexts(question), hasSolutionText ? solution : '']);
   const invalidField = findInvalidField(question, 'questions');
   const details = [
     topic,
@@ -106,7 +114,7 @@ export function QuestionCard({ question, questionNumber, hasSolutionText = false
             message={t([`authoring.invalidFields.${invalidField}`, 'authoring.invalidFields.other'])}
           />
         ) : null}
-        <InvalidFormulaNotice invalidSources={invalidSources} />
+        <FormulaStatus {...formulaStatus} />
       </Card>
       <View style={styles.action}>{action}</View>
     </View>

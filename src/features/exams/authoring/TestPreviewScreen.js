@@ -9,12 +9,12 @@ import { FileViewer } from '../../media/index.js';
 import { QuestionView } from '../QuestionView.js';
 import { Solution } from '../result/ReviewCard.js';
 import { EditableTestLoader } from './EditableTestLoader.js';
-import { InvalidFormulaNotice, QuestionTitle } from './QuestionCard.js';
+import { FormulaStatus, QuestionTitle } from './QuestionCard.js';
 import { useFormulas } from './useFormulas.js';
 
 function PreviewedQuestion({ question, questionNumber }) {
   const { t } = useTranslation();
-  const { formulas, invalidSources } = useFormulas([...listQuestionTexts(question), question.solution]);
+  const { formulas, ...formulaStatus } = useFormulas([...listQuestionTexts(question), question.solution]);
   const [answer, setAnswer] = useState('');
   const [isKeyVisible, setIsKeyVisible] = useState(false);
 
@@ -29,7 +29,7 @@ function PreviewedQuestion({ question, questionNumber }) {
         correct={isKeyVisible ? question.correct : undefined}
       />
       {isKeyVisible && question.solution ? <Solution text={question.solution} formulas={formulas} /> : null}
-      <InvalidFormulaNotice invalidSources={invalidSources} />
+      <FormulaStatus {...formulaStatus} />
       <TextLink
         icon={isKeyVisible ? 'eye-off-outline' : 'eye-outline'}
         label={t(isKeyVisible ? 'authoring.preview.hideAnswer' : 'authoring.preview.showAnswer')}

@@ -6,28 +6,36 @@ import { MAX_FORMULAS_PER_REQUEST } from '../../../../functions/domain/testAutho
 import { useBackend } from '../../../contexts/ServicesContext.js';
 import { useIsOffline } from '../../../services/connectivity.js';
 
-/** Maps a LaTeX source to its rendered formula, or to null if it is invalid. */
+const PENDING = 'pending';
+const INVALID = 'invalid';
+
+/** Maps a LaTeX source to its rendered formula, `PENDING` or `INVALID`. */
 const useFormulaCache = create(() => ({ formulasByLatex: new Map() }));
-const requestedSources = new Set();
 const queuedSources = [];
+
+function updateCache(latexSources, getEntry) {
+  useFormulaCache.setState(({ formulasByLatex }) => ({
+    formulasByLatex: new Map([...formulasByLatex, ...latexSources.map((latex, index) => [latex, getEntry(index)])]),
+  }));
+}
 
 async function fetchFormulas(callFunction, latexSources) {
   try {
     const { formulas } = await callFunction('previewFormulas', { latexSources });
-    useFormulaCache.setState(({ formulasByLatex }) => ({
-      formulasByLatex: new Map([...formulasByLatex, ...latexSources.map((latex, index) => [latex, formulas[index]])]),
-    }));
+    updateCache(latexSources, (sourceIndex) => formulas[sourceIndex] ?? INVALID);
   } catch {
     // The formulas show as source text until the next request for them succeeds.
-    latexSources.forEach((latex) => requestedSources.delete(latex));
+    updateCache(latexSources, () => undefined);
   }
 }
 
 async function requestFormulas(callFunction, latexSources) {
-  for (const latex of latexSources.filter((source) => !requestedSources.has(source))) {
-    requestedSources.add(latex);
-    queuedSources.push(latex);
+  const missingSources = latexSources.filter((latex) => !useFormulaCache.getState().formulasByLatex.get(latex));
+  if (missingSources.length === 0) {
+    return;
   }
+  updateCache(missingSources, () => PENDING);
+  queuedSources.push(...missingSources);
   // The rows that mount in one render share a request.
   await Promise.resolve();
   splitIntoChunks(queuedSources.splice(0), MAX_FORMULAS_PER_REQUEST).forEach((chunk) =>
@@ -35,7 +43,7 @@ async function requestFormulas(callFunction, latexSources) {
   );
 }
 
-/** Renders the formulas in `texts` on the server. Returns `{ formulas, invalidSources }` for those that have arrived. */
+/** Renders the formulas in `texts` on the server. Returns `{ formulas, invalidSources, isPending }`. */
 export function useFormulas(texts) {
   const { callFunction } = useBackend();
   const isOffline = useIsOffline();
@@ -50,9 +58,11 @@ export function useFormulas(texts) {
 
   return useMemo(() => {
     const latexSources = JSON.parse(sourcesKey);
+    const entries = latexSources.map((latex) => formulasByLatex.get(latex));
     return {
-      formulas: latexSources.flatMap((latex) => formulasByLatex.get(latex) ?? []),
-      invalidSources: latexSources.filter((latex) => formulasByLatex.get(latex) === null),
+      formulas: entries.filter((entry) => entry?.latex),
+      invalidSources: latexSources.filter((latex) => formulasByLatex.get(latex) === INVALID),
+      isPending: entries.includes(PENDING),
     };
   }, [formulasByLatex, sourcesKey]);
 }

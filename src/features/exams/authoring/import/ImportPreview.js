@@ -35,7 +35,7 @@ function ImportErrorNotice({ error: { reason, lineNumber, questionNumber, excerp
 }
 
 /** Lists each error and each parsed question. Incomplete questions are added too, and the editor marks them. */
-export function ImportPreview({ draft, importResult, isFile, onBack }) {
+export function ImportPreview({ draft, importResult, isFile, onBack, onAdded }) {
   const { t } = useTranslation();
   const { backButton } = useServices();
   const { saveDraft, generateQuestionId } = useDraftActions();
@@ -54,6 +54,7 @@ export function ImportPreview({ draft, importResult, isFile, onBack }) {
     const newQuestions = questions.map((question) => ({ ...question, id: generateQuestionId() }));
     saveDraft({ ...draft, questions: [...draft.questions, ...newQuestions] });
     showToast(t('authoring.import.added', { count: questions.length }));
+    onAdded();
     navigateBack();
   }
 

@@ -11,8 +11,8 @@ import {
   negativeSchema,
   QUESTION_DEFAULTS,
 } from '../../../../../functions/domain/testAuthoring.js';
-import { Field, FormScreen, TextField, useSchemaForm } from '../../../../components/form/index.js';
-import { Button, Card, ListRow, Text } from '../../../../components/index.js';
+import { Field, FormScreen, TextField, useFormDraft, useSchemaForm } from '../../../../components/form/index.js';
+import { Button, Card, ListRow, Row, Text } from '../../../../components/index.js';
 import { useServices } from '../../../../contexts/ServicesContext.js';
 import { useAction } from '../../../../hooks/useAction.js';
 import { AppError } from '../../../../services/errors.js';
@@ -48,7 +48,18 @@ function PastedTextFields() {
         autoCapitalize="none"
         frameStyle={styles.paperText}
       />
-      <Button variant="secondary" icon="content-paste" label={t('authoring.import.paste')} onPress={pasteAction.run} />
+      <Row canWrap>
+        <Button
+          variant="secondary"
+          icon="content-paste"
+          label={t('authoring.import.paste')}
+          onPress={pasteAction.run}
+          style={styles.pasteButton}
+        />
+        {field.value ? (
+          <Button variant="muted" label={t('authoring.import.clear')} onPress={() => field.onChange('')} />
+        ) : null}
+      </Row>
     </>
   );
 }
@@ -90,6 +101,7 @@ function ImportFlow({ draft, isFile, title }) {
   const [importResult, setImportResult] = useState(null);
   const { marks, negative } = draft.questions.at(-1) ?? QUESTION_DEFAULTS;
   const form = useSchemaForm(isFile ? fileImportSchema : textImportSchema, { text: '', marks, negative });
+  const clearFormDraft = useFormDraft(form, `${isFile ? 'questionFile' : 'questionText'}:${draft.id}`);
 
   /** Resolves to the parser's result, or to null if the file picker was cancelled. */
   async function parseSource({ text, ...marking }) {
@@ -104,7 +116,13 @@ function ImportFlow({ draft, isFile, title }) {
 
   if (importResult) {
     return (
-      <ImportPreview draft={draft} importResult={importResult} isFile={isFile} onBack={() => setImportResult(null)} />
+      <ImportPreview
+        draft={draft}
+        importResult={importResult}
+        isFile={isFile}
+        onBack={() => setImportResult(null)}
+        onAdded={clearFormDraft}
+      />
     );
   }
   return (
@@ -115,6 +133,7 @@ function ImportFlow({ draft, isFile, title }) {
       submitLabel={t(isFile ? 'authoring.import.chooseFile' : 'authoring.import.check')}
       onSubmit={parseSource}
       onSuccess={setImportResult}
+      isDraftSaved
     >
       {isFile ? <FileGuide /> : <PastedTextFields />}
       <Field hint={t('authoring.import.markingHint')}>
@@ -138,5 +157,6 @@ export function ImportScreen() {
 
 const styles = StyleSheet.create({
   paperText: { height: 220 },
+  pasteButton: { flexGrow: 1 },
   guide: { paddingTop: 4 },
 });

@@ -15,7 +15,7 @@ import { DraftFileField } from '../DraftFileField.js';
 import { EditableTestLoader } from '../EditableTestLoader.js';
 import { GroupingFields, MarkingFields } from '../fieldPairs.js';
 import { useDraftActions } from '../queries.js';
-import { InvalidFormulaNotice } from '../QuestionCard.js';
+import { FormulaStatus } from '../QuestionCard.js';
 import { useFormulas } from '../useFormulas.js';
 import { AnswerFormatField, NumericKeyField } from './AnswerFields.js';
 import { OptionsField } from './OptionsField.js';
@@ -57,7 +57,7 @@ function FormulaPreview({ name }) {
     .filter((fieldText) => listLatexSources([fieldText]).length > 0)
     .join('\n');
   const text = useDebouncedValue(textWithFormulas, FORMULA_PREVIEW_DELAY_MS);
-  const { formulas, invalidSources } = useFormulas([text]);
+  const { formulas, ...formulaStatus } = useFormulas([text]);
 
   if (!text) {
     return null;
@@ -68,7 +68,7 @@ function FormulaPreview({ name }) {
         {t('authoring.question.studentView')}
       </Text>
       <RichText text={text} formulas={formulas} />
-      <InvalidFormulaNotice invalidSources={invalidSources} />
+      <FormulaStatus {...formulaStatus} />
     </Card>
   );
 }
@@ -136,14 +136,17 @@ function QuestionForm({ editableTest: { draft, saveState }, questionId }) {
     questions[questionIndex] ?? buildBlankQuestion(questionId, questions.at(-1)),
   );
 
-  useAutosave(form, (values) => {
-    // The form mutates its own options array.
-    saveDraft({ ...draft, questions: upsertQuestion(questions, { ...values, options: [...values.options] }) });
-  });
-
   const [isUploading, setIsUploading] = useState(false);
 
-  function openNextQuestion() {
+  function saveQuestion(values) {
+    // The form mutates its own options array.
+    saveDraft({ ...draft, questions: upsertQuestion(questions, { ...values, options: [...values.options] }) });
+  }
+  useAutosave(form, saveQuestion);
+
+  function openNextQuestion(values) {
+    // The next form takes its defaults from this question before the autosave on unmount runs.
+    saveQuestion(values);
     router.setParams({ questionId: nextQuestion?.id ?? generateQuestionId() });
   }
 
