@@ -7,6 +7,12 @@ export const scenes = [
   { name: 'assignments-overdue', userId: studentId, path: '/assignment/assignment-quadratics' },
   { name: 'assignments-submitted', userId: studentId, path: '/assignment/assignment-rotation' },
   { name: 'assignments-returned', userId: studentId, path: '/assignment/assignment-bonding' },
+  {
+    name: 'assignments-resubmit',
+    userId: studentId,
+    path: '/assignment/assignment-bonding',
+    prepare: (page) => page.getByRole('button', { name: 'Change and resubmit' }).click(),
+  },
   { name: 'assignments-graded', userId: studentId, path: '/assignment/assignment-energy' },
   { name: 'assignments-teacher-tab', userId: teacherId, path: '/batches/batch-jee?tab=assignments' },
   { name: 'assignments-teacher-detail', userId: teacherId, path: '/assignment/assignment-rotation' },

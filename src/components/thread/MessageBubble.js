@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { useIsOffline } from '../../services/connectivity.js';
+import { getErrorMessage, isNetworkError } from '../../services/errors.js';
 import { formatTime } from '../../utils/formatDate.js';
 import { Avatar } from '../Avatar.js';
 import { TextLink } from '../Button.js';
@@ -26,11 +27,16 @@ function DeliveryStatus({ status, createdAt }) {
   );
 }
 
-function FailureActions({ onRetry, onDiscard }) {
+function FailureActions({ error, onRetry, onDiscard }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   return (
     <Row gap="lg" justify="flex-end">
+      {error && !isNetworkError(error) ? (
+        <Text variant="caption" color="danger">
+          {getErrorMessage(error)}
+        </Text>
+      ) : null}
       {isOffline ? (
         <Text variant="caption" color="textSecondary">
           {t('common.waitingForConnection')}
@@ -44,7 +50,17 @@ function FailureActions({ onRetry, onDiscard }) {
 }
 
 /** `status` is 'sent', 'sending' or 'failed'. `children`, such as images, render above the text at full width. */
-export function MessageBubble({ isOwn, authorName, text, createdAt, status = 'sent', onRetry, onDiscard, children }) {
+export function MessageBubble({
+  isOwn,
+  authorName,
+  text,
+  createdAt,
+  status = 'sent',
+  error,
+  onRetry,
+  onDiscard,
+  children,
+}) {
   const { colors } = useTheme();
   const hasAuthor = !isOwn && Boolean(authorName);
   const surfaceStyle = isOwn
@@ -72,7 +88,7 @@ export function MessageBubble({ isOwn, authorName, text, createdAt, status = 'se
           </Column>
         </View>
       </Row>
-      {status === 'failed' ? <FailureActions onRetry={onRetry} onDiscard={onDiscard} /> : null}
+      {status === 'failed' ? <FailureActions error={error} onRetry={onRetry} onDiscard={onDiscard} /> : null}
     </View>
   );
 }

@@ -3,4 +3,4 @@ export { MessageComposer } from './MessageComposer.js';
 export { MessageList, MessagesSkeleton } from './MessageList.js';
 export { useGrowingInputStyle } from './useGrowingInputStyle.js';
 export { useMessageDraft } from './useMessageDraft.js';
-export { useMessageOutbox } from './useMessageOutbox.js';
+export { useMessageOutbox, useMessageOutboxSync } from './useMessageOutbox.js';

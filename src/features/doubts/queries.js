@@ -1,4 +1,5 @@
 import { doc, serverTimestamp, updateDoc } from 'firebase/firestore';
+import { useMemo } from 'react';
 import { sumValues } from '../../../functions/domain/arrays.js';
 import { buildDoubt, buildDoubtReply } from '../../../functions/domain/doubts.js';
 import { useBackend } from '../../contexts/ServicesContext.js';
@@ -8,6 +9,7 @@ import { useAggregate, useAggregates } from '../../hooks/useAggregates.js';
 import { commitWrite, generateId } from '../../services/backend.js';
 import { createDocumentOnce } from '../../services/createDocumentOnce.js';
 
+const REPLY_PAGE_SIZE = 20;
 const OLDEST_FIRST = [['openedAt', 'asc']];
 const LATEST_ACTIVITY_FIRST = [['updatedAt', 'desc']];
 
@@ -34,8 +36,16 @@ export function getRepliesPath(doubtId) {
   return `doubts/${doubtId}/replies`;
 }
 
+/** `hasOldestReply` is false while an earlier page exists or is loading. */
 export function useDoubtReplies(doubtId) {
-  return usePagedCollection({ path: getRepliesPath(doubtId), orderBy: [['createdAt', 'desc']] });
+  const query = usePagedCollection(
+    { path: getRepliesPath(doubtId), orderBy: [['createdAt', 'desc']] },
+    REPLY_PAGE_SIZE,
+  );
+  return useMemo(() => {
+    const isLoadingEarlierPage = query.isStale && query.data.length >= REPLY_PAGE_SIZE;
+    return { ...query, hasOldestReply: Boolean(query.data) && !query.hasMore && !isLoadingEarlierPage };
+  }, [query]);
 }
 
 export function useStudentDoubts(status) {

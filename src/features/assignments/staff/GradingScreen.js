@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +14,7 @@ import { SubmissionPages } from './SubmissionPages.js';
 
 function SubmissionReview({ submission, scope }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isOffline = useIsOffline();
   const nextSubmission = useNextSubmission(submission, scope).data;
   const [isFullScreen, setIsFullScreen] = useState(false);
@@ -21,6 +22,9 @@ function SubmissionReview({ submission, scope }) {
   const [{ version, files }, setShownSubmission] = useState(submission);
 
   function openNextSubmission() {
+    if (!navigation.isFocused()) {
+      return;
+    }
     if (nextSubmission) {
       router.setParams({ submissionId: nextSubmission.id });
     } else {

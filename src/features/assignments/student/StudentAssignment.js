@@ -25,6 +25,7 @@ function SubmissionEditor({ assignment, submission, headerProps, onClose, childr
     maxCount: MAX_ASSIGNMENT_FILE_COUNT,
     initialPaths: submission?.files,
   });
+  const isUnchanged = attachments.items.map(({ path }) => path).join() === submission?.files.join();
 
   async function submitFiles() {
     await submitAssignment(assignment.id, await attachments.uploadAll(assignment.id));
@@ -36,6 +37,9 @@ function SubmissionEditor({ assignment, submission, headerProps, onClose, childr
   function getDisabledReason() {
     if (attachments.items.length === 0) {
       return t('assignments.addPagesFirst');
+    }
+    if (isUnchanged) {
+      return t('assignments.changePagesFirst');
     }
     return isOffline ? t('assignments.submitOffline') : undefined;
   }
@@ -72,24 +76,24 @@ export function StudentAssignment({ assignment, submission, headerProps }) {
   const { t } = useTranslation();
   const [isReplacing, setIsReplacing] = useState(false);
   const status = getAssignmentStatus(assignment, submission, useNow());
-  const isAwaitingGrade = status === 'submitted';
-
-  const overview = (
-    <>
-      {submission?.gradedAt ? <ReviewCard submission={submission} /> : null}
-      <AssignmentDetails assignment={assignment} pills={<WorkPills status={status} submission={submission} />} />
-    </>
+  const canResubmit = status !== 'graded';
+  const editorProps = { assignment, submission, headerProps };
+  const review = submission?.gradedAt ? <ReviewCard submission={submission} /> : null;
+  const details = (
+    <AssignmentDetails assignment={assignment} pills={<WorkPills status={status} submission={submission} />} />
   );
 
-  if (isAwaitingGrade ? isReplacing : status !== 'graded') {
+  if (!submission) {
+    return <SubmissionEditor {...editorProps}>{details}</SubmissionEditor>;
+  }
+  if (isReplacing && canResubmit) {
     return (
       <SubmissionEditor
-        assignment={assignment}
-        submission={submission}
-        headerProps={headerProps}
-        onClose={isAwaitingGrade ? () => setIsReplacing(false) : undefined}
+        {...editorProps}
+        headerProps={{ ...headerProps, subtitle: assignment.title }}
+        onClose={() => setIsReplacing(false)}
       >
-        {overview}
+        {review}
       </SubmissionEditor>
     );
   }
@@ -97,16 +101,16 @@ export function StudentAssignment({ assignment, submission, headerProps }) {
   const resubmitButton = (
     <Button
       label={t('assignments.resubmit')}
-      variant="secondary"
-      icon="file-replace-outline"
+      variant={status === 'returned' ? 'primary' : 'secondary'}
+      icon="pencil-outline"
       onPress={() => setIsReplacing(true)}
     />
   );
   return (
-    <Screen {...headerProps} footer={isAwaitingGrade ? resubmitButton : null}>
+    <Screen {...headerProps} footer={canResubmit ? resubmitButton : null}>
       <ScrollBody>
-        {isAwaitingGrade ? <Notice tone="success" message={t('assignments.awaitingGrade')} /> : null}
-        {overview}
+        {status === 'submitted' ? <Notice tone="success" message={t('assignments.awaitingGrade')} /> : review}
+        {details}
         <Section title={t('assignments.yourWork')}>
           <AttachmentList paths={submission.files} />
           <Text variant="caption" color="textSecondary">

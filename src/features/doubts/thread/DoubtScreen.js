@@ -13,7 +13,7 @@ import { ThreadStatus } from './ThreadStatus.js';
 
 /** Adds the question as the oldest message once every reply is loaded. A loading or failed query is unchanged. */
 function appendQuestion(messagesQuery, { id, studentId, studentName, text, images, createdAt }) {
-  if (!messagesQuery.data || messagesQuery.hasMore) {
+  if (!messagesQuery.hasOldestReply) {
     return messagesQuery;
   }
   const question = { id, authorId: studentId, authorName: studentName, text, images, createdAt };
@@ -28,7 +28,7 @@ function DoubtThread({ doubt }) {
   const outbox = useMessageOutbox(getRepliesPath(doubt.id), useDoubtReplies(doubt.id));
   const messagesQuery = useMemo(() => appendQuestion(outbox.messagesQuery, doubt), [outbox.messagesQuery, doubt]);
 
-  function renderMessage({ id, authorId, authorName, text, images, createdAt, status }) {
+  function renderMessage({ id, authorId, authorName, text, images, createdAt, status, error }) {
     return (
       <MessageBubble
         isOwn={authorId === userId}
@@ -36,6 +36,7 @@ function DoubtThread({ doubt }) {
         text={text}
         createdAt={createdAt}
         status={status}
+        error={error}
         onRetry={outbox.retryFailedMessages}
         onDiscard={() => outbox.discardMessage(id)}
       >
