@@ -278,8 +278,12 @@ service cloud.firestore {
         return getData('liveSessions', sessionId);
       }
 
+      function isRemoved() {
+        return request.auth.uid in getSession().removedStudentIds;
+      }
+
       function isAdmittedStudent() {
-        return isActiveStudent(getSession().batchId) && !(request.auth.uid in getSession().removedStudentIds);
+        return isActiveStudent(getSession().batchId) && !isRemoved();
       }
 
       function isSessionTeacher() {
@@ -287,7 +291,7 @@ service cloud.firestore {
       }
 
       function canReadRoom() {
-        return isAdmin() || isAdmittedStudent() || isBatchTeacher(getSession().batchId);
+        return isAdmin() || isBatchMember(getSession().batchId);
       }
 
       function isLiveStudent(studentId) {
@@ -370,7 +374,7 @@ service cloud.firestore {
           return cooldown.messageId == messageId && cooldown.sentAt == request.time;
         }
 
-        allow read: if canReadRoom();
+        allow read: if canReadRoom() && !isRemoved();
         allow create: if (isLiveTeacher(request.resource.data.authorId)
             || (isLiveStudent(request.resource.data.authorId) && getSession().isChatEnabled && startsCooldown()))
           && messageId.matches('[A-Za-z0-9]{1,60}')

@@ -91,6 +91,17 @@ test('a speaker who rejoins after the app was killed is muted', async () => {
   expect(liveRoom.isSendingAudio()).toBe(false);
 });
 
+test('a removed student is told and stops receiving the class', async () => {
+  const { session, student, teacher } = await createLiveClass(db);
+  const { liveRoom } = await enterClassAsStudent({ session, student });
+  await waitForRoomDocument(session, `participants/${student.id}`, { isConnected: true });
+
+  await callFromOtherPhone(teacher, 'removeClassStudent', { sessionId: session.id, studentId: student.id });
+
+  await screen.findByText('You were removed from this class');
+  await waitFor(() => expect(liveRoom.listSubscriptions()).toEqual([]));
+});
+
 test('a rejoin carries the minutes of the earlier visit', async () => {
   const { session, student } = await createLiveClass(db, { startedAt: addMinutes(new Date(), -30) });
   await createParticipant(db, { session, student }, { lastSeenAt: addMinutes(session.startedAt, 12) });

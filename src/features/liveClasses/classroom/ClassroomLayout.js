@@ -21,6 +21,7 @@ import { useAudience } from './queries.js';
 import { Stage, StageButton } from './Stage.js';
 
 const COMPACT_WINDOW_HEIGHT = 720;
+const MAX_SIDEBAR_WIDTH = 320;
 
 function ClassroomHeader({ session, attendingCount }) {
   const { t } = useTranslation();
@@ -61,7 +62,7 @@ function useFullScreen() {
  * The frame of a live class. `stage` holds the props of `Stage`, and `children` fill the panel.
  * The element tree is the same in every orientation, so rotating keeps the video and the chat draft.
  */
-export function ClassroomLayout({ session, stage, banner, controls, children }) {
+export function ClassroomLayout({ session, stage, banner, controls, sidebarWidth = MAX_SIDEBAR_WIDTH, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { liveRoom } = useServices();
@@ -103,7 +104,7 @@ export function ClassroomLayout({ session, stage, banner, controls, children }) 
       />
     </>
   );
-  const sidebarStyle = isSidebarOpen || banner ? styles.sidebar : styles.hidden;
+  const sidebarStyle = isSidebarOpen || banner ? { width: sidebarWidth, maxWidth: MAX_SIDEBAR_WIDTH } : styles.hidden;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.flexible, { backgroundColor: colors.background }]}>
@@ -134,7 +135,6 @@ const styles = StyleSheet.create({
   hidden: { display: 'none' },
   body: { flex: 1, gap: spacing.sm },
   landscapeBody: { flexDirection: 'row' },
-  sidebar: { width: 320 },
   panel: { flex: 1, borderRadius: radii.card, borderWidth: 1, overflow: 'hidden' },
   controls: { paddingTop: spacing.xs },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '../../../../components/index.js';
 import { showToast } from '../../../../services/toast.js';
 import { playSelectionHaptic } from '../../../../utils/haptics.js';
@@ -8,6 +8,8 @@ import { ControlButton } from '../ControlButton.js';
 
 export function StudentControls({ hand, microphone }) {
   const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const isInSidebar = width > height;
 
   function handleMicrophonePress() {
     if (microphone.isConnected) {
@@ -40,7 +42,7 @@ export function StudentControls({ hand, microphone }) {
         onPress={handleHandPress}
         style={styles.handButton}
       />
-      <Button variant="danger" label={t('liveClasses.controls.leave')} onPress={navigateBack} />
+      {isInSidebar ? null : <Button variant="danger" label={t('liveClasses.controls.leave')} onPress={navigateBack} />}
     </>
   );
 }

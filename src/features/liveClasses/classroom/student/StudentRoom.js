@@ -70,6 +70,7 @@ function StudentClassroom({ session, stage }) {
     <ClassroomLayout
       session={session}
       stage={stage}
+      sidebarWidth="38%"
       banner={session.poll ? <StudentPoll sessionId={session.id} poll={session.poll} /> : microphoneNotice}
       controls={<StudentControls hand={hand} microphone={microphone} />}
     >
