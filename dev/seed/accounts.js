@@ -9,6 +9,7 @@ export const FAMILY_PHONE = '+919000000750';
 const FAMILY_PIN = '2468';
 
 const FAMILY_PARENT = { id: 'parent-geeta', role: 'parent', name: 'Geeta Bhatt', phone: FAMILY_PHONE };
+const PARENT_WITHOUT_PIN = { id: 'parent-mohan', role: 'parent', name: 'Mohan Bhatt', phone: FAMILY_PHONE };
 const FAMILY_STUDENTS = [
   { id: 'student-isha', role: 'student', name: 'Isha Bhatt', phone: FAMILY_PHONE },
   { id: 'student-kunal', role: 'student', name: 'Kunal Bhatt', phone: FAMILY_PHONE },
@@ -64,6 +65,7 @@ export async function seedAccounts(context) {
 
   const users = [
     ...FAMILY_STUDENTS.map(buildUser),
+    buildUser(PARENT_WITHOUT_PIN),
     { ...buildUser(FAMILY_PARENT), wardIds: FAMILY_STUDENTS.map(({ id }) => id) },
     { ...buildUser(HIDDEN_STUDENT), deletionRequestedAt: getRelativeInstant(now, DELETION_DAY_OFFSET, '14:20') },
   ];

@@ -1,8 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { buildSessionRevocation } from '../../functions/domain/sessions.js';
 import { db, renderApp } from '../support/app/renderApp.js';
 import { openDrawerLink, tapControl, toggleSwitch, typeText } from '../support/app/userActions.js';
 import { createUser, generatePhoneNumber, makeUnique } from '../support/factories.js';
+import { createFamily } from '../support/familyFactories.js';
 
 // Approvals lists the oldest request first, and other tests leave requests in the shared database.
 const OLDEST_REQUEST_DATE = new Date('2020-01-01');
@@ -58,6 +59,18 @@ test('an admin corrects a number', async () => {
 
   await screen.findByText('Number saved');
   expect(await getUserField(teacher, 'phone')).toBe(phone);
+});
+
+test("an admin resets a parent's PIN and sees the new one", async () => {
+  const { parent } = await createFamily(db);
+  await searchPeople(parent.name);
+  await tapControl(parent.name);
+
+  await tapControl('Reset the parent PIN');
+  await tapControl('Reset PIN');
+
+  await screen.findByText(/^Tell this PIN only to/);
+  expect(within(screen.getByLabelText('New PIN')).getByText(/^\d{4}$/)).toBeOnTheScreen();
 });
 
 test('a phone is signed out as soon as its session is revoked', async () => {

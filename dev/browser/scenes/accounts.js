@@ -41,6 +41,26 @@ export const scenes = [
     finalPath: '/create-profile',
     prepare: (page) => enqueueVerification(page, UNREGISTERED_PHONE, 'Welcome to Marigold'),
   },
+  {
+    name: 'accounts-choose-pin',
+    path: '/sign-in',
+    async prepare(page) {
+      await enqueueVerification(page, FAMILY_PHONE, 'Mohan Bhatt');
+      await clickButton(page, 'Mohan Bhatt');
+    },
+  },
+  {
+    name: 'accounts-drawer-after-switch',
+    userId: 'student-isha',
+    path: '/home',
+    async prepare(page) {
+      await clickButton(page, 'Open menu');
+      await page.getByRole('link', { name: 'Switch profile' }).click();
+      await clickButton(page, 'Kunal Bhatt');
+      await page.getByText('Hi, Kunal').waitFor();
+      await clickButton(page, 'Open menu');
+    },
+  },
   { name: 'accounts-edit-profile', userId: 'student-ananya', path: '/edit-profile' },
   { name: 'accounts-switch-profile', userId: 'parent-geeta', path: '/switch-profile' },
   {

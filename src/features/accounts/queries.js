@@ -12,7 +12,6 @@ import { getErrorReason } from '../../services/errors.js';
 import { usePreferences } from '../../services/preferences.js';
 import { useSession } from '../../services/session.js';
 
-const MAX_TEACHER_COUNT = 200;
 const VISIBLE_USER_FILTER = ['deletionRequestedAt', '==', null];
 
 export function useSignInActions() {
@@ -92,11 +91,10 @@ export function usePeople({ role, searchText }) {
 }
 
 export function useTeachers() {
-  return useCollection({
+  return usePagedCollection({
     path: 'users',
     where: [VISIBLE_USER_FILTER, ['role', '==', 'teacher']],
     orderBy: [['name', 'asc']],
-    limit: MAX_TEACHER_COUNT,
   });
 }
 

@@ -90,6 +90,7 @@ test('removal leaves course content and paid invoices, and no name, phone, e-mai
   await createUser(db, 'admin');
   const users = await Promise.all(REMOVED_USER_IDS.map(addEmail));
   const remainingTeacher = await addEmail('teacher-farah');
+  await db.doc('doubts/deleted/replies/control').set({ authorName: remainingTeacher.name });
   const expectedCounts = await countRetainedRecords(mediaStore);
   assert.notDeepEqual(await mediaStore.listPaths('users/student-ananya/'), []);
 
@@ -100,7 +101,8 @@ test('removal leaves course content and paid invoices, and no name, phone, e-mai
 
   const entries = await readStoredTexts(mediaStore);
   assert.deepEqual(findPersonalData(entries, users), []);
-  assert.match(findPersonalData(entries, [remainingTeacher]).join(), /\/replies\/.*Auth/);
+  // The control shows that the scan reads subcollections and Auth.
+  assert.match(findPersonalData(entries, [remainingTeacher]).join(), /\/replies\/control.*Auth/);
   assert.deepEqual(await mediaStore.listPaths('users/student-ananya/'), []);
   assert.deepEqual(await countRetainedRecords(mediaStore), expectedCounts);
 });
