@@ -65,6 +65,10 @@ function StudentAttemptSync({ studentId }) {
     if (!manager || !hasPendingWork) {
       return undefined;
     }
+    // The response to a start request can arrive after the student has locked the phone.
+    if (AppState.currentState === 'background') {
+      manager.setIsInBackground(true);
+    }
     manager.runPeriodicWork();
     const timer = setInterval(manager.runPeriodicWork, SECOND_MS);
     const unsubscribeFromReconnect = subscribeToReconnect(manager.handleReconnect);

@@ -14,7 +14,7 @@ import {
 } from '../../components/index.js';
 import { useUser } from '../../contexts/UserContext.js';
 import { useAction } from '../../hooks/useAction.js';
-import { useNow } from '../../hooks/useNow.js';
+import { useClockValue, useNow } from '../../hooks/useNow.js';
 import { requestConfirmation } from '../../services/confirmation.js';
 import { useIsOffline } from '../../services/connectivity.js';
 import { formatDuration, formatTime } from '../../utils/formatDate.js';
@@ -31,8 +31,9 @@ const RULES = [
   { name: 'results', icon: 'trophy-outline', tone: 'accent' },
 ];
 
-function WindowNotice({ test, attempt, status, now }) {
+function WindowNotice({ test, attempt, status }) {
   const { t } = useTranslation();
+  const now = useNow(SECOND_MS);
   const closingText = t('exams.closes', { time: formatInlineDateTime(test.endAt) });
 
   if (status === 'inProgress') {
@@ -114,8 +115,7 @@ function ClosedTestState({ test, status }) {
 /** The screen of a test that this phone has not started. */
 export function TestInstructions({ test, attempt }) {
   const { t } = useTranslation();
-  const now = useNow(SECOND_MS);
-  const status = getStudentTestStatus({ test, attempt, now });
+  const status = useClockValue((now) => getStudentTestStatus({ test, attempt, now }));
   const headerProps = { title: test.title, subtitle: useBatch(test.batchId).data?.name };
 
   if (status === 'missed' || status === 'expired') {
@@ -130,7 +130,7 @@ export function TestInstructions({ test, attempt }) {
   return (
     <Screen {...headerProps} footer={<StartButton test={test} status={status} />}>
       <ScrollBody>
-        <WindowNotice test={test} attempt={attempt} status={status} now={now} />
+        <WindowNotice test={test} attempt={attempt} status={status} />
         <StatRow>
           <StatCard value={test.questionCount} label={t('exams.questions')} />
           <StatCard value={test.durationMin} label={t('exams.minutes')} />

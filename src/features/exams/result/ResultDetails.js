@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { groupByKey } from '../../../../functions/domain/arrays.js';
 import { scoreQuestion } from '../../../../functions/domain/scoring.js';
-import { Card, ListRow, RowGroup, Text, TextLink } from '../../../components/index.js';
+import { Card, CardsSkeleton, ListRow, RowGroup, Text, TextLink } from '../../../components/index.js';
 import { getFirstName } from '../../../utils/names.js';
 import { useBatchAverage, useSolvedPaper } from '../queries.js';
 import { formatScore } from '../testFormats.js';
@@ -30,11 +30,11 @@ export function SectionBreakdown({ sections }) {
 /** The comparison for a parent, who cannot read the batch's results. */
 export function AverageComparison({ attempt }) {
   const { t } = useTranslation();
-  const { data: averageScore } = useBatchAverage(attempt);
+  const { data: averageScore, isLoading } = useBatchAverage(attempt);
   const { score, maxScore } = attempt;
 
   if (averageScore == null) {
-    return null;
+    return isLoading ? <CardsSkeleton count={1} /> : null;
   }
   return (
     <Card gap="lg">
