@@ -23,6 +23,15 @@ function disconnectAfterCheckout({ payments }) {
   };
 }
 
+/** Every app test shares the settings document, so the UPI id is added on read instead of being stored. */
+function addInstituteUpiId({ backend }) {
+  function subscribe(source, onResult, onError) {
+    const handleSettings = (result) => onResult({ ...result, data: { ...result.data, upiId: 'fees@examplebank' } });
+    return backend.reader.subscribe(source, source.path === 'settings/institute' ? handleSettings : onResult, onError);
+  }
+  return { backend: { ...backend, reader: { ...backend.reader, subscribe } } };
+}
+
 test.each([
   ['cancel', 'Payment cancelled'],
   ['failure', 'Payment failed'],
@@ -61,8 +70,7 @@ test('a result that could not be sent is confirmed after a restart', async () =>
 });
 
 test('sending a UPI reference shows the invoice as being confirmed', async () => {
-  await db.doc('settings/institute').set({ upiId: 'fees@examplebank' }, { merge: true });
-  await openSheetFromBanner();
+  await openSheetFromBanner(addInstituteUpiId);
   await tapControl('UPI app or QR code');
   await tapControl('Pay ₹5,000');
 
