@@ -6,7 +6,7 @@ import { EmptyState, QueryView, Screen, ScrollBody, Skeleton, SkeletonBlock } fr
 import { radii } from '../../../constants/theme.js';
 import { ThemeProvider } from '../../../contexts/ThemeContext.js';
 import { useUser } from '../../../contexts/UserContext.js';
-import { useNow } from '../../../hooks/useNow.js';
+import { useClockValue } from '../../../hooks/useNow.js';
 import { useIsOffline } from '../../../services/connectivity.js';
 import { showToast } from '../../../services/toast.js';
 import { formatDateTime } from '../../../utils/formatDate.js';
@@ -76,7 +76,7 @@ function SessionRoom({ session }) {
   const { t } = useTranslation();
   const user = useUser();
   const isFocused = useIsFocused();
-  const roomState = getRoomState(session, user, useNow());
+  const roomState = useClockValue((now) => getRoomState(session, user, now));
   const [initialStatus] = useState(session.status);
   const hasJustEnded = roomState === 'ended' && initialStatus !== 'ended';
 

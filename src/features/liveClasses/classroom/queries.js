@@ -1,15 +1,20 @@
 import { doc, serverTimestamp, setDoc, writeBatch } from 'firebase/firestore';
-import { useEffect } from 'react';
 import { HEARTBEAT_INTERVAL_MS } from '../../../../functions/domain/attendance.js';
+import { SECOND_MS } from '../../../../functions/domain/durations.js';
+import { joinIds } from '../../../../functions/domain/ids.js';
+import { POLL_OPTIONS } from '../../../../functions/domain/liveClasses.js';
 import { useBackend } from '../../../contexts/ServicesContext.js';
 import { useUser } from '../../../contexts/UserContext.js';
-import { useCollection, useDocument, usePagedCollection } from '../../../hooks/queries.js';
-import { useAggregate } from '../../../hooks/useAggregates.js';
+import { mapQuery, useCollection, useDocument, useDocuments, usePagedCollection } from '../../../hooks/queries.js';
+import { useAggregates } from '../../../hooks/useAggregates.js';
 import { commitWrite, generateId } from '../../../services/backend.js';
+import { useBatch } from '../../courses/queries.js';
+import { useStudentsWithoutRecord } from '../../courses/useStudentsWithoutRecord.js';
 
 export const TILE_COUNT = 4;
 
-const MAX_BATCH_STUDENT_COUNT = 2000;
+const AUDIENCE_REFRESH_INTERVAL_MS = HEARTBEAT_INTERVAL_MS / 2;
+const VOTE_REFRESH_INTERVAL_MS = 2 * SECOND_MS;
 
 function getRoomPath(sessionId, ...segments) {
   return ['liveSessions', sessionId, ...segments].join('/');
@@ -19,6 +24,11 @@ function buildConnectedSource(sessionId) {
   return { path: getRoomPath(sessionId, 'participants'), where: [['isConnected', '==', true]] };
 }
 
+/** Returns the document count of each source. The next request follows `intervalMs` after a result. */
+function usePolledCounts(sources, intervalMs) {
+  return useAggregates(sources, { refreshIntervalMs: intervalMs }).data ?? [];
+}
+
 /**
  * Returns the first `TILE_COUNT` connected participants and the total. Later joins and other students' heartbeats
  * fall outside the subscription, so its cost does not depend on the class size.
@@ -26,31 +36,34 @@ function buildConnectedSource(sessionId) {
 export function useAudience(sessionId) {
   const source = buildConnectedSource(sessionId);
   const participants = useCollection({ ...source, orderBy: [['joinedAt', 'asc']], limit: TILE_COUNT }).data ?? [];
-  const { data: totalCount = 0, retry: refreshCount } = useAggregate(participants.length === TILE_COUNT && source);
-
-  useEffect(() => {
-    const timer = setInterval(refreshCount, HEARTBEAT_INTERVAL_MS / 2);
-    return () => clearInterval(timer);
-  }, [refreshCount]);
-
+  const [totalCount = 0] = usePolledCounts(
+    participants.length === TILE_COUNT ? [source] : null,
+    AUDIENCE_REFRESH_INTERVAL_MS,
+  );
   return { participants, count: Math.max(participants.length, totalCount) };
 }
 
-/** For the teacher only: every heartbeat in the class is a read. */
-export function useConnectedParticipants(sessionId) {
-  return useCollection({ ...buildConnectedSource(sessionId), limit: MAX_BATCH_STUDENT_COUNT });
-}
+/** Returns `{ counts, query }`: the size of each group, and the students in `group` ('present', 'absent' or 'removed'). */
+export function useClassRoster({ id: sessionId, batchId, removedStudentIds }, group) {
+  const connectedSource = buildConnectedSource(sessionId);
+  const present = usePagedCollection({ ...connectedSource, orderBy: [['studentName', 'asc']] });
+  const unconnected = useStudentsWithoutRecord(group === 'absent' && batchId, connectedSource);
+  const removed = useDocuments(removedStudentIds.map((studentId) => `enrolments/${joinIds(batchId, studentId)}`));
+  const queries = {
+    present,
+    absent: mapQuery(unconnected, (rows) => rows.filter(({ studentId }) => !removedStudentIds.includes(studentId))),
+    removed: mapQuery(removed, (rows) => rows.filter(Boolean)),
+  };
 
-export function useClassRoster(batchId) {
-  return useCollection({
-    path: 'enrolments',
-    where: [
-      ['batchId', '==', batchId],
-      ['status', '==', 'active'],
-    ],
-    orderBy: [['studentName', 'asc']],
-    limit: MAX_BATCH_STUDENT_COUNT,
-  });
+  const [totalCount = 0] = usePolledCounts(present.hasMore ? [connectedSource] : null, AUDIENCE_REFRESH_INTERVAL_MS);
+  const presentCount = Math.max(present.data?.length ?? 0, totalCount);
+  const studentCount = useBatch(batchId).data?.studentCount ?? 0;
+  const counts = {
+    present: presentCount,
+    absent: Math.max(0, studentCount - presentCount - removedStudentIds.length),
+    removed: removedStudentIds.length,
+  };
+  return { counts, query: queries[group] };
 }
 
 /** The raised hands, longest wait first. */
@@ -96,12 +109,17 @@ export function useOwnVote(sessionId) {
   return useDocument(getRoomPath(sessionId, 'votes', useUser().id));
 }
 
-export function usePollVotes(sessionId, pollId) {
-  return useCollection({
+/** Returns the number of votes for each option. Until the reveal it counts them, which downloads no vote. */
+export function useVoteCounts(sessionId, poll) {
+  const sources = POLL_OPTIONS.map((option) => ({
     path: getRoomPath(sessionId, 'votes'),
-    where: [['pollId', '==', pollId]],
-    limit: MAX_BATCH_STUDENT_COUNT,
-  });
+    where: [
+      ['pollId', '==', poll.id],
+      ['option', '==', option],
+    ],
+  }));
+  const counts = usePolledCounts(poll.voteCounts ? null : sources, VOTE_REFRESH_INTERVAL_MS);
+  return poll.voteCounts ?? Object.fromEntries(POLL_OPTIONS.map((option, index) => [option, counts[index] ?? 0]));
 }
 
 /** `vote` is `{ pollId, option }`. */

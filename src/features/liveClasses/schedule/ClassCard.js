@@ -10,8 +10,8 @@ import { formatTimeRange } from '../../../utils/formatDate.js';
 import { EnterClassButton, useEntryDisabledReason } from './EnterClassButton.js';
 import { SessionPill } from './SessionPill.js';
 
-function EntryAction({ session, now }) {
-  return <EnterClassButton session={session} disabledReason={useEntryDisabledReason(session, now)} />;
+function EntryAction({ session, now, variant }) {
+  return <EnterClassButton session={session} variant={variant} disabledReason={useEntryDisabledReason(session, now)} />;
 }
 
 function EndedActions({ session: { id, recordingId, presentCount, studentCount } }) {
@@ -48,7 +48,7 @@ function EndedActions({ session: { id, recordingId, presentCount, studentCount }
 }
 
 /** One class of `batch`. `byline` is the teacher's or the batch's name. `onManage(session)` opens its `ClassMenu`. */
-export function ClassCard({ session, batch, byline, now, onManage }) {
+export function ClassCard({ session, batch, byline, now, entryVariant = 'primary', onManage }) {
   const { t } = useTranslation();
   const { id: userId, role } = useUser();
   const canManage = canManageSession(session, batch, userId);
@@ -84,7 +84,7 @@ export function ClassCard({ session, batch, byline, now, onManage }) {
           </Text>
         </Column>
       </Row>
-      {canEnter ? <EntryAction session={session} now={now} /> : null}
+      {canEnter ? <EntryAction session={session} now={now} variant={entryVariant} /> : null}
       {session.status === 'ended' ? <EndedActions session={session} /> : null}
     </Card>
   );

@@ -49,14 +49,7 @@ function NoClassCard({ batches }) {
     return <MessageCard title={t('liveClasses.hero.nextClass')} message={t('liveClasses.hero.offline')} />;
   }
   if (batches.length === 0) {
-    const browseAction = { label: t('liveClasses.hero.browseCourses'), onPress: () => router.navigate('/courses') };
-    return (
-      <MessageCard
-        title={t('liveClasses.hero.noBatchTitle')}
-        message={t(`liveClasses.hero.noBatchMessage.${role}`)}
-        action={role === 'student' ? browseAction : null}
-      />
-    );
+    return <MessageCard title={t('liveClasses.hero.noBatchTitle')} message={t('liveClasses.hero.noBatchMessage')} />;
   }
   const href = role === 'teacher' ? '/class-form' : `/batches/${batches[0].id}?tab=recordings`;
   return (

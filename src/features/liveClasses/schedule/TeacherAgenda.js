@@ -26,6 +26,7 @@ export function TeacherAgenda({ batches }) {
         batch={batch}
         byline={batch.name}
         now={now}
+        entryVariant="muted"
         onManage={setManagedSession}
       />
     );

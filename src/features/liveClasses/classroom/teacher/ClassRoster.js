@@ -2,14 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { groupByKey } from '../../../../../functions/domain/arrays.js';
 import { Avatar, Button, FilterPills, IconButton, ListRow } from '../../../../components/index.js';
 import { spacing } from '../../../../constants/theme.js';
-import { combineQueries } from '../../../../hooks/queries.js';
 import { useAction } from '../../../../hooks/useAction.js';
 import { formatTime } from '../../../../utils/formatDate.js';
 import { PanelPlaceholder } from '../PanelPlaceholder.js';
-import { useClassRoster, useConnectedParticipants, useTeacherActions } from '../queries.js';
+import { useClassRoster, useTeacherActions } from '../queries.js';
 import { useStudentRemoval } from './useStudentRemoval.js';
 
 /** The batch's students during a class, grouped as present, absent or removed. */
@@ -18,25 +16,13 @@ export function ClassRoster({ session }) {
   const [filter, setFilter] = useState('present');
   const confirmRemoval = useStudentRemoval(session.id);
   const readmitAction = useAction(useTeacherActions(session.id).readmitStudent);
-  const rosterQuery = combineQueries({
-    enrolments: useClassRoster(session.batchId),
-    participants: useConnectedParticipants(session.id),
-  });
-
-  const { enrolments = [], participants = [] } = rosterQuery.data ?? {};
-  const joinTimes = new Map(participants.map(({ studentId, joinedAt }) => [studentId, joinedAt]));
-  const groups = groupByKey(enrolments, ({ studentId }) => {
-    if (session.removedStudentIds.includes(studentId)) {
-      return 'removed';
-    }
-    return joinTimes.has(studentId) ? 'present' : 'absent';
-  });
-  const options = ['present', 'absent', 'removed'].map((value) => ({
+  const { counts, query: rosterQuery } = useClassRoster(session, filter);
+  const options = Object.entries(counts).map(([value, studentCount]) => ({
     value,
-    label: t(`liveClasses.people.groups.${value}`, { studentCount: groups.get(value)?.length ?? 0 }),
+    label: t(`liveClasses.people.groups.${value}`, { studentCount }),
   }));
 
-  function renderStudent({ item: { studentId, studentName } }) {
+  function renderStudent({ item: { studentId, studentName, joinedAt } }) {
     const actions = {
       present: (
         <IconButton
@@ -55,8 +41,7 @@ export function ClassRoster({ session }) {
         />
       ),
     };
-    const subtitle =
-      filter === 'present' ? t('liveClasses.people.joinedAt', { time: formatTime(joinTimes.get(studentId)) }) : null;
+    const subtitle = filter === 'present' ? t('liveClasses.people.joinedAt', { time: formatTime(joinedAt) }) : null;
     return (
       <ListRow
         leading={<Avatar name={studentName} />}
@@ -72,12 +57,13 @@ export function ClassRoster({ session }) {
       <View style={styles.content}>
         <FilterPills options={options} value={filter} onChange={setFilter} />
       </View>
-      {groups.has(filter) ? (
+      {rosterQuery.data?.length > 0 ? (
         <FlashList
           key={filter}
-          data={groups.get(filter)}
+          data={rosterQuery.data}
           keyExtractor={({ id }) => id}
           renderItem={renderStudent}
+          onEndReached={rosterQuery.loadMore}
           contentContainerStyle={styles.content}
         />
       ) : (

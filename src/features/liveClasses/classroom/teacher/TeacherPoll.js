@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { sumValues } from '../../../../../functions/domain/arrays.js';
-import { countVotes, POLL_OPTIONS } from '../../../../../functions/domain/liveClasses.js';
+import { POLL_OPTIONS } from '../../../../../functions/domain/liveClasses.js';
 import { Button, Icon, ProgressBar, Row, Text, Touchable } from '../../../../components/index.js';
 import { MIN_TOUCH_SIZE, spacing } from '../../../../constants/theme.js';
 import { useAction } from '../../../../hooks/useAction.js';
 import { PanelMessage } from '../PanelPlaceholder.js';
-import { usePollVotes, useTeacherActions } from '../queries.js';
+import { useTeacherActions, useVoteCounts } from '../queries.js';
 
 function OptionRow({ option, voteCount, totalCount, isSelected, isRevealed, onPress }) {
   const { t } = useTranslation();
@@ -51,8 +51,7 @@ function PollResults({ sessionId, poll }) {
   const revealAction = useAction(revealPoll);
   const closeAction = useAction(closePoll);
   const [pickedOption, setPickedOption] = useState(null);
-  const votes = usePollVotes(sessionId, poll.id).data ?? [];
-  const voteCounts = poll.voteCounts ?? countVotes(votes);
+  const voteCounts = useVoteCounts(sessionId, poll);
   const totalCount = sumValues(Object.values(voteCounts));
   const isRevealed = Boolean(poll.correctOption);
 
