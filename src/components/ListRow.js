@@ -60,7 +60,8 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }) {
   const { colors } = useTheme();
   const toggle = (
     <Switch
-      aria-label={rowProps.title}
+      // The native Switch ignores `aria-label`.
+      accessibilityLabel={rowProps.title}
       value={value}
       onValueChange={onChange}
       disabled={isDisabled}

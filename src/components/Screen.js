@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentColumn, spacing } from '../constants/theme.js';
 import { BottomInsetContext, useBottomInset } from '../contexts/BottomInsetContext.js';
@@ -9,6 +9,7 @@ import { FadeIn } from './FadeIn.js';
 import { FloatingActionArea } from './FloatingActionArea.js';
 import { Gradient } from './Gradient.js';
 import { Header } from './Header.js';
+import { KeyboardAvoider } from './KeyboardAvoider.js';
 import { OfflineBanner } from './OfflineBanner.js';
 import { useContentPadding, useRefreshControl } from './ScrollBody.js';
 
@@ -44,7 +45,7 @@ export function Screen({ headerContent, footer, floatingAction, hasOfflineBanner
   const bottomInset = useBottomInset();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { backgroundColor: colors.background }]}>
+    <KeyboardAvoider style={[styles.screen, { backgroundColor: colors.background }]}>
       <Header {...headerProps}>{headerContent}</Header>
       <View style={styles.body}>
         {hasOfflineBanner ? <OfflineBanner style={styles.banner} /> : null}
@@ -53,7 +54,7 @@ export function Screen({ headerContent, footer, floatingAction, hasOfflineBanner
         </BottomInsetContext>
       </View>
       {footer ? <Footer>{footer}</Footer> : null}
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }
 
@@ -62,7 +63,7 @@ export function HeroScreen({ hero, headerContent, footer, onRefresh, children, .
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const contentPadding = useContentPadding();
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh, top);
   const [isScrolled, setIsScrolled] = useState(false);
 
   return (

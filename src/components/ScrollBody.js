@@ -3,10 +3,12 @@ import { RefreshControl, ScrollView } from 'react-native';
 import { spacing } from '../constants/theme.js';
 import { useBottomInset } from '../contexts/BottomInsetContext.js';
 import { useTheme } from '../contexts/ThemeContext.js';
+import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll.js';
 
 const REFRESH_INDICATOR_MS = 600;
 
-export function useRefreshControl(onRefresh) {
+/** `topInset` moves the indicator below a status bar that overlaps the scroll view. */
+export function useRefreshControl(onRefresh, topInset = 0) {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -20,7 +22,16 @@ export function useRefreshControl(onRefresh) {
     onRefresh();
   }
 
-  return onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={handleRefresh} tintColor={colors.text} />;
+  return (
+    onRefresh && (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={handleRefresh}
+        tintColor={colors.text}
+        progressViewOffset={topInset}
+      />
+    )
+  );
 }
 
 /** The padding of scrolling content: the screen gutter, plus whatever floats over the bottom edge. */
@@ -31,12 +42,14 @@ export function useContentPadding() {
 export function ScrollBody({ onRefresh, gap = 'md', children, ...scrollViewProps }) {
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(onRefresh);
+  const inputScrollProps = useFocusedInputScroll();
 
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[contentPadding, { gap: spacing[gap] }]}
+      {...inputScrollProps}
       {...scrollViewProps}
     >
       {children}

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentColumn, radii, spacing } from '../constants/theme.js';
-import { useServices } from '../contexts/ServicesContext.js';
 import { ThemeProvider, useTheme } from '../contexts/ThemeContext.js';
+import { useBackButton } from '../hooks/useBackButton.js';
 import { Text } from './Text.js';
 
 export const IsInsideSheetContext = createContext(false);
@@ -32,7 +32,6 @@ function Handle({ indicatorStyle }) {
 }
 
 function OpenSheet({ title, label = title, onClose, children }) {
-  const { backButton } = useServices();
   const { colors, isDark } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const modalRef = useRef(null);
@@ -42,7 +41,7 @@ function OpenSheet({ title, label = title, onClose, children }) {
     modalRef.current.present();
   }, []);
 
-  useEffect(() => backButton.intercept(onClose), [backButton, onClose]);
+  useBackButton(onClose);
 
   // The modal also reports a dismissal after this component unmounts, when `onClose` has already run.
   function handleDismiss() {

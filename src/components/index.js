@@ -7,6 +7,7 @@ export { FilterPill, FilterPills } from './FilterPills.js';
 export { Gradient } from './Gradient.js';
 export { Header, HeaderButton } from './Header.js';
 export { Icon, IconTile } from './Icon.js';
+export { KeyboardAvoider } from './KeyboardAvoider.js';
 export { Column, Divider, Row } from './Layout.js';
 export { ListRow, RowGroup, SwitchRow } from './ListRow.js';
 export { Logo } from './Logo.js';

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { getErrorMessage, getErrorReason } from '../services/errors.js';
 import { showToast } from '../services/toast.js';
+import { announceInlineError } from '../utils/inlineError.js';
 
 /**
  * Wraps an async user action. `run` ignores a second call while one is pending, never rejects, and resolves to
@@ -28,7 +29,9 @@ export function useAction(action, { successMessage, hasInlineError = false } = {
       if (getErrorReason(actionError) === 'unknown') {
         console.error(actionError);
       }
-      if (!hasInlineError) {
+      if (hasInlineError) {
+        announceInlineError(getErrorMessage(actionError));
+      } else {
         showToast(getErrorMessage(actionError), 'danger');
       }
       return false;

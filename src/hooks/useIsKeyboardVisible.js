@@ -1,13 +1,17 @@
 import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
+
+// Only iOS emits an event before the keyboard's animation.
+const [SHOW_EVENT, HIDE_EVENT] =
+  Platform.OS === 'ios' ? ['keyboardWillShow', 'keyboardWillHide'] : ['keyboardDidShow', 'keyboardDidHide'];
 
 export function useIsKeyboardVisible() {
   const [isVisible, setIsVisible] = useState(false);
 
   useEffect(() => {
     const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
-      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
+      Keyboard.addListener(SHOW_EVENT, () => setIsVisible(true)),
+      Keyboard.addListener(HIDE_EVENT, () => setIsVisible(false)),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);

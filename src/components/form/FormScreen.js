@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction.js';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
 import { useIsOffline } from '../../services/connectivity.js';
+import { announceInlineError } from '../../utils/inlineError.js';
 import { navigateBack } from '../../utils/navigation.js';
 import { Button } from '../Button.js';
 import { Notice } from '../Notice.js';
@@ -43,13 +44,17 @@ export function FormScreen({
   }
 
   const submitAction = useAction(submitValues, { successMessage, hasInlineError: true });
+  const submitForm = form.handleSubmit(
+    (values) => submitAction.run(values),
+    () => announceInlineError(t('forms.fixErrors')),
+  );
   const errorMessage = Object.keys(errors).length > 0 ? t('forms.fixErrors') : submitAction.errorMessage;
   const footer = (
     <>
       {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
       <Button
         label={submitLabel ?? t('common.save')}
-        onPress={form.handleSubmit((values) => submitAction.run(values))}
+        onPress={submitForm}
         isLoading={submitAction.isPending}
         disabledReason={disabledReason ?? (isOffline ? t('forms.offline') : undefined)}
       />

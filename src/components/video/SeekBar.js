@@ -44,6 +44,8 @@ export function SeekBar({ positionSec, durationSec, onSeek }) {
   function handleGrant(event) {
     trackRef.current.pageX = event.nativeEvent.pageX - event.nativeEvent.locationX;
     handleMove(event);
+    // On Android, true prevents the enclosing scroll view from intercepting the drag.
+    return true;
   }
 
   function handleRelease(event) {

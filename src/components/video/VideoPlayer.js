@@ -43,7 +43,7 @@ export function VideoMessage({ icon, message, children }) {
   return (
     <Column gap="md" align="center" style={[styles.message, { backgroundColor: colors.surface }]}>
       <Icon name={icon} size={30} color="primary" />
-      <Text align="center" aria-live="polite" maxFontSizeMultiplier={1.3}>
+      <Text align="center" accessibilityLiveRegion="polite" maxFontSizeMultiplier={1.3}>
         {message}
       </Text>
       {children ? <Row>{children}</Row> : null}
@@ -80,7 +80,12 @@ export function VideoPlayer({ uri, initialPositionSec = 0, onPositionChange, onR
         style={styles.video}
       />
       {playback.isBuffering ? (
-        <ActivityIndicator size="large" color={colors.primary} aria-label={t('common.loading')} style={styles.video} />
+        <ActivityIndicator
+          size="large"
+          color={colors.primary}
+          accessibilityLabel={t('common.loading')}
+          style={styles.video}
+        />
       ) : null}
       {playback.hasFailed ? (
         <VideoMessage icon="alert-circle-outline" message={t('recordings.player.failed')}>

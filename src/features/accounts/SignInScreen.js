@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { requestOtpSchema } from '../../../functions/domain/accounts.js';
 import { useSchemaForm } from '../../components/form/index.js';
-import { Button, Column, Divider, Icon, Notice, Row, Text } from '../../components/index.js';
+import { Button, Column, Divider, Icon, KeyboardAvoider, Notice, Row, Text } from '../../components/index.js';
 import { contentColumn, spacing } from '../../constants/theme.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
@@ -70,6 +70,8 @@ export function SignInScreen() {
   const form = useSchemaForm(requestOtpSchema, { phone: '' });
 
   async function sendCode({ phone }) {
+    // The next screen avoids only a keyboard that opens after it mounts.
+    Keyboard.dismiss();
     const resendAfterSeconds = await requestCode(phone);
     router.push({ pathname: '/verify-code', params: { digits: phone.slice(1), resendAfterSeconds } });
   }
@@ -78,7 +80,7 @@ export function SignInScreen() {
   const submitForm = form.handleSubmit((values) => sendAction.run(values));
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.flexible, { backgroundColor: colors.background }]}>
+    <KeyboardAvoider style={[styles.flexible, { backgroundColor: colors.background }]}>
       <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
         <SignInHero isCompact={isKeyboardVisible} />
         {isKeyboardVisible ? null : <LanguageButton />}
@@ -104,7 +106,7 @@ export function SignInScreen() {
           </Row>
         </Column>
       </ScrollView>
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }
 

@@ -32,7 +32,11 @@ export function ChannelRow({ channel }) {
       subtitle={lastMessageText ?? t('chat.start')}
       subtitleLineCount={1}
       trailing={
-        openAction.isPending ? <ActivityIndicator color={colors.text} aria-label={t('common.loading')} /> : activity
+        openAction.isPending ? (
+          <ActivityIndicator color={colors.text} accessibilityLabel={t('common.loading')} />
+        ) : (
+          activity
+        )
       }
       onPress={() => openAction.run(channel)}
     />

@@ -6,7 +6,7 @@ export function PeriodStepper({ title, previousLabel, nextLabel, hasNext = true,
   return (
     <Row>
       <IconButton icon="chevron-left" variant="plain" label={previousLabel} onPress={() => onStep(-1)} />
-      <Text variant="heading" role="heading" align="center" aria-live="polite" style={styles.title}>
+      <Text variant="heading" role="heading" align="center" accessibilityLiveRegion="polite" style={styles.title}>
         {title}
       </Text>
       <IconButton

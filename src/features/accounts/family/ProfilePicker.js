@@ -28,7 +28,7 @@ export function ProfilePicker({ profiles, currentUserId, onOpen, onRequestCode, 
       return <Pill label={t('family.current')} tone="success" icon="check" />;
     }
     if (openAction.isPending && id === selectedProfile?.id) {
-      return <ActivityIndicator color={colors.text} aria-label={t('common.loading')} />;
+      return <ActivityIndicator color={colors.text} accessibilityLabel={t('common.loading')} />;
     }
     return <Icon name={role === 'parent' ? 'lock-outline' : 'chevron-right'} color="textSecondary" />;
   }

@@ -23,7 +23,7 @@ export function SubmissionPages({ files, isFullScreen, onToggleFullScreen }) {
         isDisabled={fileIndex === 0}
         onPress={() => setFileIndex(fileIndex - 1)}
       />
-      <Text variant="bodyStrong" aria-live="polite" maxFontSizeMultiplier={1.4}>
+      <Text variant="bodyStrong" accessibilityLiveRegion="polite" maxFontSizeMultiplier={1.4}>
         {t('assignments.fileNumber', { number: fileIndex + 1, total: files.length })}
       </Text>
       <IconButton

@@ -2,13 +2,14 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SECOND_MS } from '../../../../functions/domain/durations.js';
-import { Column, Header, HeaderButton, Row } from '../../../components/index.js';
+import { Column, Header, HeaderButton, KeyboardAvoider, Row } from '../../../components/index.js';
 import { radii, spacing } from '../../../constants/theme.js';
 import { useServices } from '../../../contexts/ServicesContext.js';
 import { useTheme } from '../../../contexts/ThemeContext.js';
+import { useBackButton } from '../../../hooks/useBackButton.js';
 import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { formatTimer } from '../../../utils/formatDate.js';
@@ -40,7 +41,6 @@ function ClassroomHeader({ session, attendingCount }) {
 
 /** Full screen rotates to landscape. The Android back key leaves it. */
 function useFullScreen() {
-  const { backButton } = useServices();
   const [isFullScreen, setIsFullScreen] = useState(false);
 
   useEffect(() => {
@@ -48,12 +48,10 @@ function useFullScreen() {
       return undefined;
     }
     lockLandscape();
-    const releaseBackButton = backButton.intercept(() => setIsFullScreen(false));
-    return () => {
-      releaseBackButton();
-      lockPortrait();
-    };
-  }, [backButton, isFullScreen]);
+    return lockPortrait;
+  }, [isFullScreen]);
+
+  useBackButton(() => setIsFullScreen(false), isFullScreen);
 
   return [isFullScreen, setIsFullScreen];
 }
@@ -107,7 +105,7 @@ export function ClassroomLayout({ session, stage, banner, controls, sidebarWidth
   const sidebarStyle = isSidebarOpen || banner ? { width: sidebarWidth, maxWidth: MAX_SIDEBAR_WIDTH } : styles.hidden;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.flexible, { backgroundColor: colors.background }]}>
+    <KeyboardAvoider style={[styles.flexible, { backgroundColor: colors.background }]}>
       {isFullScreen ? <StatusBar hidden /> : <ClassroomHeader session={session} attendingCount={audience.count} />}
       <View style={[styles.body, insetStyle, isLandscape && styles.landscapeBody]}>
         <Stage
@@ -126,7 +124,7 @@ export function ClassroomLayout({ session, stage, banner, controls, sidebarWidth
           {isKeyboardVisible ? null : <Row style={styles.controls}>{controls}</Row>}
         </Column>
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }
 

@@ -1,9 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
+import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, IconButton, Row, Text } from '../../../components/index.js';
+import { Column, IconButton, KeyboardAvoider, Row, Text } from '../../../components/index.js';
 import { darkColors } from '../../../constants/colors.js';
 import { contentColumn, spacing } from '../../../constants/theme.js';
 import { BottomInsetContext } from '../../../contexts/BottomInsetContext.js';
@@ -26,7 +26,7 @@ export function FullScreenModal({ title, actions, footer, onClose, children }) {
       <ThemeProvider scheme="dark">
         {/* Android renders a modal outside the app's root view, so its gestures need their own root. */}
         <GestureHandlerRootView>
-          <KeyboardAvoidingView behavior="padding" style={styles.background}>
+          <KeyboardAvoider style={styles.background}>
             <Column isFlexible style={{ paddingTop: top, paddingBottom: bottom }}>
               <Row style={styles.bar}>
                 <IconButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -42,7 +42,7 @@ export function FullScreenModal({ title, actions, footer, onClose, children }) {
                 </Column>
               ) : null}
             </Column>
-          </KeyboardAvoidingView>
+          </KeyboardAvoider>
         </GestureHandlerRootView>
       </ThemeProvider>
     </Modal>

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_QUESTION_COUNT } from '../../../../../functions/domain/testAuthoring.js';
 import {
@@ -11,7 +10,7 @@ import {
   StatRow,
   Text,
 } from '../../../../components/index.js';
-import { useServices } from '../../../../contexts/ServicesContext.js';
+import { useBackButton } from '../../../../hooks/useBackButton.js';
 import { showToast } from '../../../../services/toast.js';
 import { formatNumber } from '../../../../utils/formatNumber.js';
 import { navigateBack } from '../../../../utils/navigation.js';
@@ -37,7 +36,6 @@ function ImportErrorNotice({ error: { reason, lineNumber, questionNumber, excerp
 /** Lists each error and each parsed question. Incomplete questions are added too, and the editor marks them. */
 export function ImportPreview({ draft, importResult, isFile, onBack, onAdded }) {
   const { t } = useTranslation();
-  const { backButton } = useServices();
   const { saveDraft, generateQuestionId } = useDraftActions();
   const { errors, skippedTexts } = importResult;
   const questions = listImportedQuestions(importResult);
@@ -48,7 +46,7 @@ export function ImportPreview({ draft, importResult, isFile, onBack, onAdded }) 
     ...questions.map((question, questionIndex) => ({ id: question.id, question, questionNumber: questionIndex + 1 })),
   ];
 
-  useEffect(() => backButton.intercept(onBack), [backButton, onBack]);
+  useBackButton(onBack);
 
   function addQuestions() {
     const newQuestions = questions.map((question) => ({ ...question, id: generateQuestionId() }));

@@ -3,10 +3,9 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '../../../../components/index.js';
 import { showToast } from '../../../../services/toast.js';
 import { playSelectionHaptic } from '../../../../utils/haptics.js';
-import { navigateBack } from '../../../../utils/navigation.js';
 import { ControlButton } from '../ControlButton.js';
 
-export function StudentControls({ hand, microphone }) {
+export function StudentControls({ hand, microphone, onLeave }) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const isInSidebar = width > height;
@@ -42,7 +41,7 @@ export function StudentControls({ hand, microphone }) {
         onPress={handleHandPress}
         style={styles.handButton}
       />
-      {isInSidebar ? null : <Button variant="danger" label={t('liveClasses.controls.leave')} onPress={navigateBack} />}
+      {isInSidebar ? null : <Button variant="danger" label={t('liveClasses.controls.leave')} onPress={onLeave} />}
     </>
   );
 }

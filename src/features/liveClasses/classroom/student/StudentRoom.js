@@ -7,7 +7,9 @@ import { spacing } from '../../../../constants/theme.js';
 import { useBackend } from '../../../../contexts/ServicesContext.js';
 import { ThemeProvider } from '../../../../contexts/ThemeContext.js';
 import { useUser } from '../../../../contexts/UserContext.js';
+import { useLeaveGuard } from '../../../../hooks/useLeaveGuard.js';
 import { getErrorReason } from '../../../../services/errors.js';
+import { navigateBack } from '../../../../utils/navigation.js';
 import { MediaErrorNotice } from '../../streams/MediaErrorNotice.js';
 import { useRemoteStream } from '../../streams/useRemoteStream.js';
 import { ClassChat } from '../chat/ClassChat.js';
@@ -63,6 +65,19 @@ function StudentClassroom({ session, stage }) {
 
   useEffect(() => startPresence(backend, session.id, student), [backend, session.id, student]);
 
+  const allowLeave = useLeaveGuard(true, {
+    title: t('liveClasses.room.leaveTitle'),
+    message: t('liveClasses.room.leaveMessage'),
+    confirmLabel: t('liveClasses.controls.leave'),
+    cancelLabel: t('liveClasses.room.stay'),
+    isDestructive: true,
+  });
+
+  function leaveClass() {
+    allowLeave();
+    navigateBack();
+  }
+
   const microphoneNotice =
     hand.isUp && microphone.error ? <MediaErrorNotice error={microphone.error} onRetry={microphone.retry} /> : null;
 
@@ -72,7 +87,7 @@ function StudentClassroom({ session, stage }) {
       stage={stage}
       sidebarWidth="38%"
       banner={session.poll ? <StudentPoll sessionId={session.id} poll={session.poll} /> : microphoneNotice}
-      controls={<StudentControls hand={hand} microphone={microphone} />}
+      controls={<StudentControls hand={hand} microphone={microphone} onLeave={leaveClass} />}
     >
       <Row justify="space-between" canWrap aria-live="polite" style={styles.chatHeader}>
         <Text variant="heading" role="heading" maxFontSizeMultiplier={1.4}>
