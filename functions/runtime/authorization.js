@@ -7,12 +7,17 @@ export function createPermissionError(message, reason = 'permission-denied') {
   return new HttpsError('permission-denied', message, { reason });
 }
 
-/** Returns the user document for `token`. A role claim can be an hour stale, so the document must agree with it. */
-export async function loadCaller(db, token) {
+export function assertSignedIn(token) {
   if (!token) {
     throw new HttpsError('unauthenticated', 'The request has no ID token', { reason: 'unauthenticated' });
   }
-  const user = await getDocument(db, 'users', token.uid);
+}
+
+/** The fields of the user document that `assertCurrentUser` reads. A field mask must include all of them. */
+export const CALLER_FIELD_NAMES = ['role', 'deletionRequestedAt', 'sessionsRevokedAt'];
+
+/** A role claim can be an hour stale, so the user document must agree with `token`. */
+export function assertCurrentUser(token, user) {
   if (!user || user.deletionRequestedAt) {
     throw createPermissionError(`User ${token.uid} has no visible profile`);
   }
@@ -22,6 +27,13 @@ export async function loadCaller(db, token) {
   if (user.role !== token.role) {
     throw createPermissionError(`Role claim (${token.role}) differs from the role of user ${user.id} (${user.role})`);
   }
+}
+
+/** Returns the user document for `token`. */
+export async function loadCaller(db, token) {
+  assertSignedIn(token);
+  const user = await getDocument(db, 'users', token.uid);
+  assertCurrentUser(token, user);
   return user;
 }
 

@@ -9,14 +9,21 @@ import {
 } from '../../domain/attempts.js';
 import { joinIds } from '../../domain/ids.js';
 import { scoreAttempt } from '../../domain/scoring.js';
-import { assertRole, createPermissionError, loadCaller } from '../../runtime/authorization.js';
+import {
+  assertCurrentUser,
+  assertRole,
+  assertSignedIn,
+  CALLER_FIELD_NAMES,
+  createPermissionError,
+} from '../../runtime/authorization.js';
 import { getDocument, readSnapshot } from '../../runtime/documents.js';
 import { parseInput } from '../../runtime/input.js';
 import { getCachedAnswerKey } from './answerKeyCache.js';
 import { assertRequestOwner, isWriteConflict, SCORE_FIELD_NAMES, selectScoreFields } from './attemptFields.js';
 
-// The fields of the attempt, and the enrolment's status. Only the update time of the key is read.
+// The fields of the caller and the attempt, and the enrolment's status. Only the update time of the key is read.
 const READ_FIELD_NAMES = [
+  ...CALLER_FIELD_NAMES,
   'batchId',
   'startedAt',
   'deadline',
@@ -26,14 +33,16 @@ const READ_FIELD_NAMES = [
   'status',
 ];
 
-async function readDocuments(db, { testId, batchId, studentId }) {
-  const [attemptSnapshot, enrolmentSnapshot, keySnapshot] = await db.getAll(
+async function readDocuments({ db, token }, { testId, batchId, studentId }) {
+  const [callerSnapshot, attemptSnapshot, enrolmentSnapshot, keySnapshot] = await db.getAll(
+    db.doc(`users/${token.uid}`),
     db.doc(`attempts/${joinIds(testId, studentId)}`),
     db.doc(`enrolments/${joinIds(batchId, studentId)}`),
     db.doc(`answerKeys/${testId}`),
     { fieldMask: READ_FIELD_NAMES },
   );
   return {
+    caller: readSnapshot(callerSnapshot),
     attempt: readSnapshot(attemptSnapshot),
     enrolment: readSnapshot(enrolmentSnapshot),
     attemptSnapshot,
@@ -41,7 +50,8 @@ async function readDocuments(db, { testId, batchId, studentId }) {
   };
 }
 
-function assertCanSubmit(caller, { attempt, enrolment }, { testId, batchId, studentId }) {
+function assertCanSubmit(token, { caller, attempt, enrolment }, { testId, batchId, studentId }) {
+  assertCurrentUser(token, caller);
   assertRequestOwner(caller, studentId);
   assertRole(caller, 'student');
   if (enrolment?.status !== 'active') {
@@ -99,9 +109,9 @@ async function buildSubmittedFields(context, documents, submission) {
 }
 
 async function storeSubmission(context, submission) {
-  const { db, token } = context;
-  const [caller, documents] = await Promise.all([loadCaller(db, token), token && readDocuments(db, submission)]);
-  assertCanSubmit(caller, documents, submission);
+  assertSignedIn(context.token);
+  const documents = await readDocuments(context, submission);
+  assertCanSubmit(context.token, documents, submission);
 
   const { attempt, attemptSnapshot, keySnapshot } = documents;
   if (hasFinalSubmission(attempt)) {
