@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../constants/theme.js';
 import { useTheme } from '../contexts/ThemeContext.js';
@@ -38,8 +39,12 @@ export function FilterPill({
   );
 }
 
-/** A single-choice row of `options` (`[{ value, label }]`) that scrolls across the screen gutter. */
-export function FilterPills({ options, value, onChange }) {
+/**
+ * A single-choice row of `options` (`[{ value, label }]`) that scrolls across the screen gutter.
+ * If the options come from `pagedQuery`, a last pill loads the next page.
+ */
+export function FilterPills({ options, pagedQuery, value, onChange }) {
+  const { t } = useTranslation();
   return (
     <ScrollView
       horizontal
@@ -56,6 +61,9 @@ export function FilterPills({ options, value, onChange }) {
           onPress={() => onChange(option.value)}
         />
       ))}
+      {pagedQuery?.hasMore ? (
+        <FilterPill role="button" label={t('common.showMore')} onPress={pagedQuery.loadMore} />
+      ) : null}
     </ScrollView>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from './Button.js';
@@ -19,12 +19,32 @@ export function toggleValue(values, value) {
   return values.includes(value) ? values.filter((candidate) => candidate !== value) : [...values, value];
 }
 
-/** Picks from `options` (`[{ value, label, subtitle, leading }]`). With `isMultiple`, `value` is an array. */
-export function OptionSheet({ isOpen, onClose, title, options, value, onChange, isMultiple = false, emptyMessage }) {
+/**
+ * Picks from `options` (`[{ value, label, subtitle, leading }]`). With `isMultiple`, `value` is an array.
+ * If the options come from `pagedQuery`, a button loads the next page and a search loads every page.
+ */
+export function OptionSheet({
+  isOpen,
+  onClose,
+  title,
+  options,
+  pagedQuery,
+  value,
+  onChange,
+  isMultiple = false,
+  emptyMessage,
+}) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const role = isMultiple ? 'checkbox' : 'radio';
   const visibleOptions = options.filter(({ label }) => label.toLowerCase().includes(searchText.trim().toLowerCase()));
+  const { hasMore, loadMore } = pagedQuery ?? {};
+
+  useEffect(() => {
+    if (searchText && hasMore) {
+      loadMore();
+    }
+  }, [searchText, hasMore, loadMore]);
 
   function selectOption(optionValue) {
     onChange(isMultiple ? toggleValue(value, optionValue) : optionValue);
@@ -63,6 +83,7 @@ export function OptionSheet({ isOpen, onClose, title, options, value, onChange, 
       ) : (
         <Text color="textSecondary">{(options.length === 0 && emptyMessage) || t('common.noMatches')}</Text>
       )}
+      {hasMore ? <Button variant="secondary" label={t('common.showMore')} onPress={loadMore} /> : null}
       {isMultiple ? <Button label={t('common.done')} onPress={onClose} /> : null}
     </Sheet>
   );

@@ -9,9 +9,10 @@ import { buildQueryResult, getCacheKey } from './useSubscriptions.js';
 
 /**
  * `data` has one number per source: the sum of its `sum` field, or its document count.
- * Firestore cannot subscribe to an aggregate, so it is fetched again on screen focus and on reconnect.
+ * Firestore cannot subscribe to an aggregate, so it is fetched again on screen focus, on reconnect,
+ * and `refreshIntervalMs` after each response if that is set.
  */
-export function useAggregates(sources) {
+export function useAggregates(sources, { refreshIntervalMs } = {}) {
   const { reader } = useBackend();
   const documentCache = useSession((session) => session.documentCache);
   const isOffline = useIsOffline();
@@ -27,19 +28,27 @@ export function useAggregates(sources) {
       return undefined;
     }
     let isActive = true;
-    Promise.all(deserialize(sourcesKey).map((source) => reader.fetchAggregate(source))).then(
-      (data) => {
-        if (isActive) {
-          documentCache.setData(cacheKey, data);
-          setReceived({ cacheKey, data });
+    let refreshTimer;
+    Promise.all(deserialize(sourcesKey).map((source) => reader.fetchAggregate(source)))
+      .then(
+        (data) => {
+          if (isActive) {
+            documentCache.setData(cacheKey, data);
+            setReceived({ cacheKey, data });
+          }
+        },
+        (error) => isActive && setReceived({ cacheKey, error }),
+      )
+      .finally(() => {
+        if (isActive && refreshIntervalMs) {
+          refreshTimer = setTimeout(retry, refreshIntervalMs);
         }
-      },
-      (error) => isActive && setReceived({ cacheKey, error }),
-    );
+      });
     return () => {
       isActive = false;
+      clearTimeout(refreshTimer);
     };
-  }, [reader, documentCache, sourcesKey, cacheKey, isFocused, isOffline, retryCount]);
+  }, [reader, documentCache, sourcesKey, cacheKey, isFocused, isOffline, refreshIntervalMs, retry, retryCount]);
 
   const { data = documentCache.getData(cacheKey), error } = received.cacheKey === cacheKey ? received : {};
   return buildQueryResult({ data, error, isOffline, retry });

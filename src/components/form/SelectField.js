@@ -1,14 +1,32 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { OptionSheet } from '../OptionSheet.js';
 import { Field, PickerButton } from './Field.js';
 
 /** Picks one of `options`, or several with `isMultiple`, in a sheet. */
-export function SelectField({ name, label, hint, placeholder, options, isMultiple, isDisabled, emptyMessage, style }) {
+export function SelectField({
+  name,
+  label,
+  hint,
+  placeholder,
+  options,
+  pagedQuery,
+  isMultiple,
+  isDisabled,
+  emptyMessage,
+  style,
+}) {
   const { field, fieldState } = useController({ name });
   const [isOpen, setIsOpen] = useState(false);
   const selectedValues = isMultiple ? field.value : [field.value];
   const selectedLabels = options.filter(({ value }) => selectedValues.includes(value)).map((option) => option.label);
+  const isLabelOnLaterPage = pagedQuery?.hasMore && selectedLabels.length < selectedValues.filter(Boolean).length;
+
+  useEffect(() => {
+    if (isLabelOnLaterPage) {
+      pagedQuery.loadMore();
+    }
+  }, [isLabelOnLaterPage, pagedQuery]);
 
   return (
     <Field label={label} hint={hint} errorMessage={fieldState.error?.message} style={style}>
@@ -25,6 +43,7 @@ export function SelectField({ name, label, hint, placeholder, options, isMultipl
         onClose={() => setIsOpen(false)}
         title={label}
         options={options}
+        pagedQuery={pagedQuery}
         value={field.value}
         onChange={field.onChange}
         isMultiple={isMultiple}

@@ -25,14 +25,14 @@ function getDefaultValues(announcement, audienceOptions) {
   return { audiences: audience ? [audience] : defaultAudiences, kind, title, body, eventAt };
 }
 
-function AnnouncementForm({ title, announcement, batches }) {
+function AnnouncementForm({ title, announcement, batchesQuery }) {
   const { t } = useTranslation();
   const isAdmin = useUser().role === 'admin';
   const idPrefix = useNewId();
   const { postAnnouncement, editAnnouncement } = useAnnouncementActions();
   const audienceOptions = [
     ...(isAdmin ? [{ value: EVERYONE, label: t('announcements.everyone') }] : []),
-    ...batches.map(({ id, name }) => ({ value: id, label: name })),
+    ...(batchesQuery.data ?? []).map(({ id, name }) => ({ value: id, label: name })),
   ];
   const kindOptions = ANNOUNCEMENT_KINDS.map((value) => ({ value, label: t(`announcements.kinds.${value}`) }));
   const form = useSchemaForm(announcementSchema, getDefaultValues(announcement, audienceOptions));
@@ -53,6 +53,7 @@ function AnnouncementForm({ title, announcement, batches }) {
         label={t('announcements.sendTo')}
         hint={t('announcements.sendToHint')}
         options={audienceOptions}
+        pagedQuery={batchesQuery}
         emptyMessage={t('courses.noBatches.teacher')}
         isDisabled={Boolean(announcement)}
         isMultiple
@@ -72,7 +73,8 @@ export function AnnouncementFormScreen() {
   const { announcementId } = useLocalSearchParams();
   const { role } = useUser();
   const announcementQuery = useAnnouncement(announcementId);
-  const query = combineQueries({ batches: useMyBatches(), ...(announcementId && { announcement: announcementQuery }) });
+  const batchesQuery = useMyBatches();
+  const query = combineQueries({ batches: batchesQuery, ...(announcementId && { announcement: announcementQuery }) });
   const title = t(announcementId ? 'announcements.edit' : 'announcements.create');
 
   if (!STAFF_ROLES.includes(role)) {
@@ -80,7 +82,7 @@ export function AnnouncementFormScreen() {
   }
   return (
     <FormLoader title={title} query={mapQuery(query, (data) => (data.announcement === null ? null : data))}>
-      {(data) => <AnnouncementForm title={title} {...data} />}
+      {({ announcement }) => <AnnouncementForm title={title} announcement={announcement} batchesQuery={batchesQuery} />}
     </FormLoader>
   );
 }

@@ -5,11 +5,18 @@ import { STAFF_ROLES } from '../../../functions/domain/accounts.js';
 import { EVERYONE } from '../../../functions/domain/announcements.js';
 import { EmptyState, FilterPills, QueryList, Screen } from '../../components/index.js';
 import { useUser } from '../../contexts/UserContext.js';
-import { useMyBatches } from '../courses/queries.js';
+import { useBatch, useMyBatches } from '../courses/queries.js';
 import { useWardBatches } from '../parents/queries.js';
 import { AnnouncementRow } from './AnnouncementRow.js';
 import { isAnnouncementUnread, useAnnouncements } from './queries.js';
 import { useReadMarker } from './useReadMarker.js';
+
+function LabelledAnnouncementRow({ announcement, isUnread }) {
+  const { t } = useTranslation();
+  const batchName = useBatch(announcement.batchId).data?.name;
+  const audienceName = announcement.batchId ? batchName : t('announcements.everyone');
+  return <AnnouncementRow announcement={announcement} audienceName={audienceName} isUnread={isUnread} />;
+}
 
 function AnnouncementFeed({ title, batchesQuery }) {
   const { t } = useTranslation();
@@ -28,13 +35,9 @@ function AnnouncementFeed({ title, batchesQuery }) {
     : null;
 
   function renderAnnouncement(announcement) {
-    const audienceName = audience ? null : audienceOptions.find(({ value }) => value === announcement.audience)?.label;
+    const RowComponent = audience ? AnnouncementRow : LabelledAnnouncementRow;
     return (
-      <AnnouncementRow
-        announcement={announcement}
-        audienceName={audienceName}
-        isUnread={isAnnouncementUnread(announcement, user, previousReadAt)}
-      />
+      <RowComponent announcement={announcement} isUnread={isAnnouncementUnread(announcement, user, previousReadAt)} />
     );
   }
 
@@ -47,7 +50,9 @@ function AnnouncementFeed({ title, batchesQuery }) {
       <QueryList
         query={announcementsQuery}
         renderItem={renderAnnouncement}
-        header={<FilterPills options={audienceOptions} value={audience} onChange={setAudience} />}
+        header={
+          <FilterPills options={audienceOptions} pagedQuery={batchesQuery} value={audience} onChange={setAudience} />
+        }
         emptyState={
           <EmptyState
             icon="bullhorn-outline"

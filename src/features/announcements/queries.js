@@ -6,21 +6,23 @@ import { useUser } from '../../contexts/UserContext.js';
 import { useDocument, usePagedCollection } from '../../hooks/queries.js';
 import { commitWrite } from '../../services/backend.js';
 
-const NEWEST_FIRST = [['createdAt', 'desc']];
+const ALL_ANNOUNCEMENTS = { path: 'announcements', orderBy: [['createdAt', 'desc']] };
 // A query may cause 10 rule lookups: one per batch for a member, and up to one per ward and batch for a parent.
-const AUDIENCES_PER_QUERY = { student: 8, teacher: 8, admin: 30, parent: 1 };
+const AUDIENCES_PER_QUERY = { student: 8, teacher: 8, admin: 1, parent: 1 };
 
-/** The announcements for everyone and for the batches of `batchesQuery`, or only for `audience`. */
+function buildAudienceSources(audiences, role) {
+  return splitIntoChunks(audiences, AUDIENCES_PER_QUERY[role]).map((chunk) => ({
+    ...ALL_ANNOUNCEMENTS,
+    where: [['audience', 'in', chunk]],
+  }));
+}
+
+/** The announcements for everyone and for the batches of `batchesQuery`, or only for `audience`. An admin gets all. */
 export function useAnnouncements({ batchesQuery, audience, pageSize }) {
   const { role } = useUser();
   const audiences = audience ? [audience] : batchesQuery.data && [EVERYONE, ...batchesQuery.data.map(({ id }) => id)];
   const sources =
-    audiences &&
-    splitIntoChunks(audiences, AUDIENCES_PER_QUERY[role]).map((chunk) => ({
-      path: 'announcements',
-      where: [['audience', 'in', chunk]],
-      orderBy: NEWEST_FIRST,
-    }));
+    role === 'admin' && !audience ? ALL_ANNOUNCEMENTS : audiences && buildAudienceSources(audiences, role);
 
   const announcementsQuery = usePagedCollection(sources, pageSize);
   return batchesQuery.error ? batchesQuery : announcementsQuery;

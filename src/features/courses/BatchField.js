@@ -10,7 +10,8 @@ export function BatchField({ name = 'batchId', ...fieldProps }) {
   const { t } = useTranslation();
   const { role } = useUser();
   const { getValues, setValue } = useFormContext();
-  const batches = useMyBatches().data ?? [];
+  const batchesQuery = useMyBatches();
+  const batches = batchesQuery.data ?? [];
   const onlyBatchId = batches.length === 1 ? batches[0].id : null;
 
   useEffect(() => {
@@ -25,6 +26,7 @@ export function BatchField({ name = 'batchId', ...fieldProps }) {
       name={name}
       label={t('common.batch')}
       options={options}
+      pagedQuery={batchesQuery}
       emptyMessage={t(`courses.noBatches.${role}`)}
       {...fieldProps}
     />

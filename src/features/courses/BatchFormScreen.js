@@ -21,22 +21,24 @@ function BatchForm({ title, batch }) {
   const { t } = useTranslation();
   const { saveBatch } = useCatalogActions();
   const instituteCurrency = useInstitute((institute) => institute.currency);
-  const teachers = useTeachers().data ?? [];
+  const teachersQuery = useTeachers();
   const {
     id: batchId,
     courseId,
     name = '',
     feeAmount = null,
     teacherIds = [],
+    teacherNames = {},
     startDate = getInstituteDate(),
     active = true,
   } = batch;
   const form = useSchemaForm(batchSchema, { batchId, courseId, name, feeAmount, teacherIds, startDate, active });
-  const teacherOptions = teachers.map((teacher) => ({
-    value: teacher.id,
-    label: teacher.name,
-    leading: <Avatar name={teacher.name} />,
-  }));
+  // The batch's own teachers come first, because they can be on any page of the query.
+  const namesById = new Map([
+    ...Object.entries(teacherNames),
+    ...(teachersQuery.data ?? []).map((teacher) => [teacher.id, teacher.name]),
+  ]);
+  const teacherOptions = [...namesById].map(([value, label]) => ({ value, label, leading: <Avatar name={label} /> }));
 
   return (
     <FormScreen
@@ -64,6 +66,7 @@ function BatchForm({ title, batch }) {
         name="teacherIds"
         label={t('courses.teachers')}
         options={teacherOptions}
+        pagedQuery={teachersQuery}
         emptyMessage={t('courses.noTeachersToPick')}
         isMultiple
       />

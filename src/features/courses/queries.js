@@ -1,4 +1,3 @@
-import { joinIds } from '../../../functions/domain/ids.js';
 import { useBackend } from '../../contexts/ServicesContext.js';
 import { useUser } from '../../contexts/UserContext.js';
 import {
@@ -11,7 +10,8 @@ import {
 } from '../../hooks/queries.js';
 
 const NEWEST_FIRST = [['createdAt', 'desc']];
-const MAX_STAFF_BATCH_COUNT = 200;
+// A teacher's screens merge all of their batches, so one page must hold them.
+const STAFF_BATCH_PAGE_SIZES = { teacher: 200, admin: 20 };
 
 export function useCourse(courseId) {
   return useDocument(courseId && `courses/${courseId}`);
@@ -44,15 +44,23 @@ export function useOpenBatches() {
   );
 }
 
+function useStudentEnrolments(studentId) {
+  return useCollection(
+    studentId && { path: 'enrolments', where: [['studentId', '==', studentId]], orderBy: NEWEST_FIRST },
+  );
+}
+
+/** `data` is null without an enrolment. It shares the home screen's subscription, so it costs no read. */
 export function useEnrolment(batchId, studentId) {
-  return useDocument(batchId && studentId && `enrolments/${joinIds(batchId, studentId)}`);
+  return mapQuery(
+    useStudentEnrolments(studentId),
+    (enrolments) => enrolments.find((enrolment) => enrolment.batchId === batchId) ?? null,
+  );
 }
 
 /** A student's enrolments of every status, newest first, each with its `batch`. */
 export function useEnrolments(studentId) {
-  const enrolmentsQuery = useCollection(
-    studentId && { path: 'enrolments', where: [['studentId', '==', studentId]], orderBy: NEWEST_FIRST },
-  );
+  const enrolmentsQuery = useStudentEnrolments(studentId);
   const batchesQuery = useDocuments(enrolmentsQuery.data?.map(({ batchId }) => `batches/${batchId}`));
 
   return mapQuery(combineQueries({ enrolments: enrolmentsQuery, batches: batchesQuery }), ({ enrolments, batches }) =>
@@ -67,21 +75,22 @@ export function useStudentBatches(studentId) {
   );
 }
 
-/** A student's active batches, a teacher's batches, or for an admin every batch that is not archived. */
+/** A student's active batches, a teacher's batches, or for an admin the batches that are not archived, in pages. */
 export function useMyBatches() {
   const { id: userId, role } = useUser();
   const isStaff = role === 'teacher' || role === 'admin';
   const staffFilter = role === 'teacher' ? ['teacherIds', 'array-contains', userId] : ['active', '==', true];
 
   const studentQuery = useStudentBatches(isStaff ? null : userId);
-  const staffQuery = useCollection(
-    isStaff && { path: 'batches', where: [staffFilter], orderBy: NEWEST_FIRST, limit: MAX_STAFF_BATCH_COUNT },
+  const staffQuery = usePagedCollection(
+    isStaff && { path: 'batches', where: [staffFilter], orderBy: NEWEST_FIRST },
+    STAFF_BATCH_PAGE_SIZES[role],
   );
   return isStaff ? staffQuery : studentQuery;
 }
 
 /** The active enrolments of a batch, by student name. */
-export function useBatchStudents(batchId) {
+export function useBatchStudents(batchId, pageSize) {
   return usePagedCollection(
     batchId && {
       path: 'enrolments',
@@ -91,6 +100,7 @@ export function useBatchStudents(batchId) {
       ],
       orderBy: [['studentName', 'asc']],
     },
+    pageSize,
   );
 }
 

@@ -28,7 +28,8 @@ export function ExportsScreen() {
   const { t } = useTranslation();
   const { documents } = useServices();
   const fetchCsv = useFetchCsv();
-  const batches = useMyBatches().data ?? [];
+  const batchesQuery = useMyBatches();
+  const batches = batchesQuery.data ?? [];
   const [fetchedRowCount, setFetchedRowCount] = useState(0);
   const today = getInstituteDate();
   const form = useSchemaForm(exportSchema, {
@@ -74,7 +75,7 @@ export function ExportsScreen() {
           />
         ))}
       </Field>
-      <SelectField name="batchId" label={t('common.batch')} options={batchOptions} />
+      <SelectField name="batchId" label={t('common.batch')} options={batchOptions} pagedQuery={batchesQuery} />
       {kind === 'fees' ? null : (
         <>
           <DateField name="firstDate" label={t('exports.firstDate')} />

@@ -1,12 +1,10 @@
-import { useEffect, useMemo, useState } from 'react';
-import { splitIntoChunks, sumValues } from '../../../../functions/domain/arrays.js';
+import { sumValues } from '../../../../functions/domain/arrays.js';
 import { combineQueries, mapQuery, useCollection, usePagedCollection } from '../../../hooks/queries.js';
 import { useAggregates } from '../../../hooks/useAggregates.js';
-import { useIsOffline } from '../../../services/connectivity.js';
-import { useBatchStudents, useMyBatches } from '../../courses/queries.js';
+import { useMyBatches } from '../../courses/queries.js';
+import { useStudentsWithoutRecord } from '../../courses/useStudentsWithoutRecord.js';
 
 const OLDEST_FIRST = [['submittedAt', 'asc']];
-const STUDENT_IDS_PER_QUERY = 20;
 
 function buildQueueSource({ id: batchId }) {
   const where = [
@@ -63,38 +61,7 @@ export function useSubmissionCounts(assignment) {
   return mapQuery(query, ([submittedCount, waitingCount]) => ({ submittedCount, waitingCount }));
 }
 
-/** The active enrolments without a submission, by name. It pages through the batch until it has a screen of rows. */
+/** The active enrolments without a submission, by name. */
 export function useMissingStudents(assignment) {
-  const isOffline = useIsOffline();
-  const { hasMore, loadMore, ...enrolments } = useBatchStudents(assignment?.batchId);
-  const studentIds = enrolments.data?.map(({ studentId }) => studentId);
-  const submissions = useCollection(
-    studentIds &&
-      splitIntoChunks(studentIds, STUDENT_IDS_PER_QUERY).map((chunk) =>
-        buildAssignmentSource(assignment, ['studentId', 'in', chunk]),
-      ),
-  );
-
-  const latestRows = useMemo(() => {
-    const submittedIds = new Set(submissions.data?.map(({ studentId }) => studentId));
-    return submissions.data && enrolments.data.filter(({ studentId }) => !submittedIds.has(studentId));
-  }, [enrolments.data, submissions.data]);
-
-  // The previous rows stay on screen while the submissions of the next page load.
-  const [rows, setRows] = useState(latestRows);
-  if (latestRows && latestRows !== rows) {
-    setRows(latestRows);
-  }
-
-  const needsMoreRows = latestRows?.length < STUDENT_IDS_PER_QUERY;
-  useEffect(() => {
-    if (needsMoreRows) {
-      loadMore();
-    }
-  }, [needsMoreRows, loadMore]);
-
-  const query = combineQueries({ enrolments, submissions });
-  const isSearchComplete = Boolean(latestRows) && !hasMore && (!query.isStale || isOffline);
-  const data = rows?.length > 0 || isSearchComplete ? rows : undefined;
-  return { ...query, data, isLoading: !data && !query.error, loadMore };
+  return useStudentsWithoutRecord(assignment?.batchId, assignment && buildAssignmentSource(assignment));
 }

@@ -4,10 +4,11 @@ import { combineQueries } from '../../../hooks/queries.js';
 import { getErrorMessage } from '../../../services/errors.js';
 import { useEnrolments, useMyBatches } from '../../courses/queries.js';
 
-/** Returns `{ options, emptyMessage }` for a picker of the open batches in which the student has no enrolment. */
+/** Returns the props for a picker of the open batches in which the student has no enrolment. */
 export function useJoinableBatchOptions(studentId) {
   const { t } = useTranslation();
-  const { data, error } = combineQueries({ batches: useMyBatches(), enrolments: useEnrolments(studentId) });
+  const batchesQuery = useMyBatches();
+  const { data, error } = combineQueries({ batches: batchesQuery, enrolments: useEnrolments(studentId) });
   if (!data) {
     return { options: [], emptyMessage: error ? getErrorMessage(error) : t('common.loading') };
   }
@@ -19,5 +20,5 @@ export function useJoinableBatchOptions(studentId) {
       label: batch.name,
       subtitle: `${batch.courseTitle} · ${formatAmount(batch.feeAmount, batch.currency)}`,
     }));
-  return { options, emptyMessage: t('fees.student.noOtherBatches') };
+  return { options, pagedQuery: batchesQuery, emptyMessage: t('fees.student.noOtherBatches') };
 }
