@@ -75,8 +75,14 @@ export function setPageOutcome(page, name, outcome) {
   return page.evaluate((args) => window.marigold.setOutcome(...args), [name, outcome]);
 }
 
-/** Opens `path` as `userId`, or signed out, in a new browser context. `consoleErrors` collects the page's errors. */
-export async function openPreview(browser, { userId, path = '/', outcomes = {}, locale = 'en-IN', ...contextOptions }) {
+/**
+ * Opens `path` as `userId`, or signed out, in a new browser context. `consoleErrors` collects the page's errors.
+ * `environment` (`{ ports, projectId }`) connects the page to another emulator project.
+ */
+export async function openPreview(
+  browser,
+  { userId, path = '/', outcomes = {}, environment, locale = 'en-IN', ...contextOptions },
+) {
   const page = await browser.newPage({
     viewport: VIEWPORTS.regular,
     reducedMotion: 'reduce',
@@ -90,7 +96,11 @@ export async function openPreview(browser, { userId, path = '/', outcomes = {}, 
 
   // Without this, the development bundler reloads the page whenever a file changes.
   await page.routeWebSocket(/\/(hot|message)\b/, () => {});
-  await page.addInitScript((options) => Object.assign(window, { automationOptions: options }), { outcomes, userId });
+  await page.addInitScript((options) => Object.assign(window, { automationOptions: options }), {
+    outcomes,
+    userId,
+    environment,
+  });
   await page.goto(PREVIEW_URL + path, { timeout: 4 * ACTION_TIMEOUT_MS });
   try {
     await page.waitForFunction(

@@ -1,4 +1,6 @@
 import { router } from 'expo-router';
+import { signInWithCustomToken } from 'firebase/auth';
+import { doc, onSnapshot, serverTimestamp, setDoc } from 'firebase/firestore';
 import { useSession } from '../../src/services/session.js';
 import { signInAsTestUser } from '../fakes/app/testLogins.js';
 import { setOutcome } from '../fakes/outcomes.js';
@@ -10,6 +12,7 @@ export async function exposeAutomationApi(services, { outcomes = {}, userId }) {
   window.marigold = {
     services,
     router,
+    firebase: { doc, onSnapshot, serverTimestamp, setDoc, signInWithCustomToken },
     setOutcome,
     signInAs: (userId) => signInAsTestUser(services, userId),
     getSessionStatus: () => useSession.getState().status,

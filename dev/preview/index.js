@@ -28,7 +28,9 @@ const services = createDevServices({
     DateTimePicker,
     SheetTextInput: TextInput,
   },
-  environment: Object.values(ENVIRONMENTS).find(({ ports }) => String(ports.preview) === window.location.port),
+  environment:
+    window.automationOptions?.environment ??
+    Object.values(ENVIRONMENTS).find(({ ports }) => String(ports.preview) === window.location.port),
   host: window.location.hostname,
   authPersistence: browserSessionPersistence,
 });

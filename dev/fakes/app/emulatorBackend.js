@@ -5,8 +5,8 @@ import { createBackend } from '../../../src/services/backend.js';
 import { PROJECT_ID } from '../../environments.js';
 import { instrumentReader } from './instrumentedReader.js';
 
-export function createEmulatorBackend({ host, ports, authPersistence, appName }) {
-  const firebaseOptions = { projectId: PROJECT_ID, apiKey: 'emulator-api-key' };
+export function createEmulatorBackend({ host, ports, authPersistence, appName, projectId = PROJECT_ID }) {
+  const firebaseOptions = { projectId, apiKey: 'emulator-api-key' };
   const backend = createBackend({ firebaseOptions, authPersistence, appName });
 
   connectAuthEmulator(backend.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });

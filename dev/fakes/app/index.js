@@ -7,8 +7,14 @@ import { createFakePush } from './fakePush.js';
 import { createFakeNetwork } from './fakeNetwork.js';
 
 /** Returns the app's services: `deviceServices`, the emulators on `host`, and stand-ins for the rest. */
-export function createDevServices({ deviceServices, environment: { ports }, host, authPersistence, appName }) {
-  const backend = createEmulatorBackend({ host, ports, authPersistence, appName });
+export function createDevServices({
+  deviceServices,
+  environment: { ports, projectId },
+  host,
+  authPersistence,
+  appName,
+}) {
+  const backend = createEmulatorBackend({ host, ports, projectId, authPersistence, appName });
   const standInUrl = `http://${host}:${ports.standIns}`;
 
   return {
