@@ -7,7 +7,15 @@ export async function findAuthUser(auth, userId) {
 }
 
 export async function ensureAuthUser(auth, userId) {
-  return (await findAuthUser(auth, userId)) ?? auth.createUser({ uid: userId });
+  try {
+    return (await findAuthUser(auth, userId)) ?? (await auth.createUser({ uid: userId }));
+  } catch (error) {
+    // A concurrent request created the user.
+    if (error.code === 'auth/uid-already-exists') {
+      return auth.getUser(userId);
+    }
+    throw error;
+  }
 }
 
 export function hasGoogleIdentity(authUser) {
