@@ -4,23 +4,13 @@ import { after, test } from 'node:test';
 import { deleteApp } from 'firebase-admin/app';
 import { connectAdminSdk } from '../../dev/adminContext.js';
 import { launchChromium, openPreview, previewEnvironment, setPageOutcome } from '../../dev/browser/previewPage.js';
+import { tapControl, waitForText } from '../support/browserActions.js';
 import { createBatch, createEnrolledStudent, createUser } from '../support/factories.js';
 import { createSession } from '../support/liveClassFactories.js';
 
 const { app, db } = connectAdminSdk(previewEnvironment);
 const browser = await launchChromium();
 after(() => Promise.all([browser.close(), deleteApp(app)]));
-
-function tapControl(page, name, role = 'button') {
-  return page
-    .getByRole(role, { name, exact: typeof name === 'string' })
-    .last()
-    .click();
-}
-
-function waitForText(page, text, state = 'visible') {
-  return page.getByText(text).filter({ visible: true }).first().waitFor({ state });
-}
 
 function waitForVideo(page) {
   return page.getByLabel('Video of Uday Sen').waitFor();
