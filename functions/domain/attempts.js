@@ -22,6 +22,8 @@ export const submissionSchema = v.object({
   batchId: idSchema,
   submittedAt: instantSchema,
   answers: createQuestionMapSchema(answerSchema),
+  // Present only if the draft can have answers that the phone lacks.
+  changedAtMs: v.nullish(createQuestionMapSchema(v.number())),
   // An implausible duration is clamped, because it must not cause the answers to be rejected.
   timeSpentSec: v.nullish(
     createQuestionMapSchema(v.pipe(v.number(), v.toMinValue(0), v.toMaxValue(DAY_MS / SECOND_MS))),
@@ -87,6 +89,11 @@ export function buildAttemptDocument({ test, student, startedAt }) {
 /** The first submission is final. A score that the server took from the draft is not. */
 export function hasFinalSubmission(attempt) {
   return attempt.submittedAt !== null && !attempt.isFromDraft;
+}
+
+/** Returns the ids of the questions that `draft` changed later than the times in `changedAtMs`. */
+export function listNewerQuestionIds(draft, changedAtMs) {
+  return Object.keys(draft.answers).filter((id) => draft.changedAtMs[id] > (changedAtMs[id] ?? 0));
 }
 
 /** Returns the entries of `answers` that answer one of `questions`. */

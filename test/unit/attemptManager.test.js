@@ -28,6 +28,16 @@ test('resumes at question 40 with every answer after the app is killed', async (
   assert.equal(phone.getSession().answerStore.getAnsweredCount(), 40);
 });
 
+test('asks the server to merge the draft into a submission made before the next pull', async () => {
+  const phone = await startWithAnswer({ isOnline: false });
+  await phone.launchApp();
+  await phone.manager.submitAttempt(TEST_ID);
+
+  await phone.restoreNetwork();
+
+  assert.deepEqual(phone.server.submission.changedAtMs, { q1: phone.server.startedAtMs });
+});
+
 test('submits a number that is being typed at the timeout', async () => {
   const phone = await createSimulatedPhone().startTest();
   await phone.advanceTime(DURATION_MS - 1);

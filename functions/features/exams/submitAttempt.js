@@ -4,6 +4,7 @@ import {
   hasFinalSubmission,
   isReceivedInTime,
   listChangedAnswers,
+  listNewerQuestionIds,
   selectAnswers,
   submissionSchema,
 } from '../../domain/attempts.js';
@@ -68,6 +69,16 @@ function assertCanSubmit(token, { caller, attempt, enrolment }, { testId, batchI
   }
 }
 
+/** Returns the submitted answers. With `changedAtMs`, a newer answer in the draft replaces the phone's. */
+async function mergeDraftAnswers({ db }, attempt, { answers, changedAtMs }) {
+  const draft = changedAtMs && (await getDocument(db, 'attemptDrafts', attempt.id));
+  if (!draft) {
+    return answers;
+  }
+  const newerEntries = listNewerQuestionIds(draft, changedAtMs).map((id) => [id, draft.answers[id]]);
+  return { ...answers, ...Object.fromEntries(newerEntries) };
+}
+
 /** Returns the changes that a teacher must see before the attempt is ranked. */
 async function listUnverifiedChanges({ db, now }, { attempt, answerKey: { questions, solutionsReleaseAt } }, answers) {
   if (isReceivedInTime({ receivedAt: now, deadline: attempt.deadline, solutionsReleaseAt })) {
@@ -87,7 +98,7 @@ async function buildSubmittedFields(context, documents, submission) {
       { reason: 'outside-window' },
     );
   }
-  const answers = selectAnswers(answerKey.questions, submission.answers);
+  const answers = selectAnswers(answerKey.questions, await mergeDraftAnswers(context, attempt, submission));
   const changedAnswers = await listUnverifiedChanges(context, documents, answers);
   const timedQuestions = answerKey.questions.filter(({ id }) => submission.timeSpentSec[id] > 0);
 

@@ -34,6 +34,24 @@ test('returns the first result for a second submission with different answers', 
   assert.deepEqual((await getAttempt(fixture)).answers, TWO_RIGHT_ONE_WRONG);
 });
 
+test('keeps an answer that only the draft has when the phone sends changedAtMs', async () => {
+  const fixture = await createStartedFixture();
+  await createAttemptDraft(db, { ...fixture, answers: { q2: '1' } });
+
+  await submitAnswers(fixture, { q1: '1' }, { changedAtMs: { q1: 1 } });
+
+  assert.deepEqual((await getAttempt(fixture)).answers, { q1: '1', q2: '1' });
+});
+
+test('does not restore a draft answer that the student cleared later', async () => {
+  const fixture = await createStartedFixture();
+  const draft = await createAttemptDraft(db, { ...fixture, answers: { q1: '0' } });
+
+  await submitAnswers(fixture, {}, { changedAtMs: { q1: draft.changedAtMs.q1 + 1 } });
+
+  assert.deepEqual((await getAttempt(fixture)).answers, {});
+});
+
 test('returns the stored score to each of several concurrent submissions', async () => {
   const fixture = await createStartedFixture();
 

@@ -1,3 +1,4 @@
+import { listNewerQuestionIds } from '../../../../functions/domain/attempts.js';
 import { SECOND_MS } from '../../../../functions/domain/durations.js';
 import { isAnswered } from '../../../../functions/domain/scoring.js';
 
@@ -48,7 +49,17 @@ export async function loadAnswerStore({ storage, testId }) {
     return Object.fromEntries(entries.map(([questionId, response]) => [questionId, getValue(response)]));
   }
 
+  /** A cleared answer is included, so that it also replaces an older answer on another phone. */
+  function getDraft() {
+    const isChanged = ({ changedAtMs }) => changedAtMs > 0;
+    return {
+      answers: mapResponses(isChanged, ({ answer }) => answer),
+      changedAtMs: mapResponses(isChanged, ({ changedAtMs }) => changedAtMs),
+    };
+  }
+
   return {
+    getDraft,
     getResponse,
     updateResponse,
     getAnsweredCount: () => answeredCount,
@@ -60,18 +71,9 @@ export async function loadAnswerStore({ storage, testId }) {
       return () => listeners.delete(listener);
     },
 
-    /** A cleared answer is included, so that it also replaces an older answer on another phone. */
-    getDraft() {
-      const isChanged = ({ changedAtMs }) => changedAtMs > 0;
-      return {
-        answers: mapResponses(isChanged, ({ answer }) => answer),
-        changedAtMs: mapResponses(isChanged, ({ changedAtMs }) => changedAtMs),
-      };
-    },
-
     /** Adopts each answer of the server's draft that is newer than this phone's. */
     mergeDraft({ answers, changedAtMs }) {
-      const newerIds = Object.keys(answers).filter((id) => changedAtMs[id] > getResponse(id).changedAtMs);
+      const newerIds = listNewerQuestionIds({ answers, changedAtMs }, getDraft().changedAtMs);
       return Promise.all(
         newerIds.map((id) =>
           updateResponse(id, { answer: answers[id], changedAtMs: changedAtMs[id], isVisited: true }),

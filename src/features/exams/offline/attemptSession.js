@@ -151,12 +151,15 @@ export async function loadAttemptSession(
       recordTimeSpent();
       isClosed = true;
       const submittedAt = new Date(Math.min(deadlineMs, Math.max(startedAtMs, clock.getServerTimeMs())));
+      // Until the next pull, the draft can have answers from another phone, or answers that a full storage refused.
+      const needsDraftMerge = isInBackground || draftSync.isPullNeeded();
       return {
         testId,
         batchId,
         studentId,
         submittedAt: submittedAt.toISOString(),
         ...answerStore.getSubmissionFields(),
+        changedAtMs: needsDraftMerge ? answerStore.getDraft().changedAtMs : null,
       };
     },
   };
