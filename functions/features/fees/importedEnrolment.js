@@ -53,6 +53,11 @@ function hasJoinedBatch(enrolments, batchId) {
   );
 }
 
+/** Commits with the enrolment, so that the audit entry of a resumed import includes the earlier rows. */
+function addUnauditedImport(db, writer, { batch, paidAmount }) {
+  writer.create(db.collection('unauditedImports').doc(), { batchId: batch.id, paidAmount });
+}
+
 /** One atomic commit without locks. If a concurrent import created the enrolment first, nothing is written. */
 async function createFirstEnrolment({ db, now }, row) {
   const ledger = createEmptyLedger();
@@ -62,6 +67,7 @@ async function createFirstEnrolment({ db, now }, row) {
   const writeBatch = db.batch();
   ledger.enrolments.forEach(({ id, ...fields }) => writeBatch.create(db.doc(`enrolments/${id}`), fields));
   ledger.invoices.forEach(({ id, ...fields }) => writeBatch.create(db.doc(`invoices/${id}`), fields));
+  addUnauditedImport(db, writeBatch, row);
   try {
     await writeBatch.commit();
     return true;
@@ -88,7 +94,7 @@ export async function enrolImportedStudent({ db, now }, { batch, student, paidAm
     return false;
   }
 
-  return updateLedger(db, student.id, (ledger) => {
+  return updateLedger(db, student.id, (ledger, transaction) => {
     if (hasJoinedBatch(ledger.enrolments, batch.id)) {
       return false;
     }
@@ -97,6 +103,7 @@ export async function enrolImportedStudent({ db, now }, { batch, student, paidAm
     } else {
       addImportedEnrolment(ledger, row, now);
     }
+    addUnauditedImport(db, transaction, row);
     return true;
   });
 }
