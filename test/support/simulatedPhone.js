@@ -4,7 +4,7 @@ import { loadAttemptManager } from '../../src/features/exams/offline/attemptMana
 export const TEST_ID = 'exam';
 export const DURATION_MS = 60 * MINUTE_MS;
 
-function createMemoryStorage(phone) {
+export function createMemoryStorage(phone) {
   const texts = new Map();
   return {
     getItem: async (key) => JSON.parse(texts.get(key) ?? 'null'),

@@ -19,8 +19,10 @@ function closePaymentSheet() {
  */
 export function PaymentHost() {
   const invoiceId = usePaymentSheet((state) => state.invoiceId);
-  usePaymentResultSync();
+  const resultQueue = usePaymentResultSync();
   useEffect(() => closePaymentSheet, []);
 
-  return invoiceId ? <PaymentSheet key={invoiceId} invoiceId={invoiceId} onClose={closePaymentSheet} /> : null;
+  return invoiceId ? (
+    <PaymentSheet key={invoiceId} invoiceId={invoiceId} resultQueue={resultQueue} onClose={closePaymentSheet} />
+  ) : null;
 }

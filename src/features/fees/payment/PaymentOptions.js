@@ -30,12 +30,12 @@ function OutcomeNotice({ outcome }) {
 }
 
 /** The ways to pay a due invoice, and the Pay button. */
-export function PaymentOptions({ invoice, onPaid, onChooseUpi }) {
+export function PaymentOptions({ invoice, resultQueue, onPaid, onChooseUpi }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const hasCheckout = useIsCheckoutAvailable();
   const hasUpi = Boolean(useUpiPayee(invoice.currency));
-  const onlinePayment = useOnlinePayment(invoice.id, onPaid);
+  const onlinePayment = useOnlinePayment(invoice.id, resultQueue, onPaid);
   const [chosenMethod, setChosenMethod] = useState('online');
   const method = hasCheckout ? chosenMethod : 'upi';
 

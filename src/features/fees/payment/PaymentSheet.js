@@ -17,7 +17,7 @@ function PaymentSkeleton() {
   );
 }
 
-function PaymentStep({ invoice, onClose }) {
+function PaymentStep({ invoice, resultQueue, onClose }) {
   const { t } = useTranslation();
 
   function openRoute(href) {
@@ -28,7 +28,9 @@ function PaymentStep({ invoice, onClose }) {
   const openUpiPayment = () => openRoute(`/upi-payment/${invoice.id}`);
 
   if (invoice.status === 'due') {
-    return <PaymentOptions invoice={invoice} onPaid={openReceipt} onChooseUpi={openUpiPayment} />;
+    return (
+      <PaymentOptions invoice={invoice} resultQueue={resultQueue} onPaid={openReceipt} onChooseUpi={openUpiPayment} />
+    );
   }
   if (invoice.status === 'processing') {
     return (
@@ -51,7 +53,7 @@ function PaymentStep({ invoice, onClose }) {
 }
 
 /** Subscribes to the invoice, so a payment that the webhook or another payer settles shows at once. */
-export function PaymentSheet({ invoiceId, onClose }) {
+export function PaymentSheet({ invoiceId, resultQueue, onClose }) {
   const { t } = useTranslation();
   const invoiceQuery = useInvoice(invoiceId);
 
@@ -67,7 +69,7 @@ export function PaymentSheet({ invoiceId, onClose }) {
           </Text>
           <Text variant="display">{formatRecordAmount(invoice)}</Text>
         </Column>
-        <PaymentStep invoice={invoice} onClose={onClose} />
+        <PaymentStep invoice={invoice} resultQueue={resultQueue} onClose={onClose} />
       </>
     );
   }
