@@ -30,7 +30,7 @@ export const submissionSchema = v.object({
   ),
 });
 
-const submissionVersionEntries = { submissionId: idSchema, version: v.pipe(v.number(), v.integer()) };
+const submissionVersionEntries = { submissionId: idSchema, version: v.pipe(v.number(), v.safeInteger()) };
 
 /** The grading form passes the assignment's `maxMarks`. The server checks it after it has read the assignment. */
 export function createGradeSchema(maxMarks = MAX_MARKS) {

@@ -2,8 +2,8 @@ import * as v from 'valibot';
 import { listLatexSources } from '../../domain/richText.js';
 import { idSchema } from '../../domain/schemas.js';
 import { listQuestionTexts, MAX_QUESTION_COUNT } from '../../domain/testAuthoring.js';
-import { assertActiveStudent } from '../../runtime/authorization.js';
-import { getRequiredDocument, listDocuments } from '../../runtime/documents.js';
+import { assertActiveStudent, createPermissionError } from '../../runtime/authorization.js';
+import { getDocument, getRequiredDocument, listDocuments } from '../../runtime/documents.js';
 import { parseInput } from '../../runtime/input.js';
 
 const requestSchema = v.object({
@@ -18,8 +18,11 @@ const requestSchema = v.object({
 export async function getReviewQuestions({ db, caller }, input) {
   const { testId, questionIds } = parseInput(requestSchema, input);
   // This document exists only after the solutions of a test that the caller submitted are released.
-  const { batchId } = await getRequiredDocument(db, `users/${caller.id}/reviewCards`, testId);
-  await assertActiveStudent(db, caller, batchId);
+  const reviewCards = await getDocument(db, `users/${caller.id}/reviewCards`, testId);
+  if (!reviewCards) {
+    throw createPermissionError(`User ${caller.id} has no review cards for test ${testId}`);
+  }
+  await assertActiveStudent(db, caller, reviewCards.batchId);
 
   const [paper, answerKey, ...formulaChunks] = await Promise.all([
     getRequiredDocument(db, 'testQuestions', testId),

@@ -210,7 +210,7 @@ test('refuses review questions before the solutions', async () => {
 
   await assertRejectsWithReason(
     getReviewQuestions(createContext({ caller: student }), { testId, questionIds: ['q2'] }),
-    'not-found',
+    'permission-denied',
   );
 });
 

@@ -1,0 +1,48 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createContext, projectId } from '../functions.js';
+import { readDatabase, restoreDatabase } from './databaseSnapshot.js';
+import { runUntilCrash } from './processCrash.js';
+
+// A UUID or an automatic Firestore id.
+const ID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}|(?<![A-Za-z\d-])[A-Za-z\d]{20}(?![A-Za-z\d-]|":)/g;
+
+function sortKeys(_key, value) {
+  return value?.constructor === Object ? Object.fromEntries(Object.entries(value).sort()) : value;
+}
+
+/** Returns one sorted line per document. An id that `initialDocuments` lacks is random, so it is masked. */
+function describeDocuments(documents, initialDocuments) {
+  const initialIds = new Set(JSON.stringify(initialDocuments).match(ID_PATTERN));
+  return documents
+    .map(({ path, fields }) => `${path} ${JSON.stringify(fields, sortKeys)}`)
+    .map((line) => line.replace(ID_PATTERN, (id) => (initialIds.has(id) ? id : '<id>')))
+    .sort();
+}
+
+/**
+ * Declares a test that crashes a task before each of its commits in turn, runs it again, and compares the whole
+ * database with that of one clean run. `arrange(context)` writes the documents and resolves to the task.
+ */
+export function testInterruption(taskName, arrange) {
+  test(`${taskName} has the result of a clean run after a crash at any commit`, async ({ mock }) => {
+    const runTask = await arrange(createContext());
+    const initialDocuments = await readDatabase(projectId);
+    const readState = async () => describeDocuments(await readDatabase(projectId), initialDocuments);
+    await runTask();
+    const expectedState = await readState();
+    assert.notDeepEqual(expectedState, describeDocuments(initialDocuments, initialDocuments));
+
+    // Jobs log each refused commit.
+    mock.method(process.stderr, 'write', () => true);
+    // The last iteration has no crash, so it checks a repeated complete run.
+    for (let commitLimit = 0, hasCrashed = true; hasCrashed; commitLimit += 1) {
+      await restoreDatabase(projectId, initialDocuments);
+      hasCrashed = await runUntilCrash(runTask, commitLimit);
+      await runTask();
+
+      assert.ok(hasCrashed || commitLimit > 0, 'runUntilCrash intercepted no commit');
+      assert.deepEqual({ commitLimit, state: await readState() }, { commitLimit, state: expectedState });
+    }
+  });
+}

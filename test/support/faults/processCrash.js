@@ -1,0 +1,42 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { Firestore, WriteBatch } from 'firebase-admin/firestore';
+
+// A document's own create, set, update and delete methods commit through a WriteBatch.
+const COMMIT_METHODS = [
+  [WriteBatch.prototype, 'commit'],
+  [Firestore.prototype, 'runTransaction'],
+  [Firestore.prototype, 'recursiveDelete'],
+];
+
+const processStorage = new AsyncLocalStorage();
+
+for (const [prototype, methodName] of COMMIT_METHODS) {
+  const originalMethod = prototype[methodName];
+  prototype[methodName] = function commitUnlessCrashed(...args) {
+    const simulatedProcess = processStorage.getStore();
+    if (!simulatedProcess) {
+      return originalMethod.apply(this, args);
+    }
+    const { commits, commitLimit } = simulatedProcess;
+    if (commits.length === commitLimit) {
+      simulatedProcess.hasCrashed = true;
+      return Promise.reject(new Error(`The simulated process crashed after ${commitLimit} commits`));
+    }
+    commits.push(originalMethod.apply(this, args));
+    return commits.at(-1);
+  };
+}
+
+/** Runs `task` and refuses all of its commits after the first `commitLimit`. Resolves to whether any was refused. */
+export async function runUntilCrash(task, commitLimit) {
+  const simulatedProcess = { commitLimit, commits: [], hasCrashed: false };
+  try {
+    await processStorage.run(simulatedProcess, task);
+  } catch (error) {
+    if (!simulatedProcess.hasCrashed) {
+      throw error;
+    }
+  }
+  await Promise.allSettled(simulatedProcess.commits);
+  return simulatedProcess.hasCrashed;
+}
