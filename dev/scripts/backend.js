@@ -14,7 +14,7 @@ function createCliDirectory() {
   return directory;
 }
 
-export function startEmulators({ name, configFile, ports }) {
+function startEmulators({ name, configFile, ports }) {
   const cliDirectory = createCliDirectory();
   return startService({
     name: 'firebase',

@@ -96,7 +96,7 @@ export const PARENTS = [
 ];
 
 /** A student who has signed up and has no enrolment. */
-export const NEW_STUDENT = buildPerson('student', 'Neha Bansal', 601);
+const NEW_STUDENT = buildPerson('student', 'Neha Bansal', 601);
 
 export const COURSES = [
   {

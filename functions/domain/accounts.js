@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { getNationalNumber } from './phone.js';
 import { idSchema, personNameSchema, phoneSchema } from './schemas.js';
+import { truncateCodePoints } from './text.js';
 
 export const FAMILY_ROLES = ['student', 'parent'];
 export const STAFF_ROLES = ['teacher', 'admin'];
@@ -45,7 +46,7 @@ export function normalizeSearchTerm(text) {
   const term = isPhoneInput
     ? text.replace(/\D/g, '').replace(/^0+/, '')
     : text.normalize('NFC').toLowerCase().replace(/['’.]/g, '').replace(/\s+/g, ' ').trim();
-  return [...term].slice(0, MAX_SEARCH_TERM_LENGTH).join('');
+  return truncateCodePoints(term, MAX_SEARCH_TERM_LENGTH);
 }
 
 function listPrefixes(text) {

@@ -5,7 +5,7 @@ import { createTextSchema, idSchema } from './schemas.js';
 
 export const MAX_DOUBT_IMAGE_COUNT = 3;
 export const MAX_DOUBT_TEXT_LENGTH = 2000;
-export const MIN_TEXT_ONLY_DOUBT_LENGTH = 10;
+const MIN_TEXT_ONLY_DOUBT_LENGTH = 10;
 export const DOUBT_OVERDUE_AGE_MS = 24 * HOUR_MS;
 
 /** A doubt whose text is shorter than `MIN_TEXT_ONLY_DOUBT_LENGTH` code points needs an image. */

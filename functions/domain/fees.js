@@ -1,5 +1,6 @@
 import { sumValues } from './arrays.js';
 import { splitAmount } from './money.js';
+import { convertDevanagariDigits, truncateCodePoints } from './text.js';
 
 export const OPEN_INVOICE_STATUSES = ['due', 'processing'];
 export const PAYMENT_RETURN_URL = 'marigold://payment-result';
@@ -62,18 +63,15 @@ export function buildInstalments({ feeAmount, instalmentDueDates = [] }, enrolme
 /** Returns the UPI deep link for `amount` in paise. UPI apps do not all decode `+` or `%40`, so neither is used. */
 export function buildUpiLink({ upiId, payeeName, amount, note }) {
   const rupees = (amount / MINOR_UNITS_PER_MAJOR_UNIT).toFixed(2);
-  const shortNote = [...note].slice(0, 50).join('');
+  const shortNote = truncateCodePoints(note, 50);
   return `upi://pay?pa=${upiId}&pn=${encodeURIComponent(payeeName)}&am=${rupees}&cu=INR&tn=${encodeURIComponent(shortNote)}`;
 }
 
-const DEVANAGARI_DIGITS = '०१२३४५६७८९';
 const REFERENCE_LABEL_PATTERN = /^(?:UPI|UTR|RRN|REFERENCE|REF|TRANSACTION|TXN|NUMBER|NO|ID)+(?=\d)/;
 
 /** Removes separators and a pasted label, so that `UTR: 4021 5566 7788` equals `402155667788`. */
 export function normalizeReference(text) {
-  return text
-    .normalize('NFKC')
-    .replace(/[०-९]/g, (digit) => DEVANAGARI_DIGITS.indexOf(digit))
+  return convertDevanagariDigits(text.normalize('NFKC'))
     .toUpperCase()
     .replace(/[^A-Z0-9]/g, '')
     .replace(REFERENCE_LABEL_PATTERN, '');

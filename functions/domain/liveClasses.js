@@ -1,9 +1,9 @@
 import { MINUTE_MS } from './durations.js';
 
-export const JOIN_WINDOW_MS = 10 * MINUTE_MS;
-export const START_WINDOW_MS = 30 * MINUTE_MS;
-export const TEACHER_TIMEOUT_MS = 10 * MINUTE_MS;
-export const MAX_OVERRUN_MS = 60 * MINUTE_MS;
+const JOIN_WINDOW_MS = 10 * MINUTE_MS;
+const START_WINDOW_MS = 30 * MINUTE_MS;
+const TEACHER_TIMEOUT_MS = 10 * MINUTE_MS;
+const MAX_OVERRUN_MS = 60 * MINUTE_MS;
 export const MAX_CLASS_MESSAGE_LENGTH = 300;
 export const POLL_OPTIONS = ['A', 'B', 'C', 'D'];
 export const TEACHER_STREAM = 'teacher';

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { isValidKey } from './attempts.js';
 import { MINUTE_MS } from './durations.js';
 import { createTextSchema, idSchema, instantSchema } from './schemas.js';
 import { parseNumericRange, parseOptionIndexes, sumMarks } from './scoring.js';
@@ -33,13 +34,9 @@ export function joinOptionIndexes(optionIndexes) {
   return [...new Set(optionIndexes)].sort((first, second) => first - second).join(',');
 }
 
-function isOptionKey({ correct, options, allowMultiple }) {
-  const optionIndexes = parseOptionIndexes(correct);
-  return (
-    correct === joinOptionIndexes(optionIndexes) &&
-    optionIndexes.every((optionIndex) => optionIndex in options) &&
-    (allowMultiple ? optionIndexes.length > 0 : optionIndexes.length === 1)
-  );
+function isOptionKey(question) {
+  const { correct } = question;
+  return correct === joinOptionIndexes(parseOptionIndexes(correct)) && isValidKey(question, correct);
 }
 
 function arePartialMarksBelowFull({ correct, marks, marksPerCorrectOption }) {

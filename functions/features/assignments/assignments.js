@@ -10,7 +10,7 @@ import { removeObsoleteEntries } from './missingAssignments.js';
 const COPIED_FIELDS = ['title', 'subject', 'dueAt', 'maxMarks'];
 const SUBMISSIONS_PER_TRANSACTION = 200;
 
-function querySubmissions(db, assignmentId) {
+function buildSubmissionsQuery(db, assignmentId) {
   return db.collection('submissions').where('assignmentId', '==', assignmentId);
 }
 
@@ -27,7 +27,7 @@ export async function deleteAssignment({ db, caller }, input) {
     if (assignment.authorId !== caller.id) {
       throw createPermissionError(`User ${caller.id} is not the author of assignment ${assignmentId}`);
     }
-    const submissions = await transaction.get(querySubmissions(db, assignmentId).limit(1));
+    const submissions = await transaction.get(buildSubmissionsQuery(db, assignmentId).limit(1));
     if (!submissions.empty) {
       throw new HttpsError('failed-precondition', `Assignment ${assignmentId} has submissions`, {
         reason: 'assignment-has-submissions',
@@ -57,7 +57,7 @@ export async function propagateAssignmentChange(context, { before, after }) {
     return;
   }
 
-  const submissions = await querySubmissions(context.db, before.id).select().get();
+  const submissions = await buildSubmissionsQuery(context.db, before.id).select().get();
   const submissionReferences = submissions.docs.map(({ ref }) => ref);
   for (const chunk of splitIntoChunks(submissionReferences, SUBMISSIONS_PER_TRANSACTION)) {
     await updateSubmissions(context.db, before.id, chunk);

@@ -4,6 +4,7 @@ import { splitIntoChunks } from '../../domain/arrays.js';
 import { joinIds } from '../../domain/ids.js';
 import { getDocument, listDocuments, readSnapshot } from '../../runtime/documents.js';
 import { logWarning } from '../../runtime/logger.js';
+import { buildActiveEnrolmentsQuery } from '../courses/enrolmentQueries.js';
 
 const STUDENTS_PER_TRANSACTION = 200;
 
@@ -44,9 +45,7 @@ function addEntriesForStudents(context, assignmentId, studentIds) {
 }
 
 async function addMissingEntries(context, { id: assignmentId, batchId, dueAt }) {
-  const enrolments = await listDocuments(
-    context.db.collection('enrolments').where('batchId', '==', batchId).where('status', '==', 'active'),
-  );
+  const enrolments = await listDocuments(buildActiveEnrolmentsQuery(context.db, batchId));
   const studentIds = enrolments.filter(({ createdAt }) => createdAt <= dueAt).map(({ studentId }) => studentId);
   for (const chunk of splitIntoChunks(studentIds, STUDENTS_PER_TRANSACTION)) {
     await addEntriesForStudents(context, assignmentId, chunk);

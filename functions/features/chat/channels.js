@@ -23,7 +23,7 @@ export async function listStudentParents({ db, caller }, input) {
   await assertBatchTeacher(db, caller, batchId);
   await assertActiveStudent(db, await getVisibleUser(db, studentId), batchId);
 
-  const links = await listApprovedLinks(db, studentId);
+  const links = await listApprovedLinks(db, [studentId]);
   const parents = await Promise.all(links.map(({ parentId }) => getDocument(db, 'users', parentId)));
   return {
     parents: parents.filter((parent) => parent && !parent.deletionRequestedAt).map(({ id, name }) => ({ id, name })),

@@ -1,4 +1,5 @@
 import { channelIdSchema } from '../../domain/chat.js';
+import { truncateCodePoints } from '../../domain/text.js';
 import { createPermissionError } from '../../runtime/authorization.js';
 import { getDocument, listDocuments } from '../../runtime/documents.js';
 import { parseInput } from '../../runtime/input.js';
@@ -22,7 +23,7 @@ function refreshChannel(db, channelId, authorId) {
     const unreadCount = (await transaction.get(unreadMessages.count())).data().count;
 
     transaction.update(db.doc(`chatChannels/${channelId}`), {
-      lastMessageText: [...lastMessage.text].slice(0, PREVIEW_LENGTH).join(''),
+      lastMessageText: truncateCodePoints(lastMessage.text, PREVIEW_LENGTH),
       lastMessageAt: lastMessage.createdAt,
       [`${recipientRole}UnreadCount`]: unreadCount,
     });

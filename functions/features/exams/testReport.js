@@ -6,6 +6,7 @@ import { assertBatchTeacher } from '../../runtime/authorization.js';
 import { buildCsv } from '../../runtime/csv.js';
 import { getRequiredDocument, listDocuments } from '../../runtime/documents.js';
 import { parseInput } from '../../runtime/input.js';
+import { buildActiveEnrolmentsQuery } from '../courses/enrolmentQueries.js';
 import { rankTest } from './rankTests.js';
 
 const SUMMARY_COLUMNS = [
@@ -112,13 +113,7 @@ export async function exportTestReport({ db, caller }, input) {
     listDocuments(
       db.collection('attempts').where('batchId', '==', batchId).where('testId', '==', testId).orderBy('score', 'desc'),
     ),
-    listDocuments(
-      db
-        .collection('enrolments')
-        .where('batchId', '==', batchId)
-        .where('status', '==', 'active')
-        .orderBy('studentName'),
-    ),
+    listDocuments(buildActiveEnrolmentsQuery(db, batchId).orderBy('studentName')),
   ]);
   const participantIds = new Set(attempts.map(({ studentId }) => studentId));
   const absentEnrolments = enrolments.filter(({ studentId }) => !participantIds.has(studentId));

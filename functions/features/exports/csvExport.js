@@ -5,7 +5,7 @@ import { assertRole } from '../../runtime/authorization.js';
 import { buildCsv } from '../../runtime/csv.js';
 import { getDocument, listDocuments } from '../../runtime/documents.js';
 import { parseInput } from '../../runtime/input.js';
-import { listHiddenUserIds } from '../fees/hiddenUsers.js';
+import { listHiddenUserIds } from '../accounts/userQueries.js';
 import { getInstituteSettings } from '../institute/instituteSettings.js';
 import { EXPORT_TABLES } from './tables.js';
 

@@ -4,15 +4,16 @@ import { formatAmount } from '../../domain/money.js';
 import { assertRole } from '../../runtime/authorization.js';
 import { getRequiredDocument } from '../../runtime/documents.js';
 import { parseInput } from '../../runtime/input.js';
+import { createPreconditionError } from '../../runtime/preconditionError.js';
 import { auditMoneyChange } from './audit.js';
-import { createPreconditionError, createReferenceUsedError, getOpenInvoice } from './guards.js';
+import { createReferenceUsedError, getOpenInvoice } from './guards.js';
 import { allocateDiscount, findInvoice, listBatchInvoices } from './ledger.js';
 import { updateLedger } from './ledgerStore.js';
 import { getPaymentEvent, settleInvoice } from './settlement.js';
 
 function assertAmountWithinLimit(amount, maxAmount, currency) {
   if (amount > maxAmount) {
-    throw createPreconditionError('amount-above-limit', `amount (${amount}) exceeds maxAmount (${maxAmount})`, {
+    throw createPreconditionError(`amount (${amount}) exceeds maxAmount (${maxAmount})`, 'amount-above-limit', {
       limit: formatAmount(maxAmount, currency),
     });
   }
@@ -56,7 +57,7 @@ export async function grantDiscount(context, input) {
     const dueInvoices = listDueInvoices(listBatchInvoices(ledger, batchId));
     const lastInvoice = dueInvoices.at(-1);
     if (!lastInvoice) {
-      throw createPreconditionError('nothing-due', `Student ${studentId} has no due invoice in batch ${batchId}`);
+      throw createPreconditionError(`Student ${studentId} has no due invoice in batch ${batchId}`, 'nothing-due');
     }
     const dueAmount = sumAmounts(dueInvoices);
     assertAmountWithinLimit(amount, dueAmount, lastInvoice.currency);
@@ -81,7 +82,7 @@ export async function recordRefund(context, input) {
       return;
     }
     if (invoice?.status !== 'paid') {
-      throw createPreconditionError('invoice-not-paid', `Invoice ${invoiceId} has status ${invoice?.status}`);
+      throw createPreconditionError(`Invoice ${invoiceId} has status ${invoice?.status}`, 'invoice-not-paid');
     }
     assertAmountWithinLimit(amount, invoice.amount, invoice.currency);
 

@@ -5,9 +5,10 @@ import { joinIds } from '../../domain/ids.js';
 import { assertRole } from '../../runtime/authorization.js';
 import { getRequiredDocument } from '../../runtime/documents.js';
 import { parseInput } from '../../runtime/input.js';
+import { createPreconditionError } from '../../runtime/preconditionError.js';
 import { getInstituteSettings } from '../institute/instituteSettings.js';
 import { auditAccessChange, auditMoneyChange } from './audit.js';
-import { assertPayer, createPreconditionError, getEditableEnrolment } from './guards.js';
+import { assertPayer, getEditableEnrolment } from './guards.js';
 import { addPendingEnrolment, buildInvoice, findEnrolment, listBatchInvoices, removeEnrolment } from './ledger.js';
 import { updateLedger } from './ledgerStore.js';
 
@@ -17,7 +18,7 @@ async function getToday({ db, now }) {
 
 function assertBatchOpen(batch) {
   if (!batch.active || !batch.courseActive) {
-    throw createPreconditionError('batch-closed', `Batch ${batch.id} or its course is archived`);
+    throw createPreconditionError(`Batch ${batch.id} or its course is archived`, 'batch-closed');
   }
 }
 
@@ -35,7 +36,7 @@ export async function enrolStudent(context, input) {
   assertRole(caller, caller.id === studentId ? 'student' : 'admin');
   const student = await getRequiredDocument(db, 'users', studentId);
   if (student.role !== 'student' || student.deletionRequestedAt) {
-    throw createPreconditionError('student-not-enrollable', `studentId (${studentId}) is not a visible student`);
+    throw createPreconditionError(`studentId (${studentId}) is not a visible student`, 'student-not-enrollable');
   }
   const today = await getToday(context);
 
@@ -70,7 +71,7 @@ export async function cancelEnrolment(context, input) {
     const invoices = listBatchInvoices(ledger, batchId);
     const hasPaymentOrClaim = invoices.some((invoice) => hasPayment(invoice) || invoice.status === 'processing');
     if (enrolment.status !== 'pending_payment' || hasPaymentOrClaim) {
-      throw createPreconditionError('enrolment-has-payment', `Enrolment ${enrolment.id} has a payment or a claim`);
+      throw createPreconditionError(`Enrolment ${enrolment.id} has a payment or a claim`, 'enrolment-has-payment');
     }
 
     removeEnrolment(ledger, batchId);
@@ -93,7 +94,7 @@ export async function setEnrolmentStatus(context, input) {
       return;
     }
     if (enrolment.status === 'pending_payment' && !listBatchInvoices(ledger, batchId).some(hasPayment)) {
-      throw createPreconditionError('enrolment-unpaid', `Enrolment ${enrolment.id} is pending and has no payment`);
+      throw createPreconditionError(`Enrolment ${enrolment.id} is pending and has no payment`, 'enrolment-unpaid');
     }
 
     enrolment.status = status;
@@ -116,7 +117,7 @@ export async function transferEnrolment(context, input) {
       return;
     }
     if (targetEnrolment) {
-      throw createPreconditionError('already-enrolled', `Student ${studentId} is enrolled in batch ${targetBatchId}`);
+      throw createPreconditionError(`Student ${studentId} is enrolled in batch ${targetBatchId}`, 'already-enrolled');
     }
     const enrolment = getEditableEnrolment(ledger, batchId);
     const targetBatch = await getRequiredDocument(db, 'batches', targetBatchId, transaction);

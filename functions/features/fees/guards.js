@@ -1,11 +1,8 @@
 import { HttpsError } from 'firebase-functions/v2/https';
 import { isOpenInvoice } from '../../domain/fees.js';
 import { assertLinkedParent, assertRole } from '../../runtime/authorization.js';
+import { createPreconditionError } from '../../runtime/preconditionError.js';
 import { findEnrolment, findInvoice } from './ledger.js';
-
-export function createPreconditionError(reason, message, details = {}) {
-  return new HttpsError('failed-precondition', message, { ...details, reason });
-}
 
 /** Allows the student and a parent with an approved link. */
 export async function assertPayer(db, caller, studentId) {
@@ -23,7 +20,7 @@ export function getEditableEnrolment(ledger, batchId) {
     throw new HttpsError('not-found', `The student has no enrolment in batch ${batchId}`, { reason: 'not-found' });
   }
   if (enrolment.isHiddenByDeletion) {
-    throw createPreconditionError('user-hidden', `Enrolment ${enrolment.id} has isHiddenByDeletion`);
+    throw createPreconditionError(`Enrolment ${enrolment.id} has isHiddenByDeletion`, 'user-hidden');
   }
   return enrolment;
 }
@@ -31,11 +28,11 @@ export function getEditableEnrolment(ledger, batchId) {
 export function getOpenInvoice(ledger, invoiceId) {
   const invoice = findInvoice(ledger, invoiceId);
   if (!invoice || !isOpenInvoice(invoice)) {
-    throw createPreconditionError('invoice-not-open', `Invoice ${invoiceId} has status ${invoice?.status}`);
+    throw createPreconditionError(`Invoice ${invoiceId} has status ${invoice?.status}`, 'invoice-not-open');
   }
   return invoice;
 }
 
 export function createReferenceUsedError(event) {
-  return createPreconditionError('reference-used', `reference was already confirmed by payment event ${event.id}`);
+  return createPreconditionError(`reference was already confirmed by payment event ${event.id}`, 'reference-used');
 }

@@ -3,8 +3,8 @@ import { reviewResolutionSchema } from '../../domain/feeSchemas.js';
 import { assertRole } from '../../runtime/authorization.js';
 import { getRequiredDocument } from '../../runtime/documents.js';
 import { parseInput } from '../../runtime/input.js';
+import { createPreconditionError } from '../../runtime/preconditionError.js';
 import { auditMoneyChange } from './audit.js';
-import { createPreconditionError } from './guards.js';
 import { findInvoice } from './ledger.js';
 import { updateLedger } from './ledgerStore.js';
 import { settleInvoice } from './settlement.js';
@@ -23,7 +23,7 @@ export async function closeReview({ db, now }, { reviewId, kind, status }, apply
     }
     if (review.kind !== kind || review.status !== 'pending') {
       const message = `Review ${reviewId} is a ${review.status} ${review.kind}, not a pending ${kind}`;
-      throw createPreconditionError('review-closed', message);
+      throw createPreconditionError(message, 'review-closed');
     }
     await applyDecision(review, ledger, transaction);
     transaction.update(db.doc(`paymentReviews/${reviewId}`), { status, closedAt: now });
@@ -36,8 +36,8 @@ function getTargetInvoice(ledger, review) {
   const dueInvoices = listDueInvoices(ledger.invoices).filter(({ currency }) => currency === review.currency);
   if (dueInvoices.length === 0) {
     throw createPreconditionError(
-      'nothing-due',
       `Student ${review.studentId} has no due invoice in ${review.currency}`,
+      'nothing-due',
     );
   }
   const intendedBatchId = findInvoice(ledger, review.invoiceId)?.batchId;

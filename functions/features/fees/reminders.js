@@ -1,8 +1,8 @@
 import { addLocalDays, getLocalDate } from '../../domain/calendar.js';
 import { HOUR_MS } from '../../domain/durations.js';
 import { logWarning } from '../../runtime/logger.js';
+import { listHiddenUserIds } from '../accounts/userQueries.js';
 import { getInstituteSettings } from '../institute/instituteSettings.js';
-import { listHiddenUserIds } from './hiddenUsers.js';
 
 const UPCOMING_DAY_COUNT = 3;
 const REMINDER_HOUR = 9;

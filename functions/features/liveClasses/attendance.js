@@ -3,6 +3,7 @@ import { splitIntoChunks } from '../../domain/arrays.js';
 import { summarizeAttendance } from '../../domain/attendance.js';
 import { joinIds } from '../../domain/ids.js';
 import { countDocuments, listDocuments } from '../../runtime/documents.js';
+import { buildActiveEnrolmentsQuery } from '../courses/enrolmentQueries.js';
 import { getSessionReference } from './sessions.js';
 
 const RECORDS_PER_TRANSACTION = 200;
@@ -35,7 +36,7 @@ export async function recordAttendance(db, session) {
   const { id: sessionId, batchId } = session;
   const sessionReference = getSessionReference(db, sessionId);
   const [enrolments, participants] = await Promise.all([
-    listDocuments(db.collection('enrolments').where('batchId', '==', batchId).where('status', '==', 'active')),
+    listDocuments(buildActiveEnrolmentsQuery(db, batchId)),
     listDocuments(sessionReference.collection('participants')),
   ]);
   const participantsById = new Map(participants.map((participant) => [participant.id, participant]));

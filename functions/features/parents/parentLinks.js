@@ -1,6 +1,8 @@
 import { FieldValue } from 'firebase-admin/firestore';
+import { splitIntoChunks } from '../../domain/arrays.js';
 import { joinIds } from '../../domain/ids.js';
 import { parentLinkIdSchema } from '../../domain/parents.js';
+import { MAX_IN_FILTER_VALUE_COUNT } from '../../domain/queryLimits.js';
 import { addAuditEntry } from '../../runtime/auditLog.js';
 import { assertRole } from '../../runtime/authorization.js';
 import { getRequiredDocument, listDocuments } from '../../runtime/documents.js';
@@ -18,10 +20,15 @@ export function buildParentLink({ parent, student, now }) {
   };
 }
 
-export function listApprovedLinks(db, studentId) {
-  return listDocuments(
-    db.collection('parentLinks').where('studentId', '==', studentId).where('status', '==', 'approved'),
+/** Returns the approved links of all `studentIds`. */
+export async function listApprovedLinks(db, studentIds) {
+  const approvedLinks = db.collection('parentLinks').where('status', '==', 'approved');
+  const linkChunks = await Promise.all(
+    splitIntoChunks(studentIds, MAX_IN_FILTER_VALUE_COUNT).map((chunk) =>
+      listDocuments(approvedLinks.where('studentId', 'in', chunk)),
+    ),
   );
+  return linkChunks.flat();
 }
 
 export function buildLinkChannelsQuery(db, { parentId, studentId }) {

@@ -57,6 +57,14 @@ export async function updateLeaderboard({ db, now }, batchId, summaries) {
   });
 }
 
+/** Returns the path of each leaderboard and test result whose `topEntries` can contain `studentId`. */
+export async function listRankingPaths(db, studentId) {
+  const attempts = await listDocuments(
+    db.collection('attempts').where('studentId', '==', studentId).select('testId', 'batchId'),
+  );
+  return [...new Set(attempts.flatMap(({ testId, batchId }) => [`leaderboards/${batchId}`, `testResults/${testId}`]))];
+}
+
 function rewriteDisplayName(db, rankingPath, studentId) {
   return db.runTransaction(async (transaction) => {
     // Events can arrive out of order, so the stored user is read instead of the event's.
@@ -76,11 +84,6 @@ export async function propagateLeaderboardName({ db }, { before, after }) {
   if (getLeaderboardName(before) === getLeaderboardName(after)) {
     return;
   }
-  const attempts = await listDocuments(
-    db.collection('attempts').where('studentId', '==', after.id).select('testId', 'batchId'),
-  );
-  const rankingPaths = new Set(
-    attempts.flatMap(({ testId, batchId }) => [`leaderboards/${batchId}`, `testResults/${testId}`]),
-  );
-  await Promise.all([...rankingPaths].map((rankingPath) => rewriteDisplayName(db, rankingPath, after.id)));
+  const rankingPaths = await listRankingPaths(db, after.id);
+  await Promise.all(rankingPaths.map((rankingPath) => rewriteDisplayName(db, rankingPath, after.id)));
 }

@@ -3,6 +3,7 @@ import { splitIntoChunks } from '../../domain/arrays.js';
 import { REMOVED_USER_NAME } from '../../domain/deletion.js';
 import { listDocuments, writeInBatches } from '../../runtime/documents.js';
 import { listUsersByPhone } from '../accounts/userQueries.js';
+import { listRankingPaths } from '../performance/leaderboards.js';
 import { buildRecordsQuery, DELETED_RECORDS, RETAINED_RECORDS } from './userRecords.js';
 
 const RETAINED_INVOICE_STATUSES = ['paid', 'refunded'];
@@ -28,12 +29,7 @@ async function deleteQueryResults(db, query) {
 
 /** The attempts locate the rankings, so this must run before they are deleted. Other students keep their ranks. */
 export async function removeRankingEntries({ db }, user) {
-  const attempts = await listDocuments(
-    db.collection('attempts').where('studentId', '==', user.id).select('testId', 'batchId'),
-  );
-  const rankingPaths = attempts.flatMap(({ testId, batchId }) => [`testResults/${testId}`, `leaderboards/${batchId}`]);
-
-  for (const rankingPath of new Set(rankingPaths)) {
+  for (const rankingPath of await listRankingPaths(db, user.id)) {
     await db.runTransaction(async (transaction) => {
       const ranking = await transaction.get(db.doc(rankingPath));
       const ownEntry = ranking.get('topEntries')?.find(({ studentId }) => studentId === user.id);

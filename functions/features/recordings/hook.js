@@ -4,17 +4,17 @@ import { HttpsError } from 'firebase-functions/v2/https';
 import * as v from 'valibot';
 import { splitIntoChunks } from '../../domain/arrays.js';
 import { buildMediaPath, MAX_VIDEO_BYTES } from '../../domain/mediaPaths.js';
+import { MAX_IN_FILTER_VALUE_COUNT } from '../../domain/queryLimits.js';
 import { recordingIdSchema } from '../../domain/recordings.js';
 import { idSchema } from '../../domain/schemas.js';
 import { getRequiredDocument, listDocuments } from '../../runtime/documents.js';
 import { parseInput } from '../../runtime/input.js';
 import { getRequiredService } from '../../runtime/settings.js';
-import { markRecordingReady, queryQueuedRecordings } from './processing.js';
+import { markRecordingReady, buildQueuedRecordingsQuery } from './processing.js';
 
 export const MAX_FAILURE_COUNT = 5;
 
 const QUEUE_PAGE_SIZE = 20;
-const MAX_IN_FILTER_VALUES = 30;
 
 const listQueueSchema = v.object({ roomIds: v.pipe(v.array(v.pipe(v.string(), v.maxLength(255))), v.maxLength(1000)) });
 const createUploadSchema = v.object({
@@ -32,9 +32,9 @@ function assertQueued({ id, status }) {
 /** `finishedRoomIds` are those of `roomIds` whose segments are no longer needed. */
 async function listQueue({ db }, input) {
   const { roomIds } = parseInput(listQueueSchema, input);
-  const recordings = await listDocuments(queryQueuedRecordings(db).limit(QUEUE_PAGE_SIZE));
+  const recordings = await listDocuments(buildQueuedRecordingsQuery(db).limit(QUEUE_PAGE_SIZE));
   const sessionChunks = await Promise.all(
-    splitIntoChunks(roomIds, MAX_IN_FILTER_VALUES).map((chunk) =>
+    splitIntoChunks(roomIds, MAX_IN_FILTER_VALUE_COUNT).map((chunk) =>
       listDocuments(db.collection('liveSessions').where('roomId', 'in', chunk)),
     ),
   );

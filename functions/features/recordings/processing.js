@@ -9,7 +9,7 @@ export function buildQueuedFields(now) {
   return { status: 'processing', queuedAt: now, failureCount: 0 };
 }
 
-export function queryQueuedRecordings(db) {
+export function buildQueuedRecordingsQuery(db) {
   return db.collection('recordings').where('status', '==', 'processing').orderBy('queuedAt');
 }
 
@@ -63,7 +63,7 @@ export function markRecordingReady(db, recording, { mediaUrl, size, durationSec 
 
 /** Fails the recordings that the hook has not delivered in 12 hours, so that their teachers are offered a retry. */
 export async function failStaleRecordings({ db, now }) {
-  const staleQuery = queryQueuedRecordings(db)
+  const staleQuery = buildQueuedRecordingsQuery(db)
     .where('queuedAt', '<', new Date(now - PROCESSING_TIMEOUT_MS))
     .limit(MAX_RECORDINGS_PER_RUN);
 

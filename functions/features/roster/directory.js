@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import { splitIntoChunks } from '../../domain/arrays.js';
 import { normalizeName } from '../../domain/personNames.js';
+import { MAX_IN_FILTER_VALUE_COUNT } from '../../domain/queryLimits.js';
 import { listDocuments } from '../../runtime/documents.js';
 
-const MAX_DISJUNCTION_COUNT = 30;
 const MAX_CONCURRENT_QUERY_COUNT = 20;
 const PROFILE_FIELDS = ['role', 'name', 'phone', 'rosterKeys', 'wardIds', 'deletionRequestedAt'];
 
@@ -40,7 +40,7 @@ export function createDirectory(storedProfiles) {
 }
 
 async function listUsersByValues(db, { field, operator, values }, transaction) {
-  const queries = splitIntoChunks([...new Set(values)], MAX_DISJUNCTION_COUNT).map((valueChunk) =>
+  const queries = splitIntoChunks([...new Set(values)], MAX_IN_FILTER_VALUE_COUNT).map((valueChunk) =>
     db
       .collection('users')
       .where(field, operator, valueChunk)

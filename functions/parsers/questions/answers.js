@@ -1,12 +1,12 @@
 import { parseDecimal, parseNumericRange } from '../../domain/scoring.js';
 import { joinOptionIndexes } from '../../domain/testAuthoring.js';
+import { convertDevanagariDigits } from '../../domain/text.js';
 
-export const LETTER_ALPHABET = 'abcdefgh';
-export const DIGIT_ALPHABET = '12345678';
+const LETTER_ALPHABET = 'abcdefgh';
+const DIGIT_ALPHABET = '12345678';
 /** The sequences that label options. They exceed the option limit, so that a seventh option is reported. */
-export const ALPHABETS = [LETTER_ALPHABET, DIGIT_ALPHABET, 'कखगघङ', 'अबसद'];
+const ALPHABETS = [LETTER_ALPHABET, DIGIT_ALPHABET, 'कखगघङ', 'अबसद'];
 
-const DEVANAGARI_DIGITS = '०१२३४५६७८९';
 const MAX_NUMBER_LENGTH = 40;
 const RANGE_PATTERN = /^([+-]?\d*\.?\d+)\s*(?:\.\.|…|to|से|-)\s*([+-]?\d*\.?\d+)$/i;
 const LABEL_SEPARATOR_PATTERN = /\band\b|\boptions?\b|और|विकल्प|[\s,;&()[\]]|\.(?!\d)/;
@@ -14,8 +14,7 @@ const LABELLED_TEXT_PATTERN = /^[([]?(\S)[)\].]\s*(.+)$/;
 
 /** Converts Devanagari and full-width digits, and the dashes that stand for a minus sign, to ASCII. */
 export function normalizeNumerals(text) {
-  return text
-    .replace(/[०-९]/g, (digit) => DEVANAGARI_DIGITS.indexOf(digit))
+  return convertDevanagariDigits(text)
     .replace(/[０-９．－]/g, (character) => character.normalize('NFKC'))
     .replace(/[−–—]/g, '-');
 }

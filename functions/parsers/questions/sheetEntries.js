@@ -21,13 +21,13 @@ const MULTIPLE_TYPE_PATTERN = /^(msq|multi(ple)?(correct|select|answers?|respons
 const NUMERIC_TYPE_PATTERN = /^(numeric(al)?|integer|number|nat)/;
 const SINGLE_TYPE_PATTERN = /^(mcq|scq|single|multiplechoice|truefalse|objective)/;
 
-function normalizeName(name) {
+function normalizeLabel(name) {
   return name.toLowerCase().replace(/[^\p{L}\p{M}\p{N}]/gu, '');
 }
 
 /** Returns `{ name, fieldName, label }`. An option column has a `label`, and an unknown column has no `fieldName`. */
 function readColumn(name) {
-  const normalizedName = normalizeName(name.replace(/^-ve/i, 'negative').replace(/^\+ve/i, 'positive'));
+  const normalizedName = normalizeLabel(name.replace(/^-ve/i, 'negative').replace(/^\+ve/i, 'positive'));
   const label = parseOptionLabel(OPTION_COLUMN_PATTERN.exec(normalizedName)?.[1] ?? '');
   const fieldName = Object.keys(COLUMN_PATTERNS).find((key) => COLUMN_PATTERNS[key].test(normalizedName));
   return { name, fieldName: label ? `option${label.optionIndex}` : fieldName, label };
@@ -75,7 +75,7 @@ function readEntry(columns, { rowNumber: lineNumber, cells }) {
     options,
     alphabet: columns.find(({ label }) => label)?.label.alphabet,
     answers: [{ text: answer, lineNumber }],
-    allowMultiple: MULTIPLE_TYPE_PATTERN.test(normalizeName(type)),
+    allowMultiple: MULTIPLE_TYPE_PATTERN.test(normalizeLabel(type)),
     marks,
     negative,
     marksPerCorrectOption,
@@ -88,7 +88,7 @@ function readEntry(columns, { rowNumber: lineNumber, cells }) {
   if (cells.findLastIndex(Boolean) >= columns.length) {
     return { ...entry, fault: createFault('extra-cells', entry) };
   }
-  if (type && !isTypeConsistent(normalizeName(type), options)) {
+  if (type && !isTypeConsistent(normalizeLabel(type), options)) {
     return { ...entry, fault: createFault('type-mismatch', { lineNumber, text: type }) };
   }
   return entry;

@@ -3,6 +3,7 @@ import { useFocusEffect } from 'expo-router';
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
 import { useCallback, useEffect, useState } from 'react';
 import { splitIntoChunks } from '../../../functions/domain/arrays.js';
+import { MAX_IN_FILTER_VALUE_COUNT } from '../../../functions/domain/queryLimits.js';
 import { selectLatestPosition } from '../../../functions/domain/recordings.js';
 import { useBackend } from '../../contexts/ServicesContext.js';
 import { useUser } from '../../contexts/UserContext.js';
@@ -13,7 +14,6 @@ import { isNetworkError } from '../../services/errors.js';
 import { getSessionStorage } from '../../services/storage.js';
 
 const STORAGE_KEY_PREFIX = 'playbackPosition:';
-const MAX_IN_FILTER_VALUES = 30;
 
 function getCollectionPath(userId) {
   return `users/${userId}/playbackPositions`;
@@ -74,7 +74,7 @@ export function usePlaybackPositions(recordingIds) {
   const isOffline = useIsOffline();
   const [localPositions, setLocalPositions] = useState(null);
   const serverQuery = useCollection(
-    splitIntoChunks(recordingIds, MAX_IN_FILTER_VALUES).map((chunk) => ({
+    splitIntoChunks(recordingIds, MAX_IN_FILTER_VALUE_COUNT).map((chunk) => ({
       path: getCollectionPath(userId),
       where: [['recordingId', 'in', chunk]],
       limit: chunk.length,

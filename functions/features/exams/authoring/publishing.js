@@ -1,35 +1,30 @@
-import { HttpsError } from 'firebase-functions/v2/https';
-import * as v from 'valibot';
+import { testIdSchema } from '../../../domain/attempts.js';
 import { MINUTE_MS } from '../../../domain/durations.js';
-import { idSchema } from '../../../domain/schemas.js';
 import { testContentSchema, testScheduleSchema } from '../../../domain/testAuthoring.js';
 import { assertBatchTeacher, assertRole, createPermissionError } from '../../../runtime/authorization.js';
 import { getDocument, getRequiredDocument } from '../../../runtime/documents.js';
 import { parseInput } from '../../../runtime/input.js';
+import { createPreconditionError } from '../../../runtime/preconditionError.js';
 import { assertTestFiles } from './testFiles.js';
 import { buildPaperDocuments, replacePaperDocuments } from './testPaper.js';
-
-function createPreconditionError(reason, message) {
-  return new HttpsError('failed-precondition', message, { reason });
-}
 
 function parseSchedule(input, now) {
   const { solutionsDelayMin, ...schedule } = parseInput(testScheduleSchema, input);
   if (schedule.endAt <= now) {
-    throw createPreconditionError('closing-time-passed', `endAt (${schedule.endAt.toISOString()}) is in the past`);
+    throw createPreconditionError(`endAt (${schedule.endAt.toISOString()}) is in the past`, 'closing-time-passed');
   }
   return { ...schedule, solutionsReleaseAt: new Date(schedule.endAt.getTime() + solutionsDelayMin * MINUTE_MS) };
 }
 
 function assertNotAttempted(test) {
   if (test.hasAttempts) {
-    throw createPreconditionError('test-has-attempts', `Test ${test.id} has attempts`);
+    throw createPreconditionError(`Test ${test.id} has attempts`, 'test-has-attempts');
   }
 }
 
 function assertNotEnded(test, now) {
   if (test.endAt <= now) {
-    throw createPreconditionError('test-already-ended', `Test ${test.id} ended at ${test.endAt.toISOString()}`);
+    throw createPreconditionError(`Test ${test.id} ended at ${test.endAt.toISOString()}`, 'test-already-ended');
   }
 }
 
@@ -70,7 +65,7 @@ export async function extendTest({ db, caller, now }, input) {
     await assertBatchTeacher(db, caller, test.batchId);
     assertNotEnded(test, now);
     if (endAt < test.endAt) {
-      throw createPreconditionError('closing-time-earlier', `endAt (${endAt.toISOString()}) precedes the stored endAt`);
+      throw createPreconditionError(`endAt (${endAt.toISOString()}) precedes the stored endAt`, 'closing-time-earlier');
     }
 
     transaction.update(db.doc(`tests/${testId}`), {
@@ -86,7 +81,7 @@ export async function extendTest({ db, caller, now }, input) {
 
 /** Removes a published test that nobody has started. Its files stay, because the app keeps the test as a draft. */
 export async function unpublishTest({ db, caller }, input) {
-  const { testId } = parseInput(v.object({ testId: idSchema }), input);
+  const { testId } = parseInput(testIdSchema, input);
   assertRole(caller, 'teacher');
 
   await db.runTransaction(async (transaction) => {

@@ -1,6 +1,7 @@
 import { groupByKey } from '../../../domain/arrays.js';
 import { listDocuments } from '../../../runtime/documents.js';
-import { listParentLinks, notifyBatchStudents } from '../recipients.js';
+import { listApprovedLinks } from '../../parents/parentLinks.js';
+import { notifyBatchStudents } from '../recipients.js';
 import { sendNotifications } from '../sendNotification.js';
 
 export async function notifyOnTest(context, { before, after: test }) {
@@ -25,7 +26,7 @@ export async function notifyOnTestResult(context, { before, after: result }) {
   const rankedAttempts = db.collection('attempts').where('testId', '==', result.id).where('isRanked', '==', true);
   const attempts = await listDocuments(rankedAttempts.select('studentId', 'studentName', 'score'));
   const studentIds = attempts.map(({ studentId }) => studentId);
-  const linksByStudentId = groupByKey(await listParentLinks(db, studentIds), ({ studentId }) => studentId);
+  const linksByStudentId = groupByKey(await listApprovedLinks(db, studentIds), ({ studentId }) => studentId);
 
   const eventKey = isRegrade ? `${result.id}/${result.keyVersion}` : result.id;
   const { testTitle: title, maxScore } = result;

@@ -1,0 +1,3 @@
+export function buildActiveEnrolmentsQuery(db, batchId) {
+  return db.collection('enrolments').where('batchId', '==', batchId).where('status', '==', 'active');
+}
