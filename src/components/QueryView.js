@@ -6,11 +6,29 @@ import { ScrollBody } from './ScrollBody.js';
 import { CardsSkeleton } from './Skeleton.js';
 import { EmptyState, ErrorState } from './StateView.js';
 
+function MissingDocumentState() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="file-search-outline"
+      title={t('common.missingTitle')}
+      message={t('common.missingMessage')}
+      action={{ label: t('common.goBack'), onPress: navigateBack }}
+    />
+  );
+}
+
 /**
- * Renders `children(data)`, or the loading, error or missing-document state of `query` as the body of a screen.
+ * Renders `children(data)`, the loading or error state of `query`, or `emptyState` for null data, as a screen's body.
  * With `isInline`, it renders one part of a screen instead, and passes null data to `children`.
  */
-export function QueryView({ query, skeleton = <CardsSkeleton />, isInline = false, children }) {
+export function QueryView({
+  query,
+  skeleton = <CardsSkeleton />,
+  emptyState = <MissingDocumentState />,
+  isInline = false,
+  children,
+}) {
   const { t } = useTranslation();
 
   if (query.isLoading) {
@@ -33,16 +51,7 @@ export function QueryView({ query, skeleton = <CardsSkeleton />, isInline = fals
     );
   }
   if (query.data === null && !isInline) {
-    return (
-      <ScrollBody>
-        <EmptyState
-          icon="file-search-outline"
-          title={t('common.missingTitle')}
-          message={t('common.missingMessage')}
-          action={{ label: t('common.goBack'), onPress: navigateBack }}
-        />
-      </ScrollBody>
-    );
+    return <ScrollBody>{emptyState}</ScrollBody>;
   }
   return children(query.data);
 }

@@ -70,6 +70,14 @@ test("an admin's revocation removes the ward from the parent's home", async () =
   expect(await screen.findByText('Link your child')).toBeOnTheScreen();
 });
 
+test.each(['Fees', 'Chats'])('the %s tab invites a parent without a ward to link a child', async (tabName) => {
+  await renderApp({ user: await createUser(db, 'parent'), initialUrl: '/notices' });
+
+  await tapControl(tabName);
+
+  expect(await screen.findByText('Link your child')).toBeOnTheScreen();
+});
+
 test("a shared report card keeps markup in the ward's name as text", async () => {
   const { parent } = await createLinkedFamily(db, { name: '<b>Om</b>' });
   const { documents } = await renderApp({ user: parent });

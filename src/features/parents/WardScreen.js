@@ -1,4 +1,4 @@
-import { QueryView, Screen, ScrollBody } from '../../components/index.js';
+import { QueryView, Screen } from '../../components/index.js';
 import { NoWardState } from './NoWardState.js';
 import { useSelectedWard } from './queries.js';
 import { WardSwitcher } from './WardSwitcher.js';
@@ -8,16 +8,8 @@ export function WardScreen({ children, ...screenProps }) {
   const wardQuery = useSelectedWard();
   return (
     <Screen subtitle={wardQuery.data?.name} headerContent={<WardSwitcher />} {...screenProps}>
-      <QueryView query={wardQuery}>
-        {(ward) =>
-          ward ? (
-            children(ward)
-          ) : (
-            <ScrollBody>
-              <NoWardState />
-            </ScrollBody>
-          )
-        }
+      <QueryView query={wardQuery} emptyState={<NoWardState />}>
+        {children}
       </QueryView>
     </Screen>
   );
