@@ -5,6 +5,9 @@ import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
+// Buttons are in bars that do not scroll and beside text, where larger labels would displace the content.
+const MAX_LABEL_SCALE = 1.4;
+
 const VARIANTS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
   secondary: { background: 'surface', foreground: 'text', border: 'border' },
@@ -56,7 +59,12 @@ export function Button({
       >
         {isLoading ? <ActivityIndicator size="small" color={spinnerColor} aria-hidden /> : null}
         {icon && !isLoading ? <Icon name={icon} size={20} color={foreground} /> : null}
-        <Text variant={isCompact ? 'bodyStrong' : 'heading'} color={foreground} align="center">
+        <Text
+          variant={isCompact ? 'bodyStrong' : 'heading'}
+          color={foreground}
+          align="center"
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        >
           {label}
         </Text>
         {trailingIcon ? <Icon name={trailingIcon} size={20} color={foreground} /> : null}
@@ -94,7 +102,7 @@ export function TextLink({ label, accessibilityLabel = label, onPress, color = '
   return (
     <Touchable label={accessibilityLabel} onPress={onPress} isDisabled={isDisabled} style={[styles.link, style]}>
       {icon ? <Icon name={icon} size={18} color={foreground} /> : null}
-      <Text variant="bodyStrong" color={foreground}>
+      <Text variant="bodyStrong" color={foreground} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
         {label}
       </Text>
     </Touchable>

@@ -1,5 +1,5 @@
 import { Children, Fragment } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, Switch, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../constants/theme.js';
 import { useTheme } from '../contexts/ThemeContext.js';
 import { Card } from './Card.js';
@@ -25,15 +25,18 @@ export function ListRow({
   onPress,
   label,
 }) {
+  // Larger text needs more lines for the same words.
+  const { fontScale } = useWindowDimensions();
+  const scaleLineCount = (lineCount) => Math.max(lineCount, Math.round(lineCount * fontScale));
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <Column isFlexible>
-        <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={scaleLineCount(2)}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
+          <Text variant="caption" color="textSecondary" numberOfLines={scaleLineCount(subtitleLineCount)}>
             {subtitle}
           </Text>
         ) : null}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { StatCard, StatRow } from '../../components/index.js';
+import { ScrollView, StyleSheet } from 'react-native';
+import { StatCard } from '../../components/index.js';
 import { spacing } from '../../constants/theme.js';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js';
 import { formatNumber, formatPercent } from '../../utils/formatNumber.js';
@@ -17,26 +17,31 @@ export function WardFigures({ channel }) {
   }
   const { latestResult, attendanceRatio, missingAssignments } = progress;
   return (
-    <View style={styles.figures}>
-      <StatRow>
-        <StatCard
-          value={latestResult ? `${formatNumber(latestResult.score)}/${formatNumber(latestResult.maxScore)}` : '–'}
-          label={latestResult?.rank ? t('chat.lastTestRank', { rank: latestResult.rank }) : t('chat.lastTest')}
-        />
-        <StatCard
-          value={attendanceRatio === null ? '–' : formatPercent(attendanceRatio)}
-          label={t('parents.attendance')}
-        />
-        <StatCard
-          value={formatNumber(missingAssignments.length)}
-          label={t('chat.missingWork')}
-          color={missingAssignments.length > 0 ? 'danger' : 'text'}
-        />
-      </StatRow>
-    </View>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.figures}
+    >
+      <StatCard
+        value={latestResult ? `${formatNumber(latestResult.score)}/${formatNumber(latestResult.maxScore)}` : '–'}
+        label={latestResult?.rank ? t('chat.lastTestRank', { rank: latestResult.rank }) : t('chat.lastTest')}
+      />
+      <StatCard
+        value={attendanceRatio === null ? '–' : formatPercent(attendanceRatio)}
+        label={t('parents.attendance')}
+      />
+      <StatCard
+        value={formatNumber(missingAssignments.length)}
+        label={t('chat.missingWork')}
+        color={missingAssignments.length > 0 ? 'danger' : 'text'}
+      />
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  figures: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  // With large text, wrapped cards would cover the thread.
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  figures: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });
