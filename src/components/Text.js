@@ -1,13 +1,21 @@
-import { createContext, useContext } from 'react';
+import { Children, createContext, useContext } from 'react';
 import { Text as NativeText } from 'react-native';
-import { typography } from '../constants/theme.js';
+import { fonts, typography } from '../constants/theme.js';
 import { useTheme } from '../contexts/ThemeContext.js';
 import { usePreferences } from '../services/preferences.js';
 
 // Devanagari has marks above and below the line that the Latin line heights clip.
 const DEVANAGARI_LINE_HEIGHT_RATIO = 1.5;
+const DEVANAGARI_PATTERN = /[\u0900-\u097F]/;
+
+// The bundled typeface has no Devanagari, and its fallback does not take the weight from the family name.
+const DEVANAGARI_BOLD_FONT = { fontFamily: 'System', fontWeight: '700' };
 
 const InheritedVariantContext = createContext('body');
+
+function hasDevanagari(children) {
+  return Children.toArray(children).some((child) => typeof child === 'string' && DEVANAGARI_PATTERN.test(child));
+}
 
 /** `variant` is a key of `typography`, inherited by nested text. `color` is a key of the theme's colours. */
 export function Text({ variant, color = 'text', align, style, ...textProps }) {
@@ -19,12 +27,13 @@ export function Text({ variant, color = 'text', align, style, ...textProps }) {
     letterSpacing: 0,
     lineHeight: Math.max(font.lineHeight, font.fontSize * DEVANAGARI_LINE_HEIGHT_RATIO),
   };
+  const devanagariFont = font.fontFamily !== fonts.medium && hasDevanagari(textProps.children) && DEVANAGARI_BOLD_FONT;
 
   return (
     <InheritedVariantContext value={variant ?? inheritedVariant}>
       <NativeText
         maxFontSizeMultiplier={2}
-        style={[font, hindiMetrics, { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+        style={[font, hindiMetrics, devanagariFont, { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
         {...textProps}
       />
     </InheritedVariantContext>
