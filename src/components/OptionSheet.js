@@ -4,8 +4,10 @@ import { View } from 'react-native';
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
 import { ListRow } from './ListRow.js';
+import { QueryView } from './QueryView.js';
 import { SearchField } from './SearchField.js';
 import { Sheet } from './Sheet.js';
+import { RowsSkeleton } from './Skeleton.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
@@ -73,16 +75,26 @@ export function OptionSheet({
     );
   }
 
+  function renderPlaceholder() {
+    const message = (
+      <Text color="textSecondary">{(options.length === 0 && emptyMessage) || t('common.noMatches')}</Text>
+    );
+    if (!pagedQuery) {
+      return message;
+    }
+    return (
+      <QueryView query={pagedQuery} skeleton={<RowsSkeleton count={2} />} isInline>
+        {() => message}
+      </QueryView>
+    );
+  }
+
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={title}>
       {options.length > SEARCHABLE_OPTION_COUNT ? (
         <SearchField label={t('common.search')} value={searchText} onChangeText={setSearchText} />
       ) : null}
-      {visibleOptions.length > 0 ? (
-        <View>{visibleOptions.map(renderOption)}</View>
-      ) : (
-        <Text color="textSecondary">{(options.length === 0 && emptyMessage) || t('common.noMatches')}</Text>
-      )}
+      {visibleOptions.length > 0 ? <View>{visibleOptions.map(renderOption)}</View> : renderPlaceholder()}
       {hasMore ? <Button variant="secondary" label={t('common.showMore')} onPress={loadMore} /> : null}
       {isMultiple ? <Button label={t('common.done')} onPress={onClose} /> : null}
     </Sheet>

@@ -59,6 +59,19 @@ export function CardsSkeleton({ count = 3 }) {
   );
 }
 
+export function FormSkeleton() {
+  return (
+    <Skeleton>
+      {['30%', '45%', '25%', '35%'].map((labelWidth) => (
+        <Column key={labelWidth} gap="sm">
+          <SkeletonBlock width={labelWidth} height={16} />
+          <SkeletonBlock height={52} />
+        </Column>
+      ))}
+    </Skeleton>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
 });

@@ -27,7 +27,7 @@ export { ScrollBody } from './ScrollBody.js';
 export { SearchField } from './SearchField.js';
 export { Section } from './Section.js';
 export { Sheet } from './Sheet.js';
-export { CardsSkeleton, RowsSkeleton, Skeleton, SkeletonBlock } from './Skeleton.js';
+export { CardsSkeleton, FormSkeleton, RowsSkeleton, Skeleton, SkeletonBlock } from './Skeleton.js';
 export { StatCard, StatRow } from './StatCard.js';
 export { EmptyState, ErrorState } from './StateView.js';
 export { Text } from './Text.js';

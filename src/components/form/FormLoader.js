@@ -1,25 +1,11 @@
 import { useState } from 'react';
 import { useIsOffline } from '../../services/connectivity.js';
 import { AppError } from '../../services/errors.js';
-import { Column } from '../Layout.js';
 import { QueryView } from '../QueryView.js';
 import { Screen } from '../Screen.js';
-import { Skeleton, SkeletonBlock } from '../Skeleton.js';
+import { FormSkeleton } from '../Skeleton.js';
 
 const OFFLINE_ERROR = new AppError('offline-edit', 'An edit form requires the server copy of its document');
-
-function FormSkeleton() {
-  return (
-    <Skeleton>
-      {['30%', '45%', '25%', '35%'].map((labelWidth) => (
-        <Column key={labelWidth} gap="sm">
-          <SkeletonBlock width={labelWidth} height={16} />
-          <SkeletonBlock height={52} />
-        </Column>
-      ))}
-    </Skeleton>
-  );
-}
 
 /**
  * Renders `children(data)`, a `FormScreen`, once the server has answered `query`.

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { QueryView, Section } from '../../components/index.js';
+import { ErrorState, QueryView, Section } from '../../components/index.js';
 import { TeacherChatList } from '../chat/TeacherChatList.js';
 import { FeeStatCard } from '../fees/dashboardParts.js';
 import { NoWardState } from '../parents/NoWardState.js';
@@ -24,9 +24,13 @@ export function ParentHomeScreen() {
   const wardQuery = useSelectedWard();
   return (
     <GreetingScreen headerContent={<WardSwitcher />} onRefresh={wardQuery.retry}>
-      <QueryView query={wardQuery} isInline>
-        {(ward) => (ward ? <WardSections key={ward.id} ward={ward} /> : <NoWardState />)}
-      </QueryView>
+      {wardQuery.error ? (
+        <ErrorState error={wardQuery.error} onRetry={wardQuery.retry} />
+      ) : (
+        <QueryView query={wardQuery} isInline>
+          {(ward) => (ward ? <WardSections key={ward.id} ward={ward} /> : <NoWardState />)}
+        </QueryView>
+      )}
     </GreetingScreen>
   );
 }

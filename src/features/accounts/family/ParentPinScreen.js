@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { createNewPinFormSchema, pinSchema } from '../../../../functions/domain/family.js';
 import { FormScreen, useSchemaForm } from '../../../components/form/index.js';
-import { Notice, QueryView, Screen } from '../../../components/index.js';
+import { FormSkeleton, Notice, QueryView, Screen } from '../../../components/index.js';
 import { useUser } from '../../../contexts/UserContext.js';
 import { NewPinFields, PinField } from './PinFields.js';
 import { useFamilyActions, useFamilyProfiles } from './queries.js';
@@ -37,7 +37,7 @@ export function ParentPinScreen() {
   if (!profilesQuery.data) {
     return (
       <Screen title={t('family.pin')}>
-        <QueryView query={profilesQuery} />
+        <QueryView query={profilesQuery} skeleton={<FormSkeleton />} />
       </Screen>
     );
   }

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { QueryView, Screen } from '../../../components/index.js';
+import { FormSkeleton, QueryView, Screen } from '../../../components/index.js';
 import { useEditableTest } from './queries.js';
 
 /** Renders `children(editableTest)`, a whole screen, for the route's `testId`. See `useEditableTest`. */
@@ -12,7 +12,7 @@ export function EditableTestLoader({ title, children }) {
   }
   return (
     <Screen title={title}>
-      <QueryView query={editableTestQuery} />
+      <QueryView query={editableTestQuery} skeleton={<FormSkeleton />} />
     </Screen>
   );
 }

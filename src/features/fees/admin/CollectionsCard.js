@@ -2,7 +2,17 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatAmount } from '../../../../functions/domain/money.js';
-import { Column, Divider, HeroCard, Row, Skeleton, SkeletonBlock, Text, TextLink } from '../../../components/index.js';
+import {
+  Button,
+  Column,
+  Divider,
+  HeroCard,
+  Row,
+  Skeleton,
+  SkeletonBlock,
+  Text,
+  TextLink,
+} from '../../../components/index.js';
 import { useTheme } from '../../../contexts/ThemeContext.js';
 import { combineQueries } from '../../../hooks/queries.js';
 import { getErrorMessage } from '../../../services/errors.js';
@@ -84,10 +94,15 @@ export function CollectionsCard() {
         </Skeleton>
       ) : null}
       {query.error ? (
-        <Row gap="md" justify="space-between">
-          <Text color="onHeroSecondary">{getErrorMessage(query.error)}</Text>
-          <TextLink label={t('common.retry')} color="primary" onPress={query.retry} />
-        </Row>
+        <>
+          <Column gap="xs">
+            <Text variant="title" color="onHero">
+              {t('navigation.fees')}
+            </Text>
+            <Text color="onHeroSecondary">{getErrorMessage(query.error)}</Text>
+          </Column>
+          <Button label={t('common.tryAgain')} icon="refresh" isCompact onPress={query.retry} />
+        </>
       ) : null}
     </HeroCard>
   );
