@@ -43,8 +43,10 @@ export function FloatingTabBar({ tabs, state, navigation }) {
   const { colors, isDark } = useTheme();
   const bottom = useTabBarOffset();
   const activeRouteName = state.routes[state.index].name;
+  // The shadow is invisible in the dark theme, so a lighter colour separates the bar from the cards below it.
+  const opaqueColor = isDark ? colors.surfaceMuted : colors.surface;
   const surfaceStyle = {
-    backgroundColor: HAS_BLUR ? colors.surfaceTranslucent : colors.surface,
+    backgroundColor: HAS_BLUR ? colors.surfaceTranslucent : opaqueColor,
     borderColor: colors.border,
   };
 

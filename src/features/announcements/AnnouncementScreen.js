@@ -8,6 +8,7 @@ import {
   ListRow,
   Pill,
   QueryView,
+  Row,
   RowGroup,
   Screen,
   ScrollBody,
@@ -58,6 +59,11 @@ function AnnouncementDetails({ announcement }) {
   return (
     <ScrollBody>
       <Card>
+        {eventAt ? (
+          <Row>
+            <Pill label={formatCountdown(eventAt)} tone="accent" />
+          </Row>
+        ) : null}
         <Text variant="title" selectable>
           {title}
         </Text>
@@ -72,7 +78,6 @@ function AnnouncementDetails({ announcement }) {
             leading={<AnnouncementTile announcement={announcement} />}
             title={formatWeekdayDate(eventAt)}
             subtitle={formatTime(eventAt)}
-            trailing={<Pill label={formatCountdown(eventAt)} tone="accent" />}
           />
         ) : null}
       </Card>

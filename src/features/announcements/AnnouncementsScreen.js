@@ -51,7 +51,9 @@ function AnnouncementFeed({ title, batchesQuery }) {
         query={announcementsQuery}
         renderItem={renderAnnouncement}
         header={
-          <FilterPills options={audienceOptions} pagedQuery={batchesQuery} value={audience} onChange={setAudience} />
+          batchesQuery.data?.length > 0 || audience ? (
+            <FilterPills options={audienceOptions} pagedQuery={batchesQuery} value={audience} onChange={setAudience} />
+          ) : null
         }
         emptyState={
           <EmptyState

@@ -12,6 +12,11 @@ const RING_RADIUS = RING_CENTER - RING_WIDTH / 2;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 const CIRCLE_PROPS = { cx: RING_CENTER, cy: RING_CENTER, r: RING_RADIUS, fill: 'none', strokeWidth: RING_WIDTH };
 
+/** "90.8", with at most one decimal */
+function formatPercentile(percentile) {
+  return formatNumber(Math.round(percentile * 10) / 10);
+}
+
 function ScoreRing({ score, maxScore }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -82,7 +87,7 @@ export function ScoreSummary({ attempt, pendingRankText }) {
             </Figure>
             <Figure label={t('exams.result.percentile')}>
               <Text variant="display" color="onPrimary">
-                {formatNumber(attempt.percentile)}
+                {formatPercentile(attempt.percentile)}
               </Text>
             </Figure>
           </>
