@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { radii, spacing } from '../constants/theme.js';
 import { useTheme } from '../contexts/ThemeContext.js';
+import { useUser } from '../contexts/UserContext.js';
 import { selectIsOffline, useConnectivity } from '../services/connectivity.js';
 import { Icon } from './Icon.js';
 import { Column, Row } from './Layout.js';
@@ -10,6 +11,7 @@ import { Text } from './Text.js';
 export function OfflineBanner({ style }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isStudent = useUser()?.role === 'student';
   const isVisible = useConnectivity((state) => selectIsOffline(state) || state.failedListenerCount > 0);
 
   if (!isVisible) {
@@ -23,7 +25,7 @@ export function OfflineBanner({ style }) {
           {t('common.offline')}
         </Text>
         <Text variant="caption" color="onHeroSecondary">
-          {t('common.offlineHint')}
+          {t(isStudent ? 'common.offlineStudentHint' : 'common.offlineHint')}
         </Text>
       </Column>
     </Row>
