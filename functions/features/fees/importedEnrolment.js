@@ -86,7 +86,10 @@ async function createFirstEnrolment({ db, now }, row) {
  */
 export async function enrolImportedStudent({ db, now }, { batch, student, paidAmount }) {
   const row = { batch, student, paidAmount: paidAmount ?? 0 };
-  const enrolments = await listDocuments(db.collection('enrolments').where('studentId', '==', student.id));
+  // A profile that the import has just created has no enrolment.
+  const enrolments = student.isNew
+    ? []
+    : await listDocuments(db.collection('enrolments').where('studentId', '==', student.id));
   if (enrolments.length === 0) {
     return createFirstEnrolment({ db, now }, row);
   }
