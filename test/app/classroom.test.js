@@ -79,6 +79,16 @@ test('leaving lowers the hand and ends the visit', async () => {
   await waitForRoomDocument(session, `participants/${student.id}`, { isConnected: false });
 });
 
+test('the end of the class returns a student to the batch without a confirmation', async () => {
+  const { session, student } = await createLiveClass(db);
+  await enterClassAsStudent({ session, student });
+
+  await db.doc(`liveSessions/${session.id}`).update({ status: 'ended', endedAt: new Date() });
+
+  expect(await screen.findByRole('tab', { name: 'Schedule' })).toBeOnTheScreen();
+  expect(screen.queryByText('Leave the class?')).toBeNull();
+});
+
 test('a speaker who rejoins after the app was killed is muted', async () => {
   const fixture = await createLiveClass(db);
   const { session, student, teacher } = fixture;
