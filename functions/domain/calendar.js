@@ -25,3 +25,9 @@ export function addLocalDays(localDate, dayCount) {
 export function countDaysBetween(firstLocalDate, secondLocalDate) {
   return Math.round((Date.parse(secondLocalDate) - Date.parse(firstLocalDate)) / DAY_MS);
 }
+
+/** Returns the first date of the month that is `monthOffset` months after the month of `localDate`. */
+export function getMonthStart(localDate, monthOffset = 0) {
+  const [year, month] = localDate.split('-').map(Number);
+  return new Date(Date.UTC(year, month - 1 + monthOffset)).toISOString().slice(0, 10);
+}

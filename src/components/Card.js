@@ -4,7 +4,7 @@ import { radii, spacing } from '../constants/theme.js';
 import { useTheme } from '../contexts/ThemeContext.js';
 import { Touchable } from './Touchable.js';
 
-export function Card({ onPress, label, gap = 'md', style, children }) {
+export function Card({ onPress, gap = 'md', style, children }) {
   const { colors } = useTheme();
   const cardStyle = [
     styles.card,
@@ -16,7 +16,7 @@ export function Card({ onPress, label, gap = 'md', style, children }) {
     return <View style={cardStyle}>{children}</View>;
   }
   return (
-    <Touchable onPress={onPress} label={label} style={cardStyle}>
+    <Touchable onPress={onPress} style={cardStyle}>
       {children}
     </Touchable>
   );

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { createStore, useStore } from 'zustand';
 import { useUser } from '../contexts/UserContext.js';
 import { useIsOffline } from '../services/connectivity.js';
-import { isNetworkError } from '../services/errors.js';
+import { warnUnlessNetworkError } from '../services/errors.js';
 import { useSession } from '../services/session.js';
 
 // The key is the session's document cache, which is replaced when another user signs in.
@@ -64,7 +64,7 @@ export function useEntryUploads(entryStore, uploadEntry, delayMs) {
   useEffect(() => {
     function uploadEntries() {
       for (const [id, value] of Object.entries(entries)) {
-        uploadEntry(id, value).catch((error) => isNetworkError(error) || console.warn(error));
+        uploadEntry(id, value).catch(warnUnlessNetworkError);
       }
     }
     const timer = entries && !isOffline ? setTimeout(uploadEntries, delayMs) : undefined;

@@ -29,6 +29,13 @@ export function isNetworkError(error) {
   return ['offline', 'timeout', 'unreachable'].includes(getErrorReason(error));
 }
 
+/** The error handler of background work that runs again on reconnect. */
+export function warnUnlessNetworkError(error) {
+  if (!isNetworkError(error)) {
+    console.warn(error);
+  }
+}
+
 /** Translates `errors.<reason>`, with the error's details as interpolation values. */
 export function getErrorMessage(error) {
   return i18n.t([`errors.${getErrorReason(error)}`, 'errors.unknown'], { ...error?.details });

@@ -73,7 +73,7 @@ export function getSessionStorage(userId) {
   return createStorage('session', userId);
 }
 
-/** Answers and queued attempts. Preserved at sign-out. */
+/** Work that awaits upload, such as answers and queued attempts. Preserved at sign-out. */
 export function getDurableStorage(userId) {
   return createStorage('durable', userId);
 }

@@ -10,3 +10,8 @@ export function formatNumber(value) {
 export function formatPercent(ratio) {
   return `${formatNumber(Math.round(ratio * 100))}%`;
 }
+
+/** "35 / 40" */
+export function formatScore({ score, maxScore }) {
+  return `${formatNumber(score)} / ${formatNumber(maxScore)}`;
+}

@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { summarizeAttendance } from '../../functions/domain/attendance.js';
+import { getMonthStart } from '../../functions/domain/calendar.js';
 import { MINUTE_MS } from '../../functions/domain/durations.js';
 import { canEnterSession, getChatIntervalSec, hasSessionExpired } from '../../functions/domain/liveClasses.js';
-import { getMonthStart, listMonthWeeks, listWeekDates } from '../../src/features/liveClasses/calendarGrid.js';
+import { listMonthWeeks, listWeekDates } from '../../src/features/liveClasses/calendarGrid.js';
 
 /** Returns the instant `minute` minutes after the scheduled start. */
 function getClassInstant(minute) {

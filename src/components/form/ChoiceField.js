@@ -25,11 +25,11 @@ export function ChoiceField({ name, label, hint, options, isMultiple = false }) 
   );
 }
 
-export function SwitchField({ name, label, hint }) {
+export function SwitchField({ name, label }) {
   const { field } = useController({ name });
   return (
     <RowGroup>
-      <SwitchRow title={label} subtitle={hint} value={field.value} onChange={field.onChange} />
+      <SwitchRow title={label} value={field.value} onChange={field.onChange} />
     </RowGroup>
   );
 }

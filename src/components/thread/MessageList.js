@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radii, spacing } from '../../constants/theme.js';
 import { formatDay, getInstituteDate } from '../../utils/formatDate.js';
 import { Column } from '../Layout.js';
@@ -31,7 +31,7 @@ function buildCells(newestFirstMessages) {
   return messages.map((message, index) => ({ message, isFirstOfDay: dates[index] !== dates[index - 1] }));
 }
 
-function LoadedMessages({ query: { data: messages, hasMore, loadMore }, renderMessage, header, footer }) {
+function LoadedMessages({ query: { data: messages, hasMore, loadMore }, renderMessage, footer }) {
   const listRef = useRef(null);
   const contentPadding = useContentPadding();
   const cells = useMemo(() => buildCells(messages), [messages]);
@@ -68,7 +68,6 @@ function LoadedMessages({ query: { data: messages, hasMore, loadMore }, renderMe
       data={cells}
       keyExtractor={({ message }) => message.id}
       renderItem={renderCell}
-      ListHeaderComponent={header ? <View style={styles.spaced}>{header}</View> : null}
       ListFooterComponent={footer}
       onLoad={() => listRef.current?.scrollToEnd({ animated: false })}
       onStartReached={loadMore}
@@ -83,15 +82,14 @@ function LoadedMessages({ query: { data: messages, hasMore, loadMore }, renderMe
  * A conversation with day separators, oldest at the top. `query` is paged and newest first.
  * Each message needs an `id` and a `createdAt`.
  */
-export function MessageList({ query, renderMessage, header, footer, emptyState }) {
+export function MessageList({ query, renderMessage, footer, emptyState }) {
   return (
     <QueryView query={query} skeleton={<MessagesSkeleton />}>
       {(messages) =>
         messages.length > 0 ? (
-          <LoadedMessages query={query} renderMessage={renderMessage} header={header} footer={footer} />
+          <LoadedMessages query={query} renderMessage={renderMessage} footer={footer} />
         ) : (
           <ScrollBody>
-            {header}
             {emptyState}
             {footer}
           </ScrollBody>

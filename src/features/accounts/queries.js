@@ -5,7 +5,7 @@ import { normalizeSearchTerm } from '../../../functions/domain/accounts.js';
 import { MAX_PROFILES_PER_PHONE } from '../../../functions/domain/family.js';
 import { useBackend, useServices } from '../../contexts/ServicesContext.js';
 import { useUser } from '../../contexts/UserContext.js';
-import { useCollection, usePagedCollection } from '../../hooks/queries.js';
+import { useCollection, useDocument, usePagedCollection } from '../../hooks/queries.js';
 import { commitWrite } from '../../services/backend.js';
 import { assertNetwork, useIsOffline } from '../../services/connectivity.js';
 import { getErrorReason } from '../../services/errors.js';
@@ -78,6 +78,10 @@ export function useLanguageSync() {
       updateProfile({ language }).catch(console.warn);
     }
   }, [updateProfile, language, isOffline]);
+}
+
+export function usePerson(userId) {
+  return useDocument(`users/${userId}`);
 }
 
 export function usePeople({ role, searchText }) {

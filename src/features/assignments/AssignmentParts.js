@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Column, Divider, Icon, IconTile, Pill, Row, Text } from '../../components/index.js';
 import { i18n } from '../../services/i18n.js';
 import { formatDateTime } from '../../utils/formatDate.js';
-import { formatNumber } from '../../utils/formatNumber.js';
+import { formatScore } from '../../utils/formatNumber.js';
 import { QuestionSheetRow } from './QuestionSheetRow.js';
 
 export const ASSIGNMENT_ICON = 'file-document-edit-outline';
@@ -23,7 +23,7 @@ export function formatSubjectAndMarks({ subject, maxMarks }) {
 
 /** "17.5 / 20" */
 export function formatGrade({ marks, maxMarks }) {
-  return `${formatNumber(marks)} / ${formatNumber(maxMarks)}`;
+  return formatScore({ score: marks, maxScore: maxMarks });
 }
 
 export function AssignmentStatusPill({ status }) {

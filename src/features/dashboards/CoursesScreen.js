@@ -6,11 +6,11 @@ import { useUser } from '../../contexts/UserContext.js';
 import { combineQueries, mapQuery } from '../../hooks/queries.js';
 import { BatchCard } from '../courses/BatchCard.js';
 import { BatchFee } from '../courses/BatchFee.js';
+import { ENROLMENT_TONES } from '../courses/enrolmentTones.js';
 import { useEnrolments, useOpenBatches } from '../courses/queries.js';
 import { EnrolButton } from '../fees/dashboardParts.js';
 
 const SHORTCUT_ICONS = { schedule: 'calendar-clock-outline', material: 'book-open-outline', tests: 'timer-outline' };
-const STATUS_TONES = { active: 'success', pending_payment: 'warning', suspended: 'danger' };
 
 /** The student's own batches, then the open batches that they have not joined. */
 function useCourseRows() {
@@ -44,7 +44,9 @@ function BatchShortcuts({ batch }) {
 
 function CourseCard({ batch, status }) {
   const { t } = useTranslation();
-  const badge = status ? <Pill label={t(`dashboards.enrolmentStatus.${status}`)} tone={STATUS_TONES[status]} /> : null;
+  const badge = status ? (
+    <Pill label={t(`dashboards.enrolmentStatus.${status}`)} tone={ENROLMENT_TONES[status]} />
+  ) : null;
 
   if (status === 'suspended') {
     return <BatchCard batch={batch} badge={badge} />;

@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { formatPhoneNumber } from '../../../functions/domain/phone.js';
 import { QueryView, Screen, ScrollBody } from '../../components/index.js';
-import { useDocument } from '../../hooks/queries.js';
 import { PersonAccountSection } from '../accounts/dashboardParts.js';
+import { usePerson } from '../accounts/queries.js';
 import { StudentFeesSection } from '../fees/dashboardParts.js';
 import { PersonLinksSection } from '../parents/admin/PersonLinksSection.js';
 import { StudentProgress } from '../parents/progress/StudentProgress.js';
@@ -11,7 +11,7 @@ import { StudentProgress } from '../parents/progress/StudentProgress.js';
 export function PersonScreen() {
   const { t } = useTranslation();
   const { userId } = useLocalSearchParams();
-  const personQuery = useDocument(`users/${userId}`);
+  const personQuery = usePerson(userId);
   const person = personQuery.data;
   const isStudent = person?.role === 'student';
 

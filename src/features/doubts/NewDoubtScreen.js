@@ -6,12 +6,13 @@ import {
   MAX_DOUBT_IMAGE_COUNT,
   MAX_DOUBT_TEXT_LENGTH,
 } from '../../../functions/domain/doubts.js';
-import { ChoiceField, FormScreen, TextField, useFormDraft, useSchemaForm } from '../../components/form/index.js';
+import { FormScreen, TextField, useFormDraft, useSchemaForm } from '../../components/form/index.js';
 import { EmptyState, QueryView, Screen, ScrollBody } from '../../components/index.js';
 import { useNewId } from '../../hooks/useNewId.js';
 import { useInstitute } from '../../services/institute.js';
 import { BatchField } from '../courses/BatchField.js';
 import { useMyBatches } from '../courses/queries.js';
+import { SubjectField } from '../courses/SubjectField.js';
 import { AttachmentPicker, useAttachments } from '../media/index.js';
 import { useDoubtActions } from './queries.js';
 
@@ -57,11 +58,7 @@ function NewDoubtForm({ batches }) {
       isDraftSaved
     >
       {onlyBatch ? null : <BatchField />}
-      <ChoiceField
-        name="subject"
-        label={t('common.subject')}
-        options={subjects.map((value) => ({ value, label: value }))}
-      />
+      <SubjectField />
       <TextField
         name="text"
         label={t('doubts.question')}

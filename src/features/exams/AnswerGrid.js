@@ -104,7 +104,7 @@ export function AnswerGridRow({ question, questionNumber, answer, onChangeAnswer
 }
 
 /** A virtualized answer sheet with section titles. `renderRow(question, questionIndex)` returns an `AnswerGridRow`. */
-export function AnswerGrid({ questions, renderRow, header, footer }) {
+export function AnswerGrid({ questions, renderRow, header }) {
   const contentPadding = useContentPadding();
 
   function renderItem({ item: question, index }) {
@@ -127,7 +127,6 @@ export function AnswerGrid({ questions, renderRow, header, footer }) {
       keyExtractor={({ id }) => id}
       renderItem={renderItem}
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentPadding}
     />

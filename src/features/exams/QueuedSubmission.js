@@ -21,7 +21,7 @@ import { useLocalAttempts } from './localAttempts.js';
 import { formatInlineDateTime } from './testFormats.js';
 import { usePaper } from './usePaper.js';
 
-function KeptAnswers({ testId, answers }) {
+function StoredAnswers({ testId, answers }) {
   const { t } = useTranslation();
 
   function renderAnswer(question, questionIndex) {
@@ -51,7 +51,7 @@ function KeptAnswers({ testId, answers }) {
 function RejectedSubmission({ submission: { input, rejectionReason }, manager }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const discard = useAction(async () => {
+  const discardAction = useAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: t('exams.queue.discardTitle'),
       message: t('exams.queue.discardMessage'),
@@ -67,14 +67,14 @@ function RejectedSubmission({ submission: { input, rejectionReason }, manager })
     <ScrollBody>
       <Notice tone="danger" title={t('exams.queue.rejectedTitle')} message={t(`errors.${rejectionReason}`)} />
       <Text color="textSecondary">{t('exams.queue.rejectedMessage')}</Text>
-      <KeptAnswers testId={input.testId} answers={input.answers} />
+      <StoredAnswers testId={input.testId} answers={input.answers} />
       <Button
         label={t('common.tryAgain')}
         icon="refresh"
         disabledReason={isOffline && t('errors.offline')}
         onPress={() => manager.retrySubmission(input.testId)}
       />
-      <Button label={t('exams.queue.discard')} variant="plain" onPress={discard.run} />
+      <Button label={t('exams.queue.discard')} variant="plain" onPress={discardAction.run} />
     </ScrollBody>
   );
 }

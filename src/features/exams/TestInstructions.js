@@ -72,7 +72,7 @@ function StartButton({ test, status }) {
   const { name } = useUser();
   const manager = useLocalAttempts((state) => state.manager);
   const isOffline = useIsOffline();
-  const start = useAction(() => manager.startAttempt(test.id));
+  const startAction = useAction(() => manager.startAttempt(test.id));
   const isResuming = status === 'inProgress';
 
   async function handlePress() {
@@ -82,7 +82,7 @@ function StartButton({ test, status }) {
       confirmLabel: t('exams.start.confirm'),
     };
     if (isResuming || (await requestConfirmation(confirmation))) {
-      await start.run();
+      await startAction.run();
     }
   }
 
@@ -91,7 +91,7 @@ function StartButton({ test, status }) {
     <Button
       label={t(isResuming ? 'exams.start.resume' : 'exams.start.action')}
       onPress={handlePress}
-      isLoading={start.isPending}
+      isLoading={startAction.isPending}
       disabledReason={status === 'upcoming' ? t('errors.test-not-open') : offlineReason}
     />
   );

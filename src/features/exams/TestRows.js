@@ -4,9 +4,9 @@ import { getTestPhase } from '../../../functions/domain/attempts.js';
 import { Column, ListRow, Pill, Text } from '../../components/index.js';
 import { i18n } from '../../services/i18n.js';
 import { formatDay } from '../../utils/formatDate.js';
-import { formatPercent } from '../../utils/formatNumber.js';
+import { formatPercent, formatScore } from '../../utils/formatNumber.js';
 import { useTestResult } from './queries.js';
-import { formatInlineDateTime, formatScore, formatTestSize } from './testFormats.js';
+import { formatInlineDateTime, formatTestSize } from './testFormats.js';
 import { getStudentTestStatus, useOwnAttempt } from './testStatus.js';
 
 const STATUS_PILLS = {

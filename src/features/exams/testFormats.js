@@ -1,15 +1,9 @@
 import { i18n } from '../../services/i18n.js';
 import { countDaysUntil, formatDateTime } from '../../utils/formatDate.js';
-import { formatNumber } from '../../utils/formatNumber.js';
 
 /** "25 questions · 60 min" */
 export function formatTestSize({ questionCount, durationMin }) {
   return `${i18n.t('exams.questionCount', { count: questionCount })} · ${i18n.t('dates.minutes', { count: durationMin })}`;
-}
-
-/** "35 / 40" */
-export function formatScore({ score, maxScore }) {
-  return `${formatNumber(score)} / ${formatNumber(maxScore)}`;
 }
 
 /** "tomorrow, 9:00 pm" or "Friday, 9:00 pm", for the middle of a sentence */

@@ -12,7 +12,7 @@ export function SubjectsField({ name }) {
 
   function addSubject() {
     const subject = newSubject.trim();
-    if (subject && !field.value.some((listed) => listed.toLowerCase() === subject.toLowerCase())) {
+    if (subject && !field.value.some((listedSubject) => listedSubject.toLowerCase() === subject.toLowerCase())) {
       field.onChange([...field.value, subject]);
     }
     setNewSubject('');
@@ -28,7 +28,7 @@ export function SubjectsField({ name }) {
             label={subject}
             accessibilityLabel={t('institute.removeSubject', { subject })}
             trailingIcon="close"
-            onPress={() => field.onChange(field.value.filter((listed) => listed !== subject))}
+            onPress={() => field.onChange(field.value.filter((listedSubject) => listedSubject !== subject))}
           />
         ))}
       </Row>

@@ -12,8 +12,8 @@ import {
   useSchemaForm,
 } from '../../components/form/index.js';
 import { useNewId } from '../../hooks/useNewId.js';
-import { useInstitute } from '../../services/institute.js';
 import { BatchField } from '../courses/BatchField.js';
+import { SubjectField } from '../courses/SubjectField.js';
 import { AttachmentPicker, useAttachments } from '../media/index.js';
 import { ChapterField } from './ChapterField.js';
 import { useMaterial, useMaterialActions } from './queries.js';
@@ -41,9 +41,7 @@ function FileField({ attachments }) {
 function MaterialForm({ form, attachments, materialId, isNew, onSaved, ...screenProps }) {
   const { t } = useTranslation();
   const { saveMaterial } = useMaterialActions();
-  const [format, subject] = useWatch({ control: form.control, name: ['format', 'subject'] });
-  const instituteSubjects = useInstitute((institute) => institute.subjects);
-  const subjects = [...new Set([...instituteSubjects, subject])].filter(Boolean);
+  const format = useWatch({ control: form.control, name: 'format' });
 
   async function submitMaterial(values) {
     const [path] = values.format === 'file' ? await attachments.uploadAll(values.batchId) : [];
@@ -69,11 +67,7 @@ function MaterialForm({ form, attachments, materialId, isNew, onSaved, ...screen
       )}
       <TextField name="title" label={t('materials.titleField')} placeholder={t('materials.titleExample')} />
       <BatchField isDisabled={!isNew} />
-      <ChoiceField
-        name="subject"
-        label={t('common.subject')}
-        options={subjects.map((name) => ({ value: name, label: name }))}
-      />
+      <SubjectField />
       <ChapterField />
     </FormScreen>
   );

@@ -1,9 +1,9 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useUser } from '../../contexts/UserContext.js';
+import { useLoadedData } from '../../hooks/useLoadedData.js';
 import { buildQueryResult } from '../../hooks/useSubscriptions.js';
-import { subscribeToReconnect } from '../../services/connectivity.js';
 import { useSession } from '../../services/session.js';
 import { createFileLibrary } from './fileLibrary.js';
 
@@ -19,31 +19,6 @@ export function useFileLibrary() {
     librariesBySession.set(sessionKey, createFileLibrary({ userId, fileSystem, mediaStore }));
   }
   return librariesBySession.get(sessionKey);
-}
-
-/** Returns the query of `loadData()`, a memoized function. A failed load is retried on reconnect. */
-function useLoadedData(loadData) {
-  const [result, setResult] = useState({});
-  const [retryCount, setRetryCount] = useState(0);
-  const retry = useCallback(() => {
-    setResult({});
-    setRetryCount((count) => count + 1);
-  }, []);
-
-  useEffect(() => {
-    let isActive = true;
-    loadData().then(
-      (data) => isActive && setResult({ loadData, data }),
-      (error) => isActive && setResult({ loadData, error }),
-    );
-    return () => {
-      isActive = false;
-    };
-  }, [loadData, retryCount]);
-
-  const { data, error } = result.loadData === loadData ? result : {};
-  useEffect(() => (error ? subscribeToReconnect(retry) : undefined), [error, retry]);
-  return buildQueryResult({ data, error, retry });
 }
 
 /** Returns `{ saveFile, removeFile, getSavedFile, listedFiles, isLoaded }`. See `createFileLibrary`. */

@@ -5,7 +5,7 @@ import { useServices } from '../../contexts/ServicesContext.js';
 import { useUser } from '../../contexts/UserContext.js';
 import { requestConfirmation } from '../../services/confirmation.js';
 import { useIsOffline } from '../../services/connectivity.js';
-import { isNetworkError } from '../../services/errors.js';
+import { warnUnlessNetworkError } from '../../services/errors.js';
 import { i18n } from '../../services/i18n.js';
 import { addSignOutListener } from '../../services/session.js';
 import { getSessionStorage } from '../../services/storage.js';
@@ -16,12 +16,6 @@ import { usePushPermission } from './pushPermission.js';
 import { useNotificationActions } from './queries.js';
 
 const UNREGISTER_TIMEOUT_MS = 5 * SECOND_MS;
-
-function warnUnlessNetworkError(error) {
-  if (!isNetworkError(error)) {
-    console.warn(error);
-  }
-}
 
 /** Explains the system's permission dialog before it opens, once per sign-in. */
 function usePermissionPrompt() {

@@ -6,7 +6,7 @@ import { radii, spacing } from '../../constants/theme.js';
 import { useBottomInset } from '../../contexts/BottomInsetContext.js';
 import { ThemeProvider, useTheme } from '../../contexts/ThemeContext.js';
 import { useUser } from '../../contexts/UserContext.js';
-import { formatNumber } from '../../utils/formatNumber.js';
+import { formatNumber, formatScore } from '../../utils/formatNumber.js';
 
 export const PODIUM_SIZE = 3;
 
@@ -43,7 +43,7 @@ function PodiumStep({ entry, maxScore }) {
         {useEntryName(entry)}
       </Text>
       <Text variant="caption" color="textSecondary" align="center">
-        {formatNumber(score)} / {formatNumber(maxScore)}
+        {formatScore({ score, maxScore })}
       </Text>
       <Step style={[styles.step, { minHeight: STEP_HEIGHTS_BY_RANK[rank], backgroundColor: colors.surfaceMuted }]}>
         <Text variant="title" color={rank === 1 ? 'onPrimary' : 'text'} align="center">

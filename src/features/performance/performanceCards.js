@@ -20,7 +20,7 @@ import {
 import { radii } from '../../constants/theme.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { formatShortDate } from '../../utils/formatDate.js';
-import { formatNumber, formatPercent } from '../../utils/formatNumber.js';
+import { formatNumber, formatPercent, formatScore } from '../../utils/formatNumber.js';
 import { useNotebook, useQuestionPrefetch } from './notebook/queries.js';
 
 const RANK_HISTORY_LENGTH = 6;
@@ -159,7 +159,7 @@ export function RecentResults({ batchId, results }) {
         key={testId}
         title={title}
         subtitle={`${formatShortDate(endAt)} · ${rankText}`}
-        trailing={<Pill label={`${formatNumber(score)} / ${formatNumber(maxScore)}`} />}
+        trailing={<Pill label={formatScore({ score, maxScore })} />}
         onPress={() => router.push(`/results/${testId}`)}
       />
     );

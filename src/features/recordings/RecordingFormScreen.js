@@ -1,31 +1,19 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { recordingDetailsSchema, recordingFormSchema } from '../../../functions/domain/recordings.js';
-import {
-  ChoiceField,
-  FormLoader,
-  FormScreen,
-  TextField,
-  useFormDraft,
-  useSchemaForm,
-} from '../../components/form/index.js';
+import { FormLoader, FormScreen, TextField, useFormDraft, useSchemaForm } from '../../components/form/index.js';
 import { useNewId } from '../../hooks/useNewId.js';
-import { useInstitute } from '../../services/institute.js';
 import { BatchField } from '../courses/BatchField.js';
+import { SubjectField } from '../courses/SubjectField.js';
 import { AttachmentPicker, useAttachments } from '../media/index.js';
 import { useRecording, useRecordingActions } from './queries.js';
 
 function DetailFields() {
   const { t } = useTranslation();
-  const subjects = useInstitute((institute) => institute.subjects);
   return (
     <>
       <TextField name="title" label={t('recordings.form.title')} placeholder={t('recordings.form.titleExample')} />
-      <ChoiceField
-        name="subject"
-        label={t('common.subject')}
-        options={subjects.map((value) => ({ value, label: value }))}
-      />
+      <SubjectField />
     </>
   );
 }

@@ -1,9 +1,6 @@
-import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { columnMappingSchema, REQUIRED_ROSTER_FIELDS, ROSTER_FIELDS } from '../../../functions/domain/roster.js';
-import { SelectField, useSchemaForm } from '../../components/form/index.js';
-import { Button, Notice, Sheet } from '../../components/index.js';
-import { useAction } from '../../hooks/useAction.js';
+import { FormSheet, SelectField, useSchemaForm } from '../../components/form/index.js';
 import { useRosterActions } from './queries.js';
 
 export function ColumnMappingSheet({ preview, onChangePreview, onClose }) {
@@ -19,28 +16,24 @@ export function ColumnMappingSheet({ preview, onChangePreview, onClose }) {
 
   async function applyMapping(columnMapping) {
     onChangePreview(await previewRoster({ ...preview, columnMapping }));
-    onClose();
   }
 
-  const applyAction = useAction(applyMapping, { hasInlineError: true });
   return (
-    <Sheet title={t('roster.matchColumns')} onClose={onClose}>
-      <FormProvider {...form}>
-        {ROSTER_FIELDS.map((field) => (
-          <SelectField
-            key={field}
-            name={field}
-            label={t(`roster.fields.${field}`)}
-            options={REQUIRED_ROSTER_FIELDS.includes(field) ? columnOptions : optionalColumnOptions}
-          />
-        ))}
-      </FormProvider>
-      {applyAction.errorMessage ? <Notice tone="danger" message={applyAction.errorMessage} /> : null}
-      <Button
-        label={t('roster.applyColumns')}
-        onPress={form.handleSubmit((values) => applyAction.run(values))}
-        isLoading={applyAction.isPending}
-      />
-    </Sheet>
+    <FormSheet
+      title={t('roster.matchColumns')}
+      form={form}
+      submitLabel={t('roster.applyColumns')}
+      onSubmit={applyMapping}
+      onClose={onClose}
+    >
+      {ROSTER_FIELDS.map((field) => (
+        <SelectField
+          key={field}
+          name={field}
+          label={t(`roster.fields.${field}`)}
+          options={REQUIRED_ROSTER_FIELDS.includes(field) ? columnOptions : optionalColumnOptions}
+        />
+      ))}
+    </FormSheet>
   );
 }

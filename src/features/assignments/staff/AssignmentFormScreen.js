@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { assignmentSchema, MAX_ASSIGNMENT_FILE_COUNT } from '../../../../functions/domain/assignments.js';
 import { addLocalDays, getInstant } from '../../../../functions/domain/calendar.js';
 import {
-  ChoiceField,
   DateTimeField,
   FormLoader,
   FormScreen,
@@ -15,9 +14,10 @@ import {
 } from '../../../components/form/index.js';
 import { useNewId } from '../../../hooks/useNewId.js';
 import { useNow } from '../../../hooks/useNow.js';
-import { getTimeZone, useInstitute } from '../../../services/institute.js';
+import { getTimeZone } from '../../../services/institute.js';
 import { getInstituteDate } from '../../../utils/formatDate.js';
 import { BatchField } from '../../courses/BatchField.js';
+import { SubjectField } from '../../courses/SubjectField.js';
 import { AttachmentPicker, useAttachments } from '../../media/index.js';
 import { useAssignment, useAssignmentActions } from '../queries.js';
 
@@ -27,7 +27,6 @@ const DEFAULT_DUE_TIME = '21:00';
 
 function AssignmentFields({ attachments, isEditing = false }) {
   const { t } = useTranslation();
-  const subjects = useInstitute((institute) => institute.subjects);
   const isPastDue = useWatch({ name: 'dueAt' }) < useNow();
 
   return (
@@ -39,11 +38,7 @@ function AssignmentFields({ attachments, isEditing = false }) {
         placeholder={t('assignments.titleExample')}
         nextName="instructions"
       />
-      <ChoiceField
-        name="subject"
-        label={t('common.subject')}
-        options={subjects.map((value) => ({ value, label: value }))}
-      />
+      <SubjectField />
       <TextField
         name="instructions"
         label={t('assignments.instructions')}

@@ -10,7 +10,7 @@ import { playResultHaptic } from '../../../utils/haptics.js';
 import { AttachmentList, AttachmentPicker, useAttachments } from '../../media/index.js';
 import { AssignmentDetails, WorkPills } from '../AssignmentParts.js';
 import { useAssignmentActions } from '../queries.js';
-import { ReviewCard } from './ReviewCard.js';
+import { FeedbackCard } from './FeedbackCard.js';
 
 /** `children` render above the picker. A resubmission starts from the submitted files, and `onClose` ends it. */
 function SubmissionEditor({ assignment, submission, headerProps, onClose, children }) {
@@ -78,7 +78,7 @@ export function StudentAssignment({ assignment, submission, headerProps }) {
   const status = getAssignmentStatus(assignment, submission, useNow());
   const canResubmit = status !== 'graded';
   const editorProps = { assignment, submission, headerProps };
-  const review = submission?.gradedAt ? <ReviewCard submission={submission} /> : null;
+  const review = submission?.gradedAt ? <FeedbackCard submission={submission} /> : null;
   const details = (
     <AssignmentDetails assignment={assignment} pills={<WorkPills status={status} submission={submission} />} />
   );

@@ -7,7 +7,7 @@ import { Button, EmptyState, ProgressBar, Row, Screen, ScrollBody, TextLink } fr
 import { navigateBack } from '../../../utils/navigation.js';
 import { FileViewer } from '../../media/index.js';
 import { QuestionView } from '../QuestionView.js';
-import { Solution } from '../result/ReviewCard.js';
+import { Solution } from '../Solution.js';
 import { EditableTestLoader } from './EditableTestLoader.js';
 import { FormulaStatus, QuestionTitle } from './QuestionCard.js';
 import { useFormulas } from './useFormulas.js';

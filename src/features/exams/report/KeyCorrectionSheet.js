@@ -49,7 +49,7 @@ export function KeyCorrectionSheet({ testId, question, onClose }) {
     .map((bound) => bound.replace(/\.$/, '').replace(/^\./, '0.'))
     .join('..');
 
-  const save = useAction(
+  const saveAction = useAction(
     async () => {
       await correctAnswerKey({ questionId: question.id, correct, isBonus });
       onClose();
@@ -87,12 +87,12 @@ export function KeyCorrectionSheet({ testId, question, onClose }) {
         value={isBonus}
         onChange={setIsBonus}
       />
-      {save.errorMessage ? <Notice tone="danger" message={save.errorMessage} /> : null}
+      {saveAction.errorMessage ? <Notice tone="danger" message={saveAction.errorMessage} /> : null}
       <Button
         label={t('exams.key.save')}
-        isLoading={save.isPending}
-        disabledReason={!save.isPending && getDisabledReason()}
-        onPress={save.run}
+        isLoading={saveAction.isPending}
+        disabledReason={!saveAction.isPending && getDisabledReason()}
+        onPress={saveAction.run}
       />
     </Sheet>
   );

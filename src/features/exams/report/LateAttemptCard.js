@@ -4,9 +4,9 @@ import { Avatar, Button, Card, Column, Notice, Pill, Row, Text, TextLink } from 
 import { useAction } from '../../../hooks/useAction.js';
 import { useIsOffline } from '../../../services/connectivity.js';
 import { formatDuration } from '../../../utils/formatDate.js';
+import { formatScore } from '../../../utils/formatNumber.js';
 import { formatAnswer } from '../answerInput.js';
 import { useReportActions } from '../queries.js';
-import { formatScore } from '../testFormats.js';
 
 const COLLAPSED_CHANGE_COUNT = 8;
 
@@ -15,7 +15,9 @@ export function LateAttemptCard({ test, attempt, canInclude }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { includeLateAttempt } = useReportActions(test.id);
-  const include = useAction(() => includeLateAttempt(attempt.studentId), { successMessage: t('exams.late.included') });
+  const includeAction = useAction(() => includeLateAttempt(attempt.studentId), {
+    successMessage: t('exams.late.included'),
+  });
   const [visibleCount, setVisibleCount] = useState(COLLAPSED_CHANGE_COUNT);
   const { changedAnswers } = attempt;
 
@@ -59,9 +61,9 @@ export function LateAttemptCard({ test, attempt, canInclude }) {
         <Button
           label={t('exams.late.include')}
           isCompact
-          isLoading={include.isPending}
+          isLoading={includeAction.isPending}
           disabledReason={isOffline && t('errors.offline')}
-          onPress={include.run}
+          onPress={includeAction.run}
         />
       ) : null}
     </Card>

@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, EmptyState, FilterPills, ListRow, Pill, QueryList, Text } from '../../../components/index.js';
 import { formatDuration } from '../../../utils/formatDate.js';
+import { formatScore } from '../../../utils/formatNumber.js';
 import { useBatchStudents } from '../../courses/queries.js';
 import { useAttempt, useTestAttempts } from '../queries.js';
-import { formatInlineDateTime, formatScore } from '../testFormats.js';
+import { formatInlineDateTime } from '../testFormats.js';
 
 function StudentRow({ name, ...rowProps }) {
   return <ListRow leading={<Avatar name={name} />} title={name} {...rowProps} />;

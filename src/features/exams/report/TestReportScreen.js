@@ -16,7 +16,7 @@ function ReportActions({ test, canEdit }) {
   const { t } = useTranslation();
   const { documents } = useServices();
   const { exportTestReport } = useReportActions(test.id);
-  const exportCsv = useAction(async () => {
+  const exportAction = useAction(async () => {
     const { csv } = await exportTestReport();
     await documents.shareText({ fileName: `${test.title}.csv`, text: csv, contentType: 'text/csv' });
   });
@@ -33,8 +33,8 @@ function ReportActions({ test, canEdit }) {
       <HeaderButton
         icon="tray-arrow-down"
         label={t('exams.report.export')}
-        isLoading={exportCsv.isPending}
-        onPress={exportCsv.run}
+        isLoading={exportAction.isPending}
+        onPress={exportAction.run}
       />
     </>
   );

@@ -11,7 +11,7 @@ import { navigateBack } from '../../../utils/navigation.js';
 import { AttachmentList } from '../../media/index.js';
 import { useAttempt, useSolvedPaper, useTest } from '../queries.js';
 import { formatInlineDateTime } from '../testFormats.js';
-import { ReviewCard } from './ReviewCard.js';
+import { AnswerReviewCard } from './AnswerReviewCard.js';
 
 const OUTCOME_FILTERS = ['wrong', 'skipped', 'partial', 'correct'];
 
@@ -46,7 +46,7 @@ function ReviewList({ attempt }) {
       variant="cards"
       header={header}
       getSectionTitle={({ section }) => section}
-      renderItem={(question) => <ReviewCard question={question} attempt={attempt} paper={paper} />}
+      renderItem={(question) => <AnswerReviewCard question={question} attempt={attempt} paper={paper} />}
     />
   );
 }

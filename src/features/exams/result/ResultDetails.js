@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { groupByKey } from '../../../../functions/domain/arrays.js';
 import { scoreQuestion } from '../../../../functions/domain/scoring.js';
 import { Card, CardsSkeleton, ListRow, RowGroup, Text, TextLink } from '../../../components/index.js';
+import { formatScore } from '../../../utils/formatNumber.js';
 import { getFirstName } from '../../../utils/names.js';
 import { useBatchAverage, useSolvedPaper } from '../queries.js';
-import { formatScore } from '../testFormats.js';
 import { LabelledBar } from './LabelledBar.js';
 
 const WEAK_SECTION_RATIO = 0.5;

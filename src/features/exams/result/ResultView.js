@@ -29,10 +29,10 @@ import { ScoreSummary } from './ScoreSummary.js';
 function ShareButton({ attempt: { testTitle, score, maxScore, rank, participantCount } }) {
   const { t } = useTranslation();
   const values = { testTitle, score: formatNumber(score), maxScore, rank, participantCount };
-  const share = useAction(() =>
+  const shareAction = useAction(() =>
     Share.share({ message: t(rank ? 'exams.result.shareRank' : 'exams.result.shareScore', values) }),
   );
-  return <HeaderButton icon="share-variant-outline" label={t('common.share')} onPress={share.run} />;
+  return <HeaderButton icon="share-variant-outline" label={t('common.share')} onPress={shareAction.run} />;
 }
 
 function OutcomeCounts({ attempt }) {

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { claimConfirmationSchema, claimRejectionSchema } from '../../../../functions/domain/feeSchemas.js';
-import { TextField, useSchemaForm } from '../../../components/form/index.js';
+import { FormSheet, TextField, useSchemaForm } from '../../../components/form/index.js';
 import { formatReference, formatStudentName } from '../invoiceText.js';
-import { FormSheet } from './FormSheet.js';
 import { useFeeAdminActions } from './queries.js';
 import { ReceivedAmountField } from './ReceivedAmountField.js';
 

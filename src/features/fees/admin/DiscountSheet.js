@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { sumAmounts } from '../../../../functions/domain/fees.js';
 import { discountSchema } from '../../../../functions/domain/feeSchemas.js';
 import { formatAmount } from '../../../../functions/domain/money.js';
-import { MoneyField, useSchemaForm } from '../../../components/form/index.js';
+import { FormSheet, MoneyField, useSchemaForm } from '../../../components/form/index.js';
 import { FilterPill, Row } from '../../../components/index.js';
 import { useNewId } from '../../../hooks/useNewId.js';
 import { formatPercent } from '../../../utils/formatNumber.js';
-import { FormSheet } from './FormSheet.js';
 import { useFeeAdminActions } from './queries.js';
 
 const DISCOUNT_RATIOS = [0.1, 0.25, 0.5, 1];

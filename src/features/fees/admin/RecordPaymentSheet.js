@@ -1,11 +1,10 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MANUAL_PAYMENT_METHODS, manualPaymentSchema } from '../../../../functions/domain/feeSchemas.js';
-import { ChoiceField, TextField, useSchemaForm } from '../../../components/form/index.js';
+import { ChoiceField, FormSheet, TextField, useSchemaForm } from '../../../components/form/index.js';
 import { Notice } from '../../../components/index.js';
 import { useNewId } from '../../../hooks/useNewId.js';
 import { formatInvoiceTitle } from '../invoiceText.js';
-import { FormSheet } from './FormSheet.js';
 import { useFeeAdminActions } from './queries.js';
 import { ReceivedAmountField } from './ReceivedAmountField.js';
 

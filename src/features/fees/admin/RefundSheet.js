@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { refundSchema } from '../../../../functions/domain/feeSchemas.js';
-import { MoneyField, useSchemaForm } from '../../../components/form/index.js';
-import { FormSheet } from './FormSheet.js';
+import { FormSheet, MoneyField, useSchemaForm } from '../../../components/form/index.js';
 import { useFeeAdminActions } from './queries.js';
 
 export function RefundSheet({ invoice, onClose }) {

@@ -19,6 +19,7 @@ import {
 } from '../../../components/index.js';
 import { combineQueries } from '../../../hooks/queries.js';
 import { useAction } from '../../../hooks/useAction.js';
+import { ENROLMENT_TONES } from '../../courses/enrolmentTones.js';
 import { useEnrolments } from '../../courses/queries.js';
 import { FeeProgress } from '../FeeProgress.js';
 import { InvoiceRow } from '../InvoiceRow.js';
@@ -26,8 +27,6 @@ import { useInvoices, usePayerActions } from '../queries.js';
 import { EnrolmentMenu } from './EnrolmentMenu.js';
 import { RecordPaymentSheet } from './RecordPaymentSheet.js';
 import { useJoinableBatchOptions } from './useJoinableBatchOptions.js';
-
-const ENROLMENT_TONES = { active: 'success', pending_payment: 'warning', suspended: 'danger', ended: 'neutral' };
 
 /** `enrolment` is undefined for invoices that remain after their enrolment was removed. */
 function BatchFeesCard({ enrolment, invoices }) {

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { transferSchema } from '../../../../functions/domain/feeSchemas.js';
-import { MoneyField, SelectField, useSchemaForm } from '../../../components/form/index.js';
-import { FormSheet } from './FormSheet.js';
+import { FormSheet, MoneyField, SelectField, useSchemaForm } from '../../../components/form/index.js';
 import { useFeeAdminActions } from './queries.js';
 import { useJoinableBatchOptions } from './useJoinableBatchOptions.js';
 

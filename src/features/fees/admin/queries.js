@@ -1,7 +1,4 @@
-import { addMonths } from 'date-fns/addMonths';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
-import { getInstant } from '../../../../functions/domain/calendar.js';
+import { getInstant, getMonthStart } from '../../../../functions/domain/calendar.js';
 import { useBackend } from '../../../contexts/ServicesContext.js';
 import { mapQuery, usePagedCollection } from '../../../hooks/queries.js';
 import { useAggregate, useAggregates } from '../../../hooks/useAggregates.js';
@@ -14,10 +11,6 @@ const PENDING_REVIEWS = { path: 'paymentReviews', where: [['status', '==', 'pend
 
 function useToday() {
   return getInstituteDate(useNow());
-}
-
-function getMonthStart(localDate, monthOffset) {
-  return lightFormat(addMonths(parseISO(localDate), monthOffset), 'yyyy-MM-01');
 }
 
 /** `data` is `[{ firstDate, amount }]` for the last six months, net of refunds. */

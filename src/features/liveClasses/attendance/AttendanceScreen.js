@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { groupByKey } from '../../../../functions/domain/arrays.js';
+import { getMonthStart } from '../../../../functions/domain/calendar.js';
 import {
   Notice,
   QueryView,
@@ -17,7 +18,6 @@ import { useUser } from '../../../contexts/UserContext.js';
 import { formatWeekdayDate, getInstituteDate } from '../../../utils/formatDate.js';
 import { formatPercent } from '../../../utils/formatNumber.js';
 import { useBatch } from '../../courses/queries.js';
-import { getMonthStart } from '../calendarGrid.js';
 import { AttendanceRow } from './AttendanceRow.js';
 import { MonthCalendar } from './MonthCalendar.js';
 import { useMonthAttendance } from './queries.js';

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getMonthStart } from '../../../../functions/domain/calendar.js';
 import { Card, Icon, Row, Text, Touchable } from '../../../components/index.js';
 import { MIN_TOUCH_SIZE, spacing } from '../../../constants/theme.js';
 import { useTheme } from '../../../contexts/ThemeContext.js';
 import { formatPattern, formatWeekdayDate, getInstituteDate } from '../../../utils/formatDate.js';
-import { getMonthEnd, getMonthStart, listMonthWeeks } from '../calendarGrid.js';
+import { getMonthEnd, listMonthWeeks } from '../calendarGrid.js';
 import { PeriodStepper } from '../PeriodStepper.js';
 
 const DAY_STATES = {

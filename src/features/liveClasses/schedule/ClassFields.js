@@ -8,6 +8,7 @@ import { ChoiceField, DateField, SwitchField, TextField, TimeField } from '../..
 import { Column, Notice, Row, Text } from '../../../components/index.js';
 import { useInstitute } from '../../../services/institute.js';
 import { formatPattern, formatWeekdayDate, getInstituteDate } from '../../../utils/formatDate.js';
+import { SubjectField } from '../../courses/SubjectField.js';
 import { listWeekDates } from '../calendarGrid.js';
 
 const DURATIONS_MIN = [30, 45, 60, 75, 90, 120, 150, 180];
@@ -15,10 +16,7 @@ const DURATIONS_MIN = [30, 45, 60, 75, 90, 120, 150, 180];
 /** The fields that a new class and an edited class share. */
 export function ClassFields() {
   const { t } = useTranslation();
-  const { subjects, timeZone } = useInstitute();
-  const subject = useWatch({ name: 'subject' });
-  // An edited class can have a subject that the institute has since removed.
-  const subjectNames = !subject || subjects.includes(subject) ? subjects : [subject, ...subjects];
+  const timeZone = useInstitute((institute) => institute.timeZone);
 
   return (
     <>
@@ -28,11 +26,7 @@ export function ClassFields() {
         placeholder={t('liveClasses.form.titleExample')}
         maxLength={80}
       />
-      <ChoiceField
-        name="subject"
-        label={t('common.subject')}
-        options={subjectNames.map((name) => ({ value: name, label: name }))}
-      />
+      <SubjectField />
       <Column gap="sm">
         <Row align="flex-start" canWrap>
           <DateField

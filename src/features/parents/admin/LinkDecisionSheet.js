@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPhoneNumber } from '../../../../functions/domain/phone.js';
 import { Avatar, Button, Notice, OptionCard, QueryView, RowsSkeleton, Sheet, Text } from '../../../components/index.js';
-import { useDocument } from '../../../hooks/queries.js';
 import { useAction } from '../../../hooks/useAction.js';
+import { usePerson } from '../../accounts/queries.js';
 import { formatLinkTarget } from '../formatLinkTarget.js';
 import { useLinkActions } from '../queries.js';
 import { useLinkCandidates } from './queries.js';
@@ -11,7 +11,7 @@ import { useLinkCandidates } from './queries.js';
 export function LinkDecisionSheet({ request, onClose }) {
   const { t } = useTranslation();
   const { decideLink } = useLinkActions();
-  const parent = useDocument(`users/${request.parentId}`).data;
+  const parent = usePerson(request.parentId).data;
   const candidatesQuery = useLinkCandidates(request);
   const [chosenStudentId, setChosenStudentId] = useState(null);
   const studentId = candidatesQuery.data?.length === 1 ? candidatesQuery.data[0].id : chosenStudentId;

@@ -17,7 +17,7 @@ import {
 import { useServices } from '../../../contexts/ServicesContext.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { formatShortDate } from '../../../utils/formatDate.js';
-import { formatNumber, formatPercent } from '../../../utils/formatNumber.js';
+import { formatNumber, formatPercent, formatScore } from '../../../utils/formatNumber.js';
 import { useStudentProgress } from './queries.js';
 import { buildReportCard } from './reportCard.js';
 
@@ -43,9 +43,7 @@ function RecentScores({ student, progress: { results, latestResult, batches } })
         <ListRow
           title={latestResult.title}
           subtitle={t('parents.batchAverage', { score: formatNumber(Math.round(latestResult.averageScore)) })}
-          trailing={
-            <Text variant="heading">{`${formatNumber(latestResult.score)} / ${formatNumber(latestResult.maxScore)}`}</Text>
-          }
+          trailing={<Text variant="heading">{formatScore(latestResult)}</Text>}
           onPress={() => router.push(`/results/${latestResult.id}?studentId=${student.id}`)}
         />
       ) : null}

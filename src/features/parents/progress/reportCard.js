@@ -1,10 +1,10 @@
 import { i18n } from '../../../services/i18n.js';
 import { formatPattern, formatShortDate, getInstituteDate } from '../../../utils/formatDate.js';
-import { formatNumber, formatPercent } from '../../../utils/formatNumber.js';
+import { formatNumber, formatPercent, formatScore } from '../../../utils/formatNumber.js';
 import { html } from '../../../utils/html.js';
 import { buildPrintedPage } from '../../../utils/printedPage.js';
 
-function translate(key, values) {
+function getReportText(key, values) {
   return i18n.t(`parents.report.${key}`, values);
 }
 
@@ -12,7 +12,7 @@ function buildResultRow({ title, endAt, score, maxScore, averageScore, rank, par
   return html`<tr>
     <td>${title}</td>
     <td>${formatShortDate(endAt)}</td>
-    <td class="number">${formatNumber(score)} / ${formatNumber(maxScore)}</td>
+    <td class="number">${formatScore({ score, maxScore })}</td>
     <td class="number">${formatNumber(averageScore)}</td>
     <td class="number">${rank ? `${rank} / ${participantCount}` : '–'}</td>
   </tr>`;
@@ -21,11 +21,11 @@ function buildResultRow({ title, endAt, score, maxScore, averageScore, rank, par
 function buildResultTable(results) {
   return html`<table>
     <tr>
-      <th>${translate('test')}</th>
-      <th>${translate('date')}</th>
-      <th class="number">${translate('score')}</th>
-      <th class="number">${translate('average')}</th>
-      <th class="number">${translate('rank')}</th>
+      <th>${getReportText('test')}</th>
+      <th>${getReportText('date')}</th>
+      <th class="number">${getReportText('score')}</th>
+      <th class="number">${getReportText('average')}</th>
+      <th class="number">${getReportText('rank')}</th>
     </tr>
     ${results.map(buildResultRow)}
   </table>`;
@@ -35,21 +35,21 @@ function buildBatchSection({ batch, progress }) {
   const { results, attendanceRatio, attendedClassCount, heldClassCount, missingAssignments } = progress;
   const attendanceText =
     attendanceRatio === null
-      ? translate('noClasses')
-      : translate('attendance', { percent: formatPercent(attendanceRatio), attendedClassCount, heldClassCount });
+      ? getReportText('noClasses')
+      : getReportText('attendance', { percent: formatPercent(attendanceRatio), attendedClassCount, heldClassCount });
   const missingTitles = missingAssignments.map(({ title }) => title).join(', ');
 
   return html`<h3>${batch.name} · ${batch.courseTitle}</h3>
     <p>
-      ${attendanceText}<br />${missingTitles ? translate('missing', { titles: missingTitles }) : translate('noneMissing')}
+      ${attendanceText}<br />${missingTitles ? getReportText('missing', { titles: missingTitles }) : getReportText('noneMissing')}
     </p>
-    ${results.length > 0 ? buildResultTable(results) : html`<p class="secondary">${translate('noTests')}</p>`}`;
+    ${results.length > 0 ? buildResultTable(results) : html`<p class="secondary">${getReportText('noTests')}</p>`}`;
 }
 
 /** Returns the report card's HTML. `batches` is `[{ batch, progress }]`. */
 export function buildReportCard({ studentName, batches }) {
   return buildPrintedPage({
-    title: translate('title', { name: studentName }),
+    title: getReportText('title', { name: studentName }),
     body: html`<div class="secondary">${formatPattern(getInstituteDate(), 'd MMMM yyyy')}</div>
       ${batches.map(buildBatchSection)}`,
   });

@@ -8,7 +8,7 @@ import { showToast } from '../../../services/toast.js';
 import { countDaysUntil } from '../../../utils/formatDate.js';
 import { playResultHaptic } from '../../../utils/haptics.js';
 import { QuestionView } from '../../exams/QuestionView.js';
-import { Solution } from '../../exams/result/ReviewCard.js';
+import { Solution } from '../../exams/Solution.js';
 import { FileViewer } from '../../media/index.js';
 import { useSaveReview } from './queries.js';
 import { getNextSchedule } from './reviewCards.js';

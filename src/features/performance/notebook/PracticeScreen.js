@@ -21,11 +21,11 @@ function useRoundCards(cards) {
     );
   }, [downloader, requestedCards]);
 
-  function retry() {
+  function reloadRound() {
     setResult({});
     setRequestedCards([...cards]);
   }
-  return buildQueryResult({ ...result, retry });
+  return buildQueryResult({ ...result, retry: reloadRound });
 }
 
 function RoundSummary({ headerProps, outcomes, remainingCount, onContinue }) {

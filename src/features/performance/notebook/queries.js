@@ -10,7 +10,7 @@ import { useNow } from '../../../hooks/useNow.js';
 import { useEntryStore, useEntryUploads, useStoredEntries } from '../../../hooks/useStoredEntries.js';
 import { commitWrite } from '../../../services/backend.js';
 import { useIsOffline } from '../../../services/connectivity.js';
-import { isNetworkError } from '../../../services/errors.js';
+import { warnUnlessNetworkError } from '../../../services/errors.js';
 import { getTimeZone } from '../../../services/institute.js';
 import { getDurableStorage, getSessionStorage } from '../../../services/storage.js';
 import { getInstituteDate } from '../../../utils/formatDate.js';
@@ -111,9 +111,7 @@ export function useQuestionPrefetch(cards) {
       return undefined;
     }
     const controller = new AbortController();
-    downloader
-      .prefetchQuestions(cards, controller.signal)
-      .catch((error) => isNetworkError(error) || console.warn(error));
+    downloader.prefetchQuestions(cards, controller.signal).catch(warnUnlessNetworkError);
     return () => controller.abort();
   }, [downloader, cards, isOffline, isFocused]);
 }

@@ -1,6 +1,6 @@
 import { groupByKey, sumValues } from '../../../../functions/domain/arrays.js';
 
-export const PRACTICE_CARD_COUNT = 20;
+const PRACTICE_CARD_COUNT = 20;
 
 // Android's AsyncStorage holds 6 MB, and most of it must stay free for a running test.
 const MAX_STORED_LENGTH = 800_000;
@@ -43,16 +43,16 @@ export function createQuestionDownloader({ questionStore, callFunction, saveFile
     /** Stores the questions of the first `cards` that fit in the storage limit, and removes all others. */
     async prefetchQuestions(cards, abortSignal) {
       await questionStore.waitForLoad();
-      let keptCards = [];
-      while (keptCards.length < cards.length && sumValues(keptCards.map(getStoredLength)) < MAX_STORED_LENGTH) {
-        keptCards = cards.slice(0, keptCards.length + PRACTICE_CARD_COUNT);
-        await downloadMissingQuestions(keptCards);
+      let retainedCards = [];
+      while (retainedCards.length < cards.length && sumValues(retainedCards.map(getStoredLength)) < MAX_STORED_LENGTH) {
+        retainedCards = cards.slice(0, retainedCards.length + PRACTICE_CARD_COUNT);
+        await downloadMissingQuestions(retainedCards);
         if (abortSignal.aborted) {
           return;
         }
       }
-      const keptIds = new Set(keptCards.map(({ id }) => id));
-      const evictedIds = Object.keys(questionStore.getEntries()).filter((cardId) => !keptIds.has(cardId));
+      const retainedIds = new Set(retainedCards.map(({ id }) => id));
+      const evictedIds = Object.keys(questionStore.getEntries()).filter((cardId) => !retainedIds.has(cardId));
       await Promise.all(evictedIds.map((cardId) => questionStore.removeEntry(cardId)));
     },
 

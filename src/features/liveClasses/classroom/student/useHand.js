@@ -18,33 +18,33 @@ export function useHand(sessionId, student) {
   const queue = useHandQueue(state === 'raised' ? sessionId : null).data ?? [];
 
   // If this write fails, the server lowers the hand when the presence expires.
-  const lowerSilently = useCallback(() => {
+  const lowerHandSilently = useCallback(() => {
     writeHandState(backend, sessionId, student, 'lowered').catch(() => {});
   }, [backend, sessionId, student]);
 
   // A hand that a killed app left up must not open the microphone on rejoining.
-  const isLeftOver = state !== storedState;
+  const isFromEarlierVisit = state !== storedState;
   useEffect(() => {
-    if (isLeftOver) {
-      lowerSilently();
+    if (isFromEarlierVisit) {
+      lowerHandSilently();
     }
-  }, [isLeftOver, lowerSilently]);
+  }, [isFromEarlierVisit, lowerHandSilently]);
 
   const isUpRef = useRef(isUp);
   useEffect(() => {
     isUpRef.current = isUp;
   }, [isUp]);
   useEffect(() => {
-    return () => isUpRef.current && lowerSilently();
-  }, [lowerSilently]);
+    return () => isUpRef.current && lowerHandSilently();
+  }, [lowerHandSilently]);
 
   // The snapshot reflects a pending write at once, so the button stays usable on a slow connection.
-  function toggle() {
+  function toggleHand() {
     setWasRaisedInVisit(true);
     writeHandState(backend, sessionId, student, isUp ? 'lowered' : 'raised').catch((error) =>
       showToast(getErrorMessage(error), 'danger'),
     );
   }
 
-  return { state, isUp, position: queue.findIndex(({ id }) => id === student.id) + 1, toggle };
+  return { state, isUp, position: queue.findIndex(({ id }) => id === student.id) + 1, toggle: toggleHand };
 }

@@ -6,7 +6,7 @@ import { useBatch } from '../../courses/queries.js';
 import { formatGrade } from '../AssignmentParts.js';
 
 /** The teacher's marks and feedback on a graded submission, or the reason for a returned one. */
-export function ReviewCard({ submission }) {
+export function FeedbackCard({ submission }) {
   const { t } = useTranslation();
   const { batchId, status, marks, maxMarks, feedback, gradedById, gradedAt } = submission;
   const teacherName = useBatch(batchId).data?.teacherNames[gradedById];

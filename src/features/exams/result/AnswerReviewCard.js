@@ -2,29 +2,15 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SECOND_MS } from '../../../../functions/domain/durations.js';
-import { Card, Column, Pill, Row, Text, TextLink } from '../../../components/index.js';
-import { radii, spacing } from '../../../constants/theme.js';
-import { useTheme } from '../../../contexts/ThemeContext.js';
+import { Card, Pill, Row, Text, TextLink } from '../../../components/index.js';
+import { spacing } from '../../../constants/theme.js';
 import { useUser } from '../../../contexts/UserContext.js';
 import { formatTimer } from '../../../utils/formatDate.js';
 import { formatNumber, formatPercent } from '../../../utils/formatNumber.js';
 import { AnswerComparison, OUTCOME_TONES, QuestionView } from '../QuestionView.js';
-import { RichText } from '../RichText.js';
+import { Solution } from '../Solution.js';
 
 const MAX_QUOTED_LENGTH = 600;
-
-export function Solution({ text, formulas }) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  return (
-    <Column gap="xs" style={[styles.solution, { backgroundColor: colors.surfaceMuted }]}>
-      <Text variant="captionStrong" color="textSecondary">
-        {t('exams.review.solution')}
-      </Text>
-      <RichText text={text} formulas={formulas} variant="body" />
-    </Column>
-  );
-}
 
 function AskDoubtLink({ attempt, question }) {
   const { t } = useTranslation();
@@ -46,7 +32,7 @@ function AskDoubtLink({ attempt, question }) {
 }
 
 /** `question` is an entry of `useSolvedPaper` with the attempt's `outcome` and `score`. */
-export function ReviewCard({ question, attempt, paper }) {
+export function AnswerReviewCard({ question, attempt, paper }) {
   const { t } = useTranslation();
   const isOwn = useUser().id === attempt.studentId;
   const { outcome, score, statistics } = question;
@@ -91,6 +77,5 @@ export function ReviewCard({ question, attempt, paper }) {
 }
 
 const styles = StyleSheet.create({
-  solution: { padding: spacing.md, borderRadius: radii.input },
   doubtLink: { alignSelf: 'flex-start', marginVertical: -spacing.sm },
 });

@@ -1,8 +1,11 @@
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Sheet, Text } from '../../../components/index.js';
-import { useAction } from '../../../hooks/useAction.js';
-import { useIsOffline } from '../../../services/connectivity.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useIsOffline } from '../../services/connectivity.js';
+import { Button } from '../Button.js';
+import { Notice } from '../Notice.js';
+import { Sheet } from '../Sheet.js';
+import { Text } from '../Text.js';
 
 /** A short form in a sheet. It closes after `onSubmit(values)` succeeds, and keeps its input after a failure. */
 export function FormSheet({
@@ -28,7 +31,7 @@ export function FormSheet({
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <Text color="textSecondary">{message}</Text>
+      {message ? <Text color="textSecondary">{message}</Text> : null}
       <FormProvider {...form}>{children}</FormProvider>
       {submitAction.errorMessage ? <Notice tone="danger" message={submitAction.errorMessage} /> : null}
       <Button
