@@ -36,7 +36,7 @@ test("a doubt with a photo reaches the teacher's inbox, and the reply marks it a
   await tapControl('Doubts');
   await tapControl(`Answered by ${teacher.name}`);
   expect(await screen.findByText(ANSWER)).toBeOnTheScreen();
-  expect(screen.getByText('Answered')).toBeOnTheScreen();
+  expect(await screen.findByText('Answered')).toBeOnTheScreen();
 });
 
 test("the teacher's reply notifies the student", async () => {
