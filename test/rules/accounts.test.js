@@ -27,6 +27,11 @@ testAccess("deleting a student's profile", {
   request: (clientDb, { student }) => deleteDoc(doc(clientDb, 'users', student.id)),
 });
 
+testAccess('creating a profile for another user', {
+  allowed: [],
+  request: (clientDb) => setDoc(doc(clientDb, 'users/new-user'), { name: 'Om', role: 'student' }),
+});
+
 test('denies a user creating their own profile', async () => {
   const clientDb = getClientDb({ id: 'new-user', role: 'student' });
 

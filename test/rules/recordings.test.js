@@ -66,6 +66,12 @@ testAccess("creating a student's playback position", {
   request: writePosition,
 });
 
+testAccess("updating a student's playback position", {
+  allowed: ['student'],
+  arrange: arrangePosition,
+  request: writePosition,
+});
+
 testAccess("deleting a student's playback position", {
   allowed: [],
   arrange: arrangePosition,

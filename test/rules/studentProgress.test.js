@@ -56,17 +56,15 @@ testAccess('saving a review', {
   request: (clientDb, { student }) => updateDoc(doc(clientDb, getCardsPath(student)), REVIEW),
 });
 
-test('denies a student creating review cards, which would unlock the key', async () => {
-  const { batch, student } = await createBatchWithMembers(db);
-
-  await assertFails(setDoc(doc(getClientDb(student), getCardsPath(student)), { batchId: batch.id }));
+testAccess('creating review cards, which would unlock the key', {
+  allowed: [],
+  request: (clientDb, { batch, student }) => setDoc(doc(clientDb, getCardsPath(student)), { batchId: batch.id }),
 });
 
-test('denies a student deleting review cards', async () => {
-  const { batch, student } = await createBatchWithMembers(db);
-  await createReviewCards({ batch, student });
-
-  await assertFails(deleteDoc(doc(getClientDb(student), getCardsPath(student))));
+testAccess('deleting review cards', {
+  allowed: [],
+  arrange: createReviewCards,
+  request: (clientDb, { student }) => deleteDoc(doc(clientDb, getCardsPath(student))),
 });
 
 const INVALID_REVIEWS = {

@@ -1,0 +1,42 @@
+import { updateDoc } from 'firebase/firestore';
+import {
+  createClassMessage,
+  createHandRaise,
+  createParticipant,
+  createPublisher,
+  createSession,
+  createVote,
+} from '../support/liveClassFactories.js';
+import {
+  getRoomReference,
+  OPEN_POLL,
+  writeHandRaise,
+  writeHeartbeat,
+  writePublisher,
+  writeVote,
+} from '../support/liveClassWrites.js';
+import { db, testAccess } from '../support/rules.js';
+
+async function arrange({ batch, teacher, student }) {
+  const session = await createSession(db, { batch, teacher, status: 'live', startedAt: new Date(), poll: OPEN_POLL });
+  const [message] = await Promise.all([
+    createClassMessage(db, { session, student }),
+    createParticipant(db, { session, student }),
+    createHandRaise(db, { session, student }),
+    createVote(db, { session, student }, { pollId: OPEN_POLL.id, option: 'B' }),
+    createPublisher(db, session),
+  ]);
+  return { session, message };
+}
+
+testAccess("updating the student's presence", { allowed: ['student'], arrange, request: writeHeartbeat });
+testAccess("updating the student's hand", { allowed: ['student'], arrange, request: writeHandRaise });
+testAccess("updating the student's vote", { allowed: ['student'], arrange, request: writeVote });
+testAccess("updating the teacher's stream", { allowed: ['teacher'], arrange, request: writePublisher });
+
+testAccess("updating the student's message", {
+  allowed: [],
+  arrange,
+  request: (clientDb, { session, message }) =>
+    updateDoc(getRoomReference(clientDb, session, 'messages', message.id), { text: 'Edited' }),
+});
