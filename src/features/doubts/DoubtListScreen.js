@@ -35,7 +35,7 @@ export function DoubtListScreen() {
     <Screen
       title={t('navigation.doubts')}
       subtitle={t('doubts.tagline')}
-      floatingAction={hasNoDoubts ? null : askAction}
+      floatingAction={hasNoDoubts || doubtsQuery.error ? null : askAction}
     >
       <QueryList
         query={doubtsQuery}

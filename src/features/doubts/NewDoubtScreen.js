@@ -7,7 +7,7 @@ import {
   MAX_DOUBT_TEXT_LENGTH,
 } from '../../../functions/domain/doubts.js';
 import { FormScreen, TextField, useFormDraft, useSchemaForm } from '../../components/form/index.js';
-import { EmptyState, QueryView, Screen, ScrollBody } from '../../components/index.js';
+import { EmptyState, FormSkeleton, QueryView, Screen, ScrollBody } from '../../components/index.js';
 import { useNewId } from '../../hooks/useNewId.js';
 import { useInstitute } from '../../services/institute.js';
 import { BatchField } from '../courses/BatchField.js';
@@ -81,7 +81,7 @@ export function NewDoubtScreen() {
   }
   return (
     <Screen title={t('doubts.newDoubt')}>
-      <QueryView query={batchesQuery}>
+      <QueryView query={batchesQuery} skeleton={<FormSkeleton />}>
         {() => (
           <ScrollBody>
             <EmptyState
