@@ -84,7 +84,11 @@ export async function updatePerformance(context, { testId }) {
 
   const { batchId } = test;
   const areSolutionsReleased = now >= test.solutionsReleaseAt;
-  const gradedAttempts = (await listDocuments(db.collection('attempts').where('testId', '==', testId)))
+  const attemptsQuery = db
+    .collection('attempts')
+    .where('testId', '==', testId)
+    .select('studentId', 'submittedAt', 'answers', 'score', 'rank');
+  const gradedAttempts = (await listDocuments(attemptsQuery))
     .filter(({ submittedAt }) => submittedAt)
     .map((attempt) => ({
       attempt,
