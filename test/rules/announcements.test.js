@@ -31,13 +31,13 @@ function postAnnouncement(clientDb, { user, teacher, batch }, fields) {
   });
 }
 
-async function arrange(members) {
+async function arrangeAnnouncements(members) {
   return { path: `announcements/${(await createAnnouncement(db, members)).id}` };
 }
 
 testAccess("reading a batch's announcement", {
   allowed: BATCH_READERS,
-  arrange,
+  arrange: arrangeAnnouncements,
   request: (clientDb, { path }) => getDoc(doc(clientDb, path)),
 });
 testAccess("listing a batch's announcements", {
@@ -55,17 +55,17 @@ testAccess('posting to everyone', {
 });
 testAccess("editing a teacher's announcement", {
   allowed: ['teacher'],
-  arrange,
+  arrange: arrangeAnnouncements,
   request: (clientDb, { path }) => updateDoc(doc(clientDb, path), { title: 'Edited', updatedAt: serverTimestamp() }),
 });
 testAccess("changing an announcement's audience", {
   allowed: [],
-  arrange,
+  arrange: arrangeAnnouncements,
   request: (clientDb, { path }) => updateDoc(doc(clientDb, path), { ...FOR_EVERYONE, updatedAt: serverTimestamp() }),
 });
 testAccess("deleting a teacher's announcement", {
   allowed: ['teacher'],
-  arrange,
+  arrange: arrangeAnnouncements,
   request: (clientDb, { path }) => deleteDoc(doc(clientDb, path)),
 });
 

@@ -22,7 +22,7 @@ const BATCH_READERS = ['student', 'otherStudent', 'teacher', 'admin'];
 const FAMILY_AND_ADMIN = ['student', 'suspendedStudent', 'linkedParent', 'admin'];
 const DUE_AT = new Date('2027-01-10T15:30:00Z');
 
-async function arrange({ batch, teacher }, fields) {
+async function arrangeAssignment({ batch, teacher }, fields) {
   await createAssignment(db, { id: 'assignment', batch, teacher, ...fields });
 }
 
@@ -53,7 +53,7 @@ function listByField(clientDb, collectionName, field, value) {
 
 testAccess('reading an assignment', {
   allowed: BATCH_READERS,
-  arrange,
+  arrange: arrangeAssignment,
   request: (clientDb) => getDoc(doc(clientDb, ASSIGNMENT_PATH)),
 });
 testAccess("listing a batch's assignments", {
@@ -61,10 +61,14 @@ testAccess("listing a batch's assignments", {
   request: (clientDb, { batch }) => listByField(clientDb, 'assignments', 'batchId', batch.id),
 });
 testAccess('creating an assignment', { allowed: ['teacher'], request: writeAssignment });
-testAccess('editing an assignment', { allowed: ['teacher'], arrange, request: (clientDb) => editAssignment(clientDb) });
+testAccess('editing an assignment', {
+  allowed: ['teacher'],
+  arrange: arrangeAssignment,
+  request: (clientDb) => editAssignment(clientDb),
+});
 testAccess('deleting an assignment', {
   allowed: [],
-  arrange,
+  arrange: arrangeAssignment,
   request: (clientDb) => deleteDoc(doc(clientDb, ASSIGNMENT_PATH)),
 });
 
@@ -102,7 +106,7 @@ for (const [description, overrides] of Object.entries({
 
 test("denies a batch teacher editing another teacher's assignment", async () => {
   const fixture = await createBatchWithMembers(db);
-  await arrange(fixture, { authorId: 'other' });
+  await arrangeAssignment(fixture, { authorId: 'other' });
 
   await assertFails(editAssignment(getClientDb(fixture.teacher), { authorId: fixture.teacher.id }));
 });
@@ -110,7 +114,7 @@ test("denies a batch teacher editing another teacher's assignment", async () => 
 test("denies moving an assignment to another of the author's batches", async () => {
   const fixture = await createBatchWithMembers(db);
   const otherBatch = await createBatch(db, { teachers: [fixture.teacher] });
-  await arrange(fixture);
+  await arrangeAssignment(fixture);
 
   await assertFails(editAssignment(getClientDb(fixture.teacher), { batchId: otherBatch.id }));
 });

@@ -21,7 +21,7 @@ const DOUBT_PATH = 'doubts/doubt';
 const READERS = ['student', 'suspendedStudent', 'teacher', 'admin'];
 const CLOSING_CHANGES = { status: 'closed', closedAt: serverTimestamp(), updatedAt: serverTimestamp() };
 
-async function arrange({ batch, student }) {
+async function arrangeDoubt({ batch, student }) {
   const doubt = await createDoubt(db, { id: 'doubt', batch, student });
   const reply = await createDoubtReply(db, { doubt, author: student });
   return { replyPath: `${DOUBT_PATH}/replies/${reply.id}` };
@@ -46,7 +46,11 @@ function closeDoubt(clientDb, _fixture, overrides) {
   return updateDoc(doc(clientDb, DOUBT_PATH), { ...CLOSING_CHANGES, ...overrides });
 }
 
-testAccess('reading a doubt', { allowed: READERS, arrange, request: (clientDb) => getDoc(doc(clientDb, DOUBT_PATH)) });
+testAccess('reading a doubt', {
+  allowed: READERS,
+  arrange: arrangeDoubt,
+  request: (clientDb) => getDoc(doc(clientDb, DOUBT_PATH)),
+});
 testAccess("listing a student's doubts", {
   allowed: ['student', 'suspendedStudent', 'admin'],
   request: (clientDb, { student }) =>
@@ -57,22 +61,26 @@ testAccess("listing a batch's doubts", {
   request: (clientDb, { batch }) => getDocs(query(collection(clientDb, 'doubts'), where('batchId', '==', batch.id))),
 });
 testAccess("creating the student's doubt", { allowed: ['student'], request: writeDoubt });
-testAccess('closing a doubt', { allowed: ['student', 'suspendedStudent'], arrange, request: closeDoubt });
+testAccess('closing a doubt', { allowed: ['student', 'suspendedStudent'], arrange: arrangeDoubt, request: closeDoubt });
 testAccess('listing replies', {
   allowed: READERS,
-  arrange,
+  arrange: arrangeDoubt,
   request: (clientDb) => getDocs(collection(clientDb, `${DOUBT_PATH}/replies`)),
 });
-testAccess('creating a reply', { allowed: ['student', 'teacher'], arrange, request: writeReply });
-testAccess('deleting a doubt', { allowed: [], arrange, request: (clientDb) => deleteDoc(doc(clientDb, DOUBT_PATH)) });
+testAccess('creating a reply', { allowed: ['student', 'teacher'], arrange: arrangeDoubt, request: writeReply });
+testAccess('deleting a doubt', {
+  allowed: [],
+  arrange: arrangeDoubt,
+  request: (clientDb) => deleteDoc(doc(clientDb, DOUBT_PATH)),
+});
 testAccess('editing a reply', {
   allowed: [],
-  arrange,
+  arrange: arrangeDoubt,
   request: (clientDb, { replyPath }) => updateDoc(doc(clientDb, replyPath), { text: 'Edited' }),
 });
 testAccess('deleting a reply', {
   allowed: [],
-  arrange,
+  arrange: arrangeDoubt,
   request: (clientDb, { replyPath }) => deleteDoc(doc(clientDb, replyPath)),
 });
 
@@ -84,7 +92,7 @@ function testStudentWrite(description, { write, hasStoredDoubt, allowed = {}, de
     test(`${isAllowed ? 'allows' : 'denies'} ${description} with ${variation}`, async () => {
       const fixture = await createBatchWithMembers(db);
       if (hasStoredDoubt) {
-        await arrange(fixture);
+        await arrangeDoubt(fixture);
       }
 
       const writePromise = write(getClientDb(fixture.student), fixture, getOverrides(fixture.student));

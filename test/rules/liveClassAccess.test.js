@@ -15,7 +15,7 @@ import { testServerOwnedDocument } from '../support/serverOwnedRules.js';
 const BATCH_READERS = ['student', 'otherStudent', 'teacher', 'admin'];
 const SHARED_COLLECTIONS = ['participants', 'handRaises', 'publishers', 'messages'];
 
-async function arrange({ batch, teacher }) {
+async function arrangeLiveClass({ batch, teacher }) {
   return { session: await createSession(db, { batch, teacher, status: 'live', poll: OPEN_POLL }) };
 }
 
@@ -48,32 +48,36 @@ for (const [collectionName, allowed] of [
 ]) {
   testAccess(`listing the ${collectionName} of a class`, {
     allowed,
-    arrange,
+    arrange: arrangeLiveClass,
     request: (clientDb, { session }) => getDocs(collection(clientDb, 'liveSessions', session.id, collectionName)),
   });
 }
 
 testAccess("reading the student's vote", {
   allowed: ['student', 'teacher'],
-  arrange,
+  arrange: arrangeLiveClass,
   request: (clientDb, { session, student }) => getDoc(getRoomReference(clientDb, session, 'votes', student.id)),
 });
 
-testAccess("writing the student's presence", { allowed: ['student'], arrange, request: writeJoin });
-testAccess("raising the student's hand", { allowed: ['student'], arrange, request: writeHandRaise });
-testAccess("casting the student's vote", { allowed: ['student'], arrange, request: writeVote });
-testAccess("sending the student's message", { allowed: ['student'], arrange, request: writeMessage });
-testAccess("reporting the teacher's stream", { allowed: ['teacher'], arrange, request: writePublisher });
+testAccess("writing the student's presence", { allowed: ['student'], arrange: arrangeLiveClass, request: writeJoin });
+testAccess("raising the student's hand", { allowed: ['student'], arrange: arrangeLiveClass, request: writeHandRaise });
+testAccess("casting the student's vote", { allowed: ['student'], arrange: arrangeLiveClass, request: writeVote });
+testAccess("sending the student's message", { allowed: ['student'], arrange: arrangeLiveClass, request: writeMessage });
+testAccess("reporting the teacher's stream", {
+  allowed: ['teacher'],
+  arrange: arrangeLiveClass,
+  request: writePublisher,
+});
 
 testAccess("sending the teacher's message", {
   allowed: ['teacher'],
-  arrange,
+  arrange: arrangeLiveClass,
   request: (clientDb, { session, teacher }) => writeMessage(clientDb, { session, author: teacher }),
 });
 
 testAccess('deleting any document of a class', {
   allowed: [],
-  arrange,
+  arrange: arrangeLiveClass,
   request(clientDb, { session, student }) {
     const deletions = [...SHARED_COLLECTIONS, 'votes', 'chatCooldowns'].map((collectionName) =>
       deleteDoc(getRoomReference(clientDb, session, collectionName, student.id)),

@@ -66,8 +66,8 @@ for (const write of [writeJoin, writeHandRaise, writeMessage, writeVote]) {
   testStudentRequest('denies', `${write.name} with an unknown field`, write, { fields: { minutes: 90 } });
   testStudentRequest('denies', `${write.name} by a removed student`, write, { arrange: removeStudent });
   for (const status of ['scheduled', 'ended']) {
-    const arrange = (fixture) => updateSession(fixture, { status });
-    testStudentRequest('denies', `${write.name} in a class that is ${status}`, write, { arrange });
+    const setStatus = (fixture) => updateSession(fixture, { status });
+    testStudentRequest('denies', `${write.name} in a class that is ${status}`, write, { arrange: setStatus });
   }
 }
 

@@ -5,33 +5,33 @@ import { testServerOwnedDocument } from '../support/serverOwnedRules.js';
 
 const OWNER_PERSONAS = ['student', 'suspendedStudent'];
 
-async function arrange({ student }) {
+async function arrangeNotification({ student }) {
   return { path: `users/${student.id}/notifications/${(await createFeedItem(db, student)).id}` };
 }
 
 testAccess("listing a student's feed", {
   allowed: OWNER_PERSONAS,
-  arrange,
+  arrange: arrangeNotification,
   request: (clientDb, { path }) => getDocs(doc(clientDb, path).parent),
 });
 testAccess('marking a feed item as read', {
   allowed: OWNER_PERSONAS,
-  arrange,
+  arrange: arrangeNotification,
   request: (clientDb, { path }) => updateDoc(doc(clientDb, path), { readAt: serverTimestamp() }),
 });
 testAccess("changing a feed item's href", {
   allowed: [],
-  arrange,
+  arrange: arrangeNotification,
   request: (clientDb, { path }) => updateDoc(doc(clientDb, path), { readAt: serverTimestamp(), href: '/fees' }),
 });
 testAccess('creating a feed item', {
   allowed: [],
-  arrange,
+  arrange: arrangeNotification,
   request: (clientDb, { path }) => addDoc(doc(clientDb, path).parent, { readAt: serverTimestamp() }),
 });
 testAccess('deleting a feed item', {
   allowed: [],
-  arrange,
+  arrange: arrangeNotification,
   request: (clientDb, { path }) => deleteDoc(doc(clientDb, path)),
 });
 

@@ -31,11 +31,11 @@ async function openRunner(page, { userId, testId }) {
 
 /** Each runner scene has its own student, so that scenes can overlap and the demo logins keep their attempt. */
 function buildRunnerScene(name, attempt, interact) {
-  async function prepare(page) {
+  async function preparePage(page) {
     await openRunner(page, attempt);
     await interact(page);
   }
-  return { name: `exams-${name}`, userId: attempt.userId, path: `/tests/${attempt.testId}`, prepare };
+  return { name: `exams-${name}`, userId: attempt.userId, path: `/tests/${attempt.testId}`, prepare: preparePage };
 }
 
 async function answerFirstQuestions(page) {
@@ -67,14 +67,19 @@ async function submitOffline(page) {
 }
 
 function buildReportScene(name, tabName, buttonName) {
-  async function prepare(page) {
+  async function preparePage(page) {
     await clickControl(page, tabName, 'tab');
     await waitForContent(page);
     if (buttonName) {
       await clickControl(page, buttonName);
     }
   }
-  return { name: `exams-report-${name}`, userId: 'teacher-ravi', path: '/test-report/test-jee-14', prepare };
+  return {
+    name: `exams-report-${name}`,
+    userId: 'teacher-ravi',
+    path: '/test-report/test-jee-14',
+    prepare: preparePage,
+  };
 }
 
 export const scenes = [

@@ -23,7 +23,7 @@ async function openTab(page, name) {
 function defineRoomScene({ poll, readyText = 'attending', interact, ...scene }) {
   const sessionId = randomUUID();
 
-  async function prepare(page) {
+  async function preparePage(page) {
     const context = createSeedContext();
     page.once('close', () => context.db.recursiveDelete(context.db.doc(`liveSessions/${sessionId}`)));
     await seedRunningClass(context, { sessionId, poll });
@@ -33,7 +33,7 @@ function defineRoomScene({ poll, readyText = 'attending', interact, ...scene }) 
     await page.getByText('Connecting…').waitFor({ state: 'hidden' });
     await interact?.(page);
   }
-  return { ...scene, path: `/live/${sessionId}`, prepare };
+  return { ...scene, path: `/live/${sessionId}`, prepare: preparePage };
 }
 
 function defineNextClassScene(scene) {

@@ -123,17 +123,29 @@ test('ending a class twice creates one recording', async () => {
   assert.equal((await db.collection('recordings').get()).size, 1);
 });
 
-test('the job completes an ending that the media server interrupted, and counts attendance once', async () => {
-  const fixture = await createAttendedClass();
+async function endClassDuringMediaOutage(fixture) {
   const mediaServer = { closeRoom: () => Promise.reject(new Error('The media server is unavailable')) };
   await runAtMinute(endClass, fixture, 60, { mediaServer });
+}
+
+test('the job completes an ending that the media server interrupted', async () => {
+  const fixture = await createAttendedClass();
+  await endClassDuringMediaOutage(fixture);
   assert.equal((await getSession(db, fixture.session.id)).needsFinalization, true);
+
+  await runAtMinute(endExpiredLiveSessions, fixture, 61);
+
+  assert.equal((await getSession(db, fixture.session.id)).needsFinalization, false);
+});
+
+test('an ending that the job completes counts attendance once', async () => {
+  const fixture = await createAttendedClass();
+  await endClassDuringMediaOutage(fixture);
 
   await runAtMinute(endExpiredLiveSessions, fixture, 61);
 
   const summary = await getDocument(db, 'studentSummaries', joinIds(fixture.batch.id, fixture.student.id));
   assert.deepEqual([summary.heldClassCount, summary.attendedClassCount], [1, 1]);
-  assert.equal((await getSession(db, fixture.session.id)).needsFinalization, false);
 });
 
 for (const [description, teacherSeenMinute, minute, expectedStatus] of [
