@@ -3,6 +3,7 @@ import { addLocalDays } from '../../domain/calendar.js';
 import { listDueInvoices, summarizeInvoices } from '../../domain/fees.js';
 import { joinIds } from '../../domain/ids.js';
 import { listDocuments } from '../../runtime/documents.js';
+import { buildActiveEnrolmentsQuery } from '../courses/enrolmentQueries.js';
 import {
   activatePendingEnrolment,
   allocatePayment,
@@ -114,11 +115,7 @@ export async function enrolImportedStudent({ db, now }, { batch, student, paidAm
 /** Sets `studentCount` to the number of active enrolments. */
 export function refreshStudentCount(db, batchId) {
   return db.runTransaction(async (transaction) => {
-    const activeEnrolments = db
-      .collection('enrolments')
-      .where('batchId', '==', batchId)
-      .where('status', '==', 'active');
-    const snapshot = await transaction.get(activeEnrolments.count());
+    const snapshot = await transaction.get(buildActiveEnrolmentsQuery(db, batchId).count());
     transaction.update(db.doc(`batches/${batchId}`), { studentCount: snapshot.data().count });
   });
 }
