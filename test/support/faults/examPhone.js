@@ -1,3 +1,4 @@
+import { SECOND_MS } from '../../../functions/domain/durations.js';
 import { joinIds } from '../../../functions/domain/ids.js';
 import { getDocument } from '../../../functions/runtime/documents.js';
 import { loadAnswerStore } from '../../../src/features/exams/offline/answerStore.js';
@@ -32,6 +33,8 @@ export function createExamPhone({ context, handlers, network, test, student }) {
 
     /** Starts a new process, which keeps only the storage. */
     async launchApp() {
+      // A change is identified by its time, so changes before and after a restart must not share one.
+      serverTimeMs += SECOND_MS;
       monotonicTimeMs = 0;
       phone.manager = await loadAttemptManager({
         studentId: student.id,
