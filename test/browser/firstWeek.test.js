@@ -50,7 +50,7 @@ async function signUp(person, roleName) {
 test('the admin signs in from the dev panel and adds a teacher', async () => {
   await tapTexts(admin, 'Dev', 'Nisha Varma');
   await tapControl(admin.page, 'People', 'tab');
-  await tapTexts(admin, 'Add a person');
+  await tapControl(admin.page, 'Add a person');
   await tapControl(admin.page, /Teacher/, 'radio');
   await fillField(admin.page, 'Full name', teacher.name);
   await fillField(admin.page, 'Mobile number', teacher.phone);
