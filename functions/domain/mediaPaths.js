@@ -18,7 +18,6 @@ const KINDS_BY_SCOPE = new Map([
   ['submission', ['image', 'pdf']],
   ['doubt', ['image']],
   ['question', ['image', 'pdf']],
-  ['solution', ['image', 'pdf']],
 ]);
 
 const PATH_PATTERN = /^users\/([^\W_][\w-]{0,199})\/([a-z]+)\/([^\W_][\w-]{0,199})\/([\w-]{1,200}\.(jpg|png|pdf|mp4))$/;

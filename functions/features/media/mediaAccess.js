@@ -97,14 +97,6 @@ async function assertQuestionFileReader({ db, caller }, { parentId }) {
   }
 }
 
-async function assertSolutionFileReader({ db, caller, now }, { parentId }) {
-  const test = await getParentDocument(db, 'tests', parentId);
-  await assertBatchReader(db, caller, test.batchId);
-  if (caller.role === 'student' && !(test.published && test.solutionsReleaseAt <= now)) {
-    throw createPermissionError(`The solutions of test ${parentId} are not released`);
-  }
-}
-
 const ACCESS_BY_SCOPE = {
   material: { assertWriter: assertBatchFileWriter, assertReader: assertBatchFileReader },
   assignment: { assertWriter: assertBatchFileWriter, assertReader: assertBatchFileReader },
@@ -112,7 +104,6 @@ const ACCESS_BY_SCOPE = {
   submission: { assertWriter: assertSubmissionFileWriter, assertReader: assertSubmissionFileReader },
   doubt: { assertWriter: assertDoubtFileWriter, assertReader: assertDoubtFileReader },
   question: { assertWriter: assertTestFileWriter, assertReader: assertQuestionFileReader },
-  solution: { assertWriter: assertTestFileWriter, assertReader: assertSolutionFileReader },
 };
 
 export async function assertFileWriter(context, file) {

@@ -4,7 +4,7 @@ import { getDocument, listDocuments } from '../../runtime/documents.js';
 const COURSE_CONTENT_SCOPES = ['material', 'assignment', 'recording'];
 
 /** A file of these scopes is course content only while its parent document exists. */
-const PARENT_COLLECTIONS = { doubt: 'doubts', question: 'tests', solution: 'tests' };
+const PARENT_COLLECTIONS = { doubt: 'doubts', question: 'tests' };
 
 async function isCourseContent(db, path) {
   const { scope, parentId } = parseMediaPath(path) ?? {};
