@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 const PLATFORMS = ['android', 'ios'];
 const ES_MODULE_PACKAGES = [
   'react-native',
@@ -33,7 +35,7 @@ function createProject(platform) {
 
 export default {
   projects: PLATFORMS.map(createProject),
-  maxWorkers: 2,
+  maxWorkers: Math.min(3, availableParallelism()),
   workerIdleMemoryLimit: '1500MB',
   testTimeout: 150_000,
 };
