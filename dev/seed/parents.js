@@ -76,15 +76,13 @@ export async function seedParents(context) {
   }
 
   const { id: parentId, name: parentName } = getPerson('parent-hema');
-  await db
-    .doc('parentLinkRequests/request-hema')
-    .set({
-      parentId,
-      parentName,
-      phone: getPerson('student-dev').phone,
-      code: null,
-      status: 'requested',
-      createdAt: new Date(now - 3 * HOUR_MS),
-    });
+  await db.doc('parentLinkRequests/request-hema').set({
+    parentId,
+    parentName,
+    phone: getPerson('student-dev').phone,
+    code: null,
+    status: 'requested',
+    createdAt: new Date(now - 3 * HOUR_MS),
+  });
   await Promise.all(CONVERSATIONS.map((conversation) => seedConversation(context, conversation)));
 }
