@@ -9,12 +9,12 @@ import { savePositionLocally, uploadPosition } from './playbackPositions.js';
 const LOCAL_SAVE_DELAY_MS = 2 * SECOND_MS;
 const UPLOAD_DELAY_MS = 60 * SECOND_MS;
 
-/** Calls `write` with the latest scheduled value, `delayMs` after the first one or at `flush`. */
+/** Calls `write` with the latest scheduled value, `delayMs` after the first one or at `flushWrite`. */
 function createDelayedWriter(write, delayMs) {
   let timer = null;
   let latestValue;
 
-  function flush() {
+  function flushWrite() {
     if (timer !== null) {
       clearTimeout(timer);
       timer = null;
@@ -22,12 +22,12 @@ function createDelayedWriter(write, delayMs) {
     }
   }
 
-  function schedule(value) {
+  function scheduleWrite(value) {
     latestValue = value;
-    timer ??= setTimeout(flush, delayMs);
+    timer ??= setTimeout(flushWrite, delayMs);
   }
 
-  return { schedule, flush };
+  return { scheduleWrite, flushWrite };
 }
 
 /** Returns `savePosition({ positionSec, durationSec })`. Leaving the screen or the app writes the last one at once. */
@@ -43,7 +43,7 @@ export function usePositionSaver(recordingId) {
   );
 
   useEffect(() => {
-    const flushWriters = () => writers.forEach((writer) => writer.flush());
+    const flushWriters = () => writers.forEach((writer) => writer.flushWrite());
     const subscription = AppState.addEventListener('change', flushWriters);
     return () => {
       subscription.remove();
@@ -53,6 +53,6 @@ export function usePositionSaver(recordingId) {
 
   return function savePosition({ positionSec, durationSec }) {
     const position = { recordingId, positionSec, durationSec, watchedAtMs: getServerNow().getTime() };
-    writers.forEach((writer) => writer.schedule(position));
+    writers.forEach((writer) => writer.scheduleWrite(position));
   };
 }

@@ -76,7 +76,7 @@ export async function loadAttemptManager(dependencies) {
     discardSubmission: queue.discardEntry,
     runPeriodicWork: () => Promise.all([runForEachSession(advanceSession), queue.sendDueEntries()]),
     handleReconnect: () =>
-      Promise.all([runForEachSession((session) => session.resynchronize()), queue.sendAllEntries()]),
+      Promise.all([runForEachSession((session) => session.resynchronizeAttempt()), queue.sendAllEntries()]),
     setIsInBackground: (isInBackground) => runForEachSession((session) => session.setIsInBackground(isInBackground)),
   };
 }

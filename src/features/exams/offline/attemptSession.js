@@ -83,7 +83,7 @@ export async function loadAttemptSession(
     }
   }
 
-  function resynchronize() {
+  function resynchronizeAttempt() {
     draftSync.requestPull();
     return draftSync.runNow();
   }
@@ -100,7 +100,7 @@ export async function loadAttemptSession(
     deadlineMs,
     answerStore,
     getRemainingMs,
-    resynchronize,
+    resynchronizeAttempt,
     getQuestionIndex: () => questionIndex,
     setIsMarked: (questionId, isMarked) => updateResponse(questionId, { isMarked }),
 
@@ -128,7 +128,7 @@ export async function loadAttemptSession(
       clock.setIsInBackground(value);
       const checkpointPromise = saveCheckpoint();
       isInBackground = value;
-      await Promise.all([checkpointPromise, value ? draftSync.runNow() : resynchronize()]);
+      await Promise.all([checkpointPromise, value ? draftSync.runNow() : resynchronizeAttempt()]);
     },
 
     async runPeriodicWork() {
