@@ -92,7 +92,11 @@ export async function openPreview(
   const consoleErrors = [];
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   page.on('pageerror', (error) => consoleErrors.push(error.message));
-  page.on('console', (message) => message.type() === 'error' && consoleErrors.push(message.text()));
+  page.on('console', (message) => {
+    if (message.type() === 'error') {
+      consoleErrors.push(`${message.text()} (${message.location().url.split('?')[0]})`);
+    }
+  });
 
   // Without this, the development bundler reloads the page whenever a file changes.
   await page.routeWebSocket(/\/(hot|message)\b/, () => {});

@@ -56,28 +56,32 @@ function listOverflowingTexts(page) {
   });
 }
 
+async function listSceneProblems(scene) {
+  const { page, consoleErrors } = await openScene(browser, scene, { viewport: VIEWPORTS.small });
+  try {
+    await page.evaluate(axe.source);
+    const overflows = (await listOverflowingTexts(page)).map((text) => `overflow: ${text}`);
+    const lightViolations = await listAxeViolations(page);
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await waitForIdle(page);
+    const darkViolations = await listAxeViolations(page);
+    return [...consoleErrors, ...overflows, ...lightViolations, ...darkViolations];
+  } finally {
+    await page.close();
+  }
+}
+
 describe('at 360×640 in both themes', { concurrency: 2 }, () => {
   for (const scene of scenes) {
     test(`${scene.name} has no console error, overflow or accessibility violation`, async (testContext) => {
-      const { page, consoleErrors } = await openScene(browser, scene, { viewport: VIEWPORTS.small });
-      testContext.after(() => page.close());
-      await page.evaluate(axe.source);
+      let problems = await listSceneProblems(scene);
+      // An emulator occasionally rejects a single request. A request that the app gets wrong fails both times.
+      if (problems.some((problem) => problem.startsWith('Failed to load resource'))) {
+        testContext.diagnostic(`Retrying after: ${problems.join('; ')}`);
+        problems = await listSceneProblems(scene);
+      }
 
-      const overflowingTexts = await listOverflowingTexts(page);
-      const lightViolations = await listAxeViolations(page);
-      await page.emulateMedia({ colorScheme: 'dark' });
-      await waitForIdle(page);
-      const darkViolations = await listAxeViolations(page);
-
-      assert.deepEqual(
-        [
-          ...consoleErrors,
-          ...overflowingTexts.map((text) => `overflow: ${text}`),
-          ...lightViolations,
-          ...darkViolations,
-        ],
-        [],
-      );
+      assert.deepEqual(problems, []);
     });
   }
 });
