@@ -61,7 +61,7 @@ export function defineUpdateTrigger(documentPath, handler) {
 }
 
 /** `handler(context)` must be idempotent and correct at any frequency. */
-export function defineJob(schedule, handler) {
+export function defineJob(schedule, handler, options = {}) {
   jobHandlers.push(handler);
-  return onSchedule({ region, schedule, timeoutSeconds: 540 }, () => handler(createContext()));
+  return onSchedule({ region, schedule, timeoutSeconds: 540, ...options }, () => handler(createContext()));
 }

@@ -4,10 +4,14 @@ import * as starting from './startAttempt.js';
 import * as submitting from './submitAttempt.js';
 import * as testReport from './testReport.js';
 
+// Ranking 2,000 attempts needs more than the default 256 MiB.
+const RANKING_MEMORY = { memory: '1GiB' };
+const REPORT_OPTIONS = { ...RANKING_MEMORY, timeoutSeconds: 300 };
+
 export const startAttempt = defineCallable(starting.startAttempt);
 // The handler authenticates the caller itself, in the same round trip as its other reads.
 export const submitAttempt = definePublicCallable(submitting.submitAttempt);
-export const rankDueTests = defineJob('every 1 minutes', ranking.rankDueTests);
-export const correctAnswerKey = defineCallable(testReport.correctAnswerKey, { timeoutSeconds: 300 });
-export const includeLateAttempt = defineCallable(testReport.includeLateAttempt, { timeoutSeconds: 300 });
-export const exportTestReport = defineCallable(testReport.exportTestReport);
+export const rankDueTests = defineJob('every 1 minutes', ranking.rankDueTests, RANKING_MEMORY);
+export const correctAnswerKey = defineCallable(testReport.correctAnswerKey, REPORT_OPTIONS);
+export const includeLateAttempt = defineCallable(testReport.includeLateAttempt, REPORT_OPTIONS);
+export const exportTestReport = defineCallable(testReport.exportTestReport, REPORT_OPTIONS);
