@@ -1,5 +1,3 @@
-import { availableParallelism } from 'node:os';
-
 const PLATFORMS = ['android', 'ios'];
 const ES_MODULE_PACKAGES = [
   'react-native',
@@ -35,7 +33,7 @@ function createProject(platform) {
 
 export default {
   projects: PLATFORMS.map(createProject),
-  maxWorkers: Math.min(3, availableParallelism()),
+  maxWorkers: 2,
   workerIdleMemoryLimit: '1500MB',
   testTimeout: 150_000,
 };

@@ -11,9 +11,6 @@ const LIBRARY_WARNING_PATTERN = /^InteractionManager has been deprecated/;
 const printWarning = console.warn;
 let consoleErrors = [];
 
-// The Firestore emulator occasionally corrupts a gRPC listen stream ("Received message larger than max"), after which
-// the SDK's Node build backs off for a minute. Phones and browsers use another transport.
-jest.retryTimes(1, { logErrorsBeforeRetry: true });
 configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(async () => {
