@@ -37,7 +37,16 @@ function RowFrame({ isFirst, isLast, children }) {
  * `variant` 'rows' joins the items of a section in one card, and 'cards' spaces them apart.
  * Consecutive items with the same `getSectionTitle(item)` form a section. FlashList recycles what `renderItem` returns.
  */
-export function QueryList({ query, renderItem, variant = 'rows', getSectionTitle, header, footer, emptyState }) {
+export function QueryList({
+  query,
+  renderItem,
+  variant = 'rows',
+  getSectionTitle,
+  header,
+  footer,
+  skeleton = variant === 'rows' ? <RowsSkeleton /> : <CardsSkeleton />,
+  emptyState,
+}) {
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(query.retry);
 
@@ -62,7 +71,7 @@ export function QueryList({ query, renderItem, variant = 'rows', getSectionTitle
 
   function renderPlaceholder() {
     if (query.isLoading) {
-      return variant === 'rows' ? <RowsSkeleton /> : <CardsSkeleton />;
+      return skeleton;
     }
     return query.error ? <ErrorState error={query.error} onRetry={query.retry} /> : emptyState;
   }

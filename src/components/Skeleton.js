@@ -21,7 +21,7 @@ export function Skeleton({ children }) {
   );
 }
 
-function RowPlaceholder({ style }) {
+function PlaceholderRow({ style }) {
   return (
     <Row gap="md" style={style}>
       <SkeletonBlock width={44} height={44} />
@@ -33,14 +33,20 @@ function RowPlaceholder({ style }) {
   );
 }
 
+export function PlaceholderRows({ count }) {
+  return (
+    <RowGroup>
+      {Array.from({ length: count }, (_, rowIndex) => (
+        <PlaceholderRow key={rowIndex} style={styles.row} />
+      ))}
+    </RowGroup>
+  );
+}
+
 export function RowsSkeleton({ count = 5 }) {
   return (
     <Skeleton>
-      <RowGroup>
-        {Array.from({ length: count }, (_, rowIndex) => (
-          <RowPlaceholder key={rowIndex} style={styles.row} />
-        ))}
-      </RowGroup>
+      <PlaceholderRows count={count} />
     </Skeleton>
   );
 }
@@ -50,7 +56,7 @@ export function CardsSkeleton({ count = 3 }) {
     <Skeleton>
       {Array.from({ length: count }, (_, cardIndex) => (
         <Card key={cardIndex}>
-          <RowPlaceholder />
+          <PlaceholderRow />
           <SkeletonBlock height={8} />
           <SkeletonBlock width="55%" />
         </Card>

@@ -1,6 +1,6 @@
 export { ActionTile, TileGrid } from './ActionTile.js';
 export { Avatar } from './Avatar.js';
-export { Button, IconButton, TextLink } from './Button.js';
+export { Button, IconButton, NetworkButton, TextLink } from './Button.js';
 export { Card, HeroCard } from './Card.js';
 export { FilterPill, FilterPills } from './FilterPills.js';
 export { Gradient } from './Gradient.js';
@@ -21,6 +21,7 @@ export { QueryList } from './QueryList.js';
 export { QueryView } from './QueryView.js';
 export { FloatingActionArea } from './FloatingActionArea.js';
 export { HeroScreen, Screen } from './Screen.js';
+export { ChartSkeleton, DetailSkeleton, QuestionSkeleton, StatsSkeleton, TabsSkeleton } from './ScreenSkeletons.js';
 export { ScrollBody } from './ScrollBody.js';
 export { SearchField } from './SearchField.js';
 export { Section } from './Section.js';
