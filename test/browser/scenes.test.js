@@ -18,8 +18,6 @@ const AXE_RULES = [
   'aria-toggle-field-name',
 ];
 
-const REJECTED_CALL_PATTERN = /^Failed to load resource: .* 400 .*:\d+\/demo-marigold\//;
-
 const scenes = (await loadScenes()).filter(({ name }) => new RegExp(process.env.SCENES ?? '.').test(name));
 const browser = await launchChromium();
 after(() => browser.close());
@@ -75,15 +73,8 @@ async function listSceneProblems(scene) {
 
 describe('at 360×640 in both themes', { concurrency: 2 }, () => {
   for (const scene of scenes) {
-    test(`${scene.name} has no console error, overflow or accessibility violation`, async (testContext) => {
-      let problems = await listSceneProblems(scene);
-      // The Functions emulator occasionally rejects a valid call. A call that the app gets wrong fails both times.
-      if (problems.some((problem) => REJECTED_CALL_PATTERN.test(problem))) {
-        testContext.diagnostic(`Retrying after: ${problems.join('; ')}`);
-        problems = await listSceneProblems(scene);
-      }
-
-      assert.deepEqual(problems, []);
+    test(`${scene.name} has no console error, overflow or accessibility violation`, async () => {
+      assert.deepEqual(await listSceneProblems(scene), []);
     });
   }
 });
