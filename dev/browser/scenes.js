@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import { openPreview, setPageOutcome, waitForContent, waitForIdle } from './previewPage.js';
 
 const SCENE_DIRECTORY = new URL('./scenes/', import.meta.url);
+const ENGLISH_LOCALE = 'en-IN';
 const FORCED_READ_STATES = ['loading', 'empty', 'error'];
 
 export const STATES = ['data', ...FORCED_READ_STATES, 'offline'];
@@ -22,15 +23,27 @@ export function listSceneStates(scene) {
   return scene.userId && !scene.prepare ? STATES : ['data', 'offline'];
 }
 
-export async function openScene(browser, { userId, path, outcomes, prepare }, { state = 'data', ...options } = {}) {
+/** `prepare` taps English labels, so a scene that has it changes to the language of `locale` afterwards. */
+export async function openScene(browser, scene, { state = 'data', locale = ENGLISH_LOCALE, ...options } = {}) {
+  const { userId, path, outcomes, prepare } = scene;
   const reads = FORCED_READ_STATES.includes(state) ? state : 'normal';
-  const preview = await openPreview(browser, { userId, path, outcomes: { ...outcomes, reads }, ...options });
+  const preview = await openPreview(browser, {
+    userId,
+    path,
+    outcomes: { ...outcomes, reads },
+    locale: prepare ? ENGLISH_LOCALE : locale,
+    ...options,
+  });
   const { page, consoleErrors } = preview;
 
   try {
     await (state === 'loading' ? waitForIdle(page) : waitForContent(page));
     if (prepare) {
       await prepare(page);
+      await page.evaluate(
+        (language) => window.marigold.updatePreferences({ language }),
+        new Intl.Locale(locale).language,
+      );
       await waitForIdle(page);
     }
     if (state === 'offline') {

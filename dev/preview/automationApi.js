@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { signInWithCustomToken } from 'firebase/auth';
 import { doc, onSnapshot, serverTimestamp, setDoc } from 'firebase/firestore';
+import { updatePreferences } from '../../src/services/preferences.js';
 import { useSession } from '../../src/services/session.js';
 import { signInAsTestUser } from '../fakes/app/testLogins.js';
 import { setOutcome } from '../fakes/outcomes.js';
@@ -14,6 +15,7 @@ export async function exposeAutomationApi(services, { outcomes = {}, userId }) {
     router,
     firebase: { doc, onSnapshot, serverTimestamp, setDoc, signInWithCustomToken },
     setOutcome,
+    updatePreferences,
     signInAs: (userId) => signInAsTestUser(services, userId),
     getSessionStatus: () => useSession.getState().status,
   };
