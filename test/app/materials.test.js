@@ -1,5 +1,5 @@
 import { Buffer } from 'node:buffer';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { ENVIRONMENTS } from '../../dev/environments.js';
 import { createFakeMediaStore } from '../../dev/fakes/server/fakeMediaStore.js';
 import { putSeedFile } from '../../dev/seed/mediaFiles.js';
@@ -37,6 +37,20 @@ async function openPdfAsStudent() {
   await tapControl(fixture.material.title);
   await screen.findByText('Page 1 of 12');
   return { ...fixture, fileSystem };
+}
+
+async function openVideoAsStudent() {
+  const members = await createBatchWithMembers(db);
+  const path = generateMediaPath(members.teacher, 'material', members.batch.id, 'mp4');
+  await putSeedFile({ mediaStore }, { path, contentType: 'video/mp4', bytes: Buffer.from('video') });
+  const material = await createMaterial(db, members, { kind: 'video', mediaUrl: path });
+  await openMaterialTab(members.student, members.batch);
+  await tapControl(material.title);
+  return material;
+}
+
+async function findPlayer() {
+  return (await screen.findByTestId('video-view')).props.player;
 }
 
 async function openDownloadAfterOfflineStart(material) {
@@ -138,6 +152,28 @@ test("a teacher's upload, retried after a failure, reaches a student as New", as
   await tapControl('New');
 
   expect(await screen.findByText('%PDF sample notes')).toBeOnTheScreen();
+});
+
+test('a video resumes at the position where the student left it', async () => {
+  const material = await openVideoAsStudent();
+  const player = await findPlayer();
+  await act(async () => player.emit('timeUpdate', { currentTime: 75 }));
+
+  await tapControl('Back');
+  await tapControl(material.title);
+
+  expect((await findPlayer()).currentTime).toBe(75);
+});
+
+test('a downloaded video plays after a cold start with no network', async () => {
+  const material = await openVideoAsStudent();
+  await tapControl('Download');
+  await screen.findByText('Downloaded');
+  await closeApp();
+
+  await openDownloadAfterOfflineStart(material);
+
+  expect((await findPlayer()).uri).toMatch(/^file:/);
 });
 
 test('replacing the file raises the version', async () => {

@@ -3,17 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { parseMediaPath } from '../../../functions/domain/mediaPaths.js';
-import {
-  Card,
-  Notice,
-  QueryView,
-  RowGroup,
-  Screen,
-  ScrollBody,
-  Skeleton,
-  SkeletonBlock,
-  Text,
-} from '../../components/index.js';
+import { Card, DetailSkeleton, Notice, QueryView, RowGroup, Screen, ScrollBody, Text } from '../../components/index.js';
 import { spacing } from '../../constants/theme.js';
 import { useIsOffline } from '../../services/connectivity.js';
 import { getErrorMessage, isNetworkError } from '../../services/errors.js';
@@ -64,12 +54,6 @@ function MaterialContent({ material, savedCopy }) {
   if (!isAvailable && savedCopy) {
     return <OutdatedCopy material={material} savedCopy={savedCopy} />;
   }
-
-  const details = (
-    <RowGroup>
-      <MaterialDetails material={material} />
-    </RowGroup>
-  );
   if (material.kind === 'note') {
     return (
       <ScrollBody>
@@ -78,14 +62,16 @@ function MaterialContent({ material, savedCopy }) {
             {material.text}
           </Text>
         </Card>
-        {details}
+        <RowGroup>
+          <MaterialDetails material={material} />
+        </RowGroup>
       </ScrollBody>
     );
   }
   if (material.kind === 'video') {
     return (
       <VideoMaterial saveOptions={getSaveOptions(material)} size={material.size}>
-        {details}
+        <MaterialDetails material={material} />
       </VideoMaterial>
     );
   }
@@ -108,11 +94,6 @@ export function MaterialScreen() {
     }
   }, [obsoletePath, removeFile]);
 
-  const skeleton = (
-    <Skeleton>
-      <SkeletonBlock height={460} />
-    </Skeleton>
-  );
   return (
     <Screen
       isPlain
@@ -123,7 +104,7 @@ export function MaterialScreen() {
       {savedCopy && isNetworkError(materialQuery.error) ? (
         <SavedCopy savedCopy={savedCopy} />
       ) : (
-        <QueryView query={materialQuery} skeleton={skeleton}>
+        <QueryView query={materialQuery} skeleton={<DetailSkeleton />}>
           {() => <MaterialContent material={material} savedCopy={savedCopy} />}
         </QueryView>
       )}

@@ -1,86 +1,42 @@
-import { useTranslation } from 'react-i18next';
-import { Button, ListRow, ProgressBar, RowGroup, ScrollBody, TextLink } from '../../components/index.js';
-import { VideoFrame, VideoMessage, VideoPlayer } from '../../components/video/VideoPlayer.js';
-import { useAction } from '../../hooks/useAction.js';
-import { useIsOffline } from '../../services/connectivity.js';
-import { getErrorMessage } from '../../services/errors.js';
-import { formatFileSize } from '../../utils/fileSize.js';
-import { formatPercent } from '../../utils/formatNumber.js';
-import { useDownloadProgress, useMediaUri, useSavedFiles } from '../media/index.js';
-import { useVideoPosition } from './useVideoPosition.js';
+import { useCallback } from 'react';
+import { RowGroup, ScrollBody } from '../../components/index.js';
+import { useUser } from '../../contexts/UserContext.js';
+import { useLoadedData } from '../../hooks/useLoadedData.js';
+import { getSessionStorage } from '../../services/storage.js';
+import { ResumableVideo } from '../media/video/ResumableVideo.js';
+import { VideoDownloadRow } from '../media/video/VideoDownloadRow.js';
 
-function VideoArea({ path }) {
-  const { t } = useTranslation();
-  const { data: uri, error, retry } = useMediaUri(path);
-  const { initialPositionSec, savePosition } = useVideoPosition(path);
-
-  if (uri && initialPositionSec !== null) {
-    return (
-      <VideoPlayer uri={uri} initialPositionSec={initialPositionSec} onPositionChange={savePosition} onRetry={retry} />
-    );
-  }
-  return (
-    <VideoFrame>
-      {error ? (
-        <VideoMessage icon="alert-circle-outline" message={getErrorMessage(error)}>
-          <Button isCompact icon="refresh" label={t('common.tryAgain')} onPress={retry} />
-        </VideoMessage>
-      ) : (
-        <VideoMessage icon="play-circle-outline" message={t('media.opening')} />
-      )}
-    </VideoFrame>
+/** A `ResumableVideo` whose position is kept on this phone only. */
+function MaterialPlayer({ path }) {
+  const userId = useUser().id;
+  const storageKey = `videoPosition:${path}`;
+  const positionQuery = useLoadedData(
+    useCallback(() => getSessionStorage(userId).getItem(storageKey), [userId, storageKey]),
   );
-}
+  const savePosition = useCallback(
+    (position) => getSessionStorage(userId).setItem(storageKey, position),
+    [userId, storageKey],
+  );
 
-function DownloadControl({ saveOptions, size }) {
-  const { t } = useTranslation();
-  const isOffline = useIsOffline();
-  const { saveFile, removeFile, getSavedFile } = useSavedFiles();
-  const progress = useDownloadProgress(saveOptions.path);
-  const saveAction = useAction(() => saveFile(saveOptions), { successMessage: t('materials.savedOnPhone') });
-
-  if (getSavedFile(saveOptions.path)) {
-    return (
-      <RowGroup>
-        <ListRow
-          icon="check-circle"
-          tone="success"
-          title={t('materials.savedOnPhone')}
-          subtitle={formatFileSize(size)}
-        />
-      </RowGroup>
-    );
-  }
-  if (progress !== null) {
-    const label = t('media.downloading', { percent: formatPercent(progress) });
-    const cancelLink = <TextLink label={t('common.cancel')} onPress={() => removeFile(saveOptions.path)} />;
-    return (
-      <>
-        <RowGroup>
-          <ListRow icon="download" title={label} subtitle={formatFileSize(size)} action={cancelLink} />
-        </RowGroup>
-        <ProgressBar progress={progress} label={label} />
-      </>
-    );
-  }
   return (
-    <Button
-      variant="secondary"
-      icon="download"
-      label={t('materials.downloadVideo', { size: formatFileSize(size) })}
-      disabledReason={isOffline ? t('materials.connectToDownload') : undefined}
-      onPress={saveAction.run}
+    <ResumableVideo
+      path={path}
+      savedPosition={positionQuery.data}
+      isPositionLoaded={!positionQuery.isLoading}
+      savePosition={savePosition}
     />
   );
 }
 
-/** A video streams, and is saved only on request, because it can be far larger than a document. */
+/** `children` are further rows below the download row. */
 export function VideoMaterial({ saveOptions, size, children }) {
   return (
     <ScrollBody>
-      <VideoArea key={saveOptions.path} path={saveOptions.path} />
-      {children}
-      <DownloadControl saveOptions={saveOptions} size={size} />
+      <MaterialPlayer key={saveOptions.path} path={saveOptions.path} />
+      <RowGroup>
+        <VideoDownloadRow saveOptions={saveOptions} size={size} />
+        {children}
+      </RowGroup>
     </ScrollBody>
   );
 }

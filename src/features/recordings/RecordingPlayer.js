@@ -1,69 +1,39 @@
-import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { SECOND_MS } from '../../../functions/domain/durations.js';
-import { getResumePositionSec } from '../../../functions/domain/recordings.js';
-import { Button } from '../../components/index.js';
-import { VideoFrame, VideoMessage, VideoPlayer, VideoSkeleton } from '../../components/video/VideoPlayer.js';
-import { getErrorMessage, getErrorReason } from '../../services/errors.js';
-import { useMediaUri, useSavedFiles } from '../media/index.js';
-import { usePlaybackPositions } from './playbackPositions.js';
-import { usePositionSaver } from './usePositionSaver.js';
+import { useCallback } from 'react';
+import { MINUTE_MS } from '../../../functions/domain/durations.js';
+import { useBackend } from '../../contexts/ServicesContext.js';
+import { useUser } from '../../contexts/UserContext.js';
+import { useDelayedWrite } from '../../hooks/useDelayedWrite.js';
+import { ResumableVideo } from '../media/video/ResumableVideo.js';
+import { savePositionLocally, uploadPosition, usePlaybackPositions } from './playbackPositions.js';
 
-// On a weak network, a downloaded recording starts from this phone's position instead of waiting for the server's.
-const POSITION_TIMEOUT_MS = 4 * SECOND_MS;
+const UPLOAD_DELAY_MS = MINUTE_MS;
 
-function useHasElapsed(durationMs) {
-  const [hasElapsed, setHasElapsed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setHasElapsed(true), durationMs);
-    return () => clearTimeout(timer);
-  }, [durationMs]);
-  return hasElapsed;
-}
-
-function UriError({ error, onRetry }) {
-  const { t } = useTranslation();
-  return (
-    <VideoFrame>
-      {getErrorReason(error) === 'offline' ? (
-        <VideoMessage icon="cloud-off-outline" message={t('recordings.notDownloaded')} />
-      ) : (
-        <VideoMessage icon="alert-circle-outline" message={getErrorMessage(error)}>
-          <Button isCompact icon="refresh" label={t('common.tryAgain')} onPress={onRetry} />
-        </VideoMessage>
-      )}
-    </VideoFrame>
-  );
-}
-
-/** Plays the downloaded file or the stream from the user's last position, and saves the position as it changes. */
+/** A `ResumableVideo` whose position is also uploaded, so that it resumes on the user's other phones. */
 export function RecordingPlayer({ recordingId, path, onPositionChange }) {
-  const uriQuery = useMediaUri(path);
+  const { db } = useBackend();
+  const userId = useUser().id;
   const { getPosition, isSettled } = usePlaybackPositions([recordingId]);
-  const isDownloaded = useSavedFiles().getSavedFile(path) !== null;
-  const hasTimedOut = useHasElapsed(POSITION_TIMEOUT_MS);
-  const savePosition = usePositionSaver(recordingId);
-
-  // The last uri is retained while a new one loads, so that the player stays mounted.
-  const [uri, setUri] = useState(null);
-  if (uriQuery.data && uriQuery.data !== uri && (isSettled || (hasTimedOut && isDownloaded))) {
-    setUri(uriQuery.data);
-  }
+  const savePosition = useCallback(
+    (position) => savePositionLocally(userId, { ...position, recordingId }),
+    [userId, recordingId],
+  );
+  const scheduleUpload = useDelayedWrite(
+    useCallback((position) => uploadPosition(db, userId, { ...position, recordingId }), [db, userId, recordingId]),
+    UPLOAD_DELAY_MS,
+  );
 
   function handlePositionChange(position) {
-    savePosition(position);
-    onPositionChange?.(position);
+    scheduleUpload(position);
+    onPositionChange(position);
   }
 
-  if (!uri) {
-    return uriQuery.error ? <UriError error={uriQuery.error} onRetry={uriQuery.retry} /> : <VideoSkeleton />;
-  }
   return (
-    <VideoPlayer
-      uri={uri}
-      initialPositionSec={getResumePositionSec(getPosition(recordingId))}
+    <ResumableVideo
+      path={path}
+      savedPosition={getPosition(recordingId)}
+      isPositionLoaded={isSettled}
+      savePosition={savePosition}
       onPositionChange={handlePositionChange}
-      onRetry={uriQuery.retry}
     />
   );
 }

@@ -8,7 +8,7 @@ import { useUser } from '../../contexts/UserContext.js';
 import { isNetworkError } from '../../services/errors.js';
 import { formatDay, formatTimer } from '../../utils/formatDate.js';
 import { useSavedFiles } from '../media/index.js';
-import { DownloadRow } from './DownloadRow.js';
+import { VideoDownloadRow } from '../media/video/VideoDownloadRow.js';
 import { getRecordingHref, useRecording } from './queries.js';
 import { canManageRecording, useRetryAction } from './RecordingMenu.js';
 import { RecordingPlayer } from './RecordingPlayer.js';
@@ -50,7 +50,8 @@ function UnavailableRecording({ recording }) {
 
 function PlayableRecording({ recording }) {
   const { t } = useTranslation();
-  const { id, batchId, subject, title, mediaUrl } = recording;
+  const { id, batchId, subject, title, mediaUrl, size } = recording;
+  const saveOptions = { path: mediaUrl, title, href: getRecordingHref(id), isListed: true };
   const canAskDoubt = useUser().role === 'student' && Boolean(batchId);
   const positionSecRef = useRef(0);
 
@@ -67,7 +68,7 @@ function PlayableRecording({ recording }) {
     <>
       <RecordingPlayer recordingId={id} path={mediaUrl} onPositionChange={handlePositionChange} />
       <RowGroup>
-        <DownloadRow recording={recording} />
+        <VideoDownloadRow saveOptions={saveOptions} size={size} />
         {canAskDoubt ? (
           <ListRow
             icon="chat-question-outline"
