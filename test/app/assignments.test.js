@@ -41,6 +41,19 @@ test('a teacher edits the maximum marks', async () => {
   expect(await screen.findByText('Physics · 30 marks')).toBeOnTheScreen();
 });
 
+test('leaving the edit form after changing only the attachments asks to discard them', async () => {
+  const { teacher, assignment } = await createSubmittedWork();
+  await renderApp({ user: teacher, initialUrl: `/assignment/${assignment.id}` });
+  await tapControl('More options');
+  await tapControl('Edit');
+  await tapControl('Document');
+  await screen.findByLabelText('Remove PDF 1');
+
+  await tapControl('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('Not submitted finds a student beyond the first page of the batch', async () => {
   const { batch, teacher, assignment } = await createSubmittedWork();
   const classmates = await Promise.all(Array.from({ length: 20 }, () => createEnrolledStudent(db, batch)));

@@ -14,6 +14,7 @@ import { ScrollBody } from '../ScrollBody.js';
  * A screen of fields with a submit button above the keyboard. A failure keeps the input and shows the cause.
  * After `onSubmit(values)` succeeds, it calls `onSuccess(result)`, by default going back.
  * Leaving with unsaved input asks first, unless `isDraftSaved` says that the input is stored.
+ * `hasUnsavedFiles` reports changed attachments, which are not fields of `form`.
  */
 export function FormScreen({
   form,
@@ -23,13 +24,14 @@ export function FormScreen({
   successMessage,
   disabledReason,
   isDraftSaved = false,
+  hasUnsavedFiles = false,
   children,
   ...screenProps
 }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { isDirty, errors } = useFormState({ control: form.control });
-  const allowLeave = useLeaveGuard(isDirty && !isDraftSaved, {
+  const allowLeave = useLeaveGuard((isDirty || hasUnsavedFiles) && !isDraftSaved, {
     title: t('forms.discardTitle'),
     message: t('forms.discardMessage'),
     confirmLabel: t('forms.discard'),

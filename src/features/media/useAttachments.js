@@ -17,11 +17,11 @@ const OPEN_PICKER_KEY = 'openPickerDraftKey';
  * The state behind `AttachmentPicker`. The files under `draftKey` survive a restart until `clear()`.
  * Without `draftKey`, they last as long as the component. With a `maxCount` of 1, a new file replaces the old one.
  */
-export function useAttachments({ draftKey, scope, kinds = ['image'], maxCount = MAX_FILE_COUNT, initialPaths }) {
+export function useAttachments({ draftKey, scope, kinds = ['image'], maxCount = MAX_FILE_COUNT, initialPaths = [] }) {
   const services = useServices();
   const library = useFileLibrary();
   const storage = getSessionStorage(useUser().id);
-  const draft = useAttachmentDraft(draftKey, initialPaths ?? []);
+  const draft = useAttachmentDraft(draftKey, initialPaths);
   const { uploads, isUploading, uploadAll } = useAttachmentUploads(draft, scope);
   const [lastSource, setLastSource] = useState(null);
   const lastChangeRef = useRef(null);
@@ -82,6 +82,7 @@ export function useAttachments({ draftKey, scope, kinds = ['image'], maxCount = 
     items: draft.items.map((item) => ({ ...item, ...uploads[item.id] })),
     kinds,
     maxCount,
+    isDirty: draft.items.map(({ id }) => id).join() !== initialPaths.join(),
     isUploading,
     isPreparing: changeAction.isPending,
     deniedSource: isDenied ? lastSource : null,

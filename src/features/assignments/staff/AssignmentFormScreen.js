@@ -110,6 +110,7 @@ function EditAssignmentForm({ assignment }) {
       form={form}
       onSubmit={saveAssignment}
       successMessage={t('assignments.wasSaved')}
+      hasUnsavedFiles={attachments.isDirty}
     >
       <AssignmentFields attachments={attachments} isEditing />
     </FormScreen>
