@@ -41,7 +41,8 @@ export function TestsTab({ batch }) {
   const isTeacher = role === 'teacher';
   const TestRow = role === 'student' ? StudentTestRow : StaffTestRow;
 
-  const createAction = {
+  const createAction = isTeacher && {
+    icon: 'plus',
     label: t('exams.list.create'),
     onPress: () => router.push(`/test-editor?batchId=${batch.id}`),
   };
@@ -53,7 +54,7 @@ export function TestsTab({ batch }) {
   );
 
   return (
-    <FloatingActionArea action={isTeacher ? createAction : null}>
+    <FloatingActionArea action={testsQuery.data?.length ? createAction : null}>
       <QueryList
         query={testsQuery}
         header={isTeacher ? teacherHeader : null}
@@ -64,6 +65,7 @@ export function TestsTab({ batch }) {
             icon="timer-outline"
             title={t('exams.list.emptyTitle')}
             message={t(isTeacher ? 'exams.list.teacherEmptyMessage' : 'exams.list.emptyMessage')}
+            action={createAction}
           />
         }
       />

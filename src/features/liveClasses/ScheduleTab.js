@@ -55,25 +55,27 @@ export function ScheduleTab({ batch }) {
       ) : null}
     </>
   );
+  const scheduleAction = role === 'teacher' && {
+    icon: 'plus',
+    label: t('liveClasses.form.newTitle'),
+    onPress: () => router.push(`/class-form?batchId=${batch.id}`),
+  };
+  const nextWeekAction = {
+    label: t('liveClasses.schedule.seeNextWeek'),
+    variant: 'secondary',
+    onPress: () => setSelectedDate(addLocalDays(weekDates[0], 7)),
+  };
   const emptyState = (
     <EmptyState
       icon="calendar-blank-outline"
       title={t(weekQuery.data?.length > 0 ? 'liveClasses.schedule.noMoreTitle' : 'liveClasses.schedule.emptyTitle')}
-      message={t('liveClasses.schedule.emptyMessage')}
-      action={{
-        label: t('liveClasses.schedule.seeNextWeek'),
-        variant: 'secondary',
-        onPress: () => setSelectedDate(addLocalDays(weekDates[0], 7)),
-      }}
+      message={t(scheduleAction ? 'liveClasses.schedule.emptyTeacherMessage' : 'liveClasses.schedule.emptyMessage')}
+      action={scheduleAction || nextWeekAction}
     />
   );
-  const scheduleAction = {
-    label: t('liveClasses.form.newTitle'),
-    onPress: () => router.push(`/class-form?batchId=${batch.id}`),
-  };
 
   return (
-    <FloatingActionArea action={role === 'teacher' ? scheduleAction : null}>
+    <FloatingActionArea action={listedDates.length > 0 ? scheduleAction : null}>
       <QueryList
         query={listQuery}
         variant="cards"

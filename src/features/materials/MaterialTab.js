@@ -102,7 +102,7 @@ export function MaterialTab({ batch }) {
     </Column>
   );
   return (
-    <FloatingActionArea action={isBatchEmpty ? null : addAction}>
+    <FloatingActionArea action={materialsQuery.data?.length ? addAction : null}>
       <QueryList
         query={mapQuery(materialsQuery, (materials) => arrangeInSections(materials, getSectionTitle))}
         header={isBatchEmpty ? null : filters}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, EmptyState, FilterPills, QueryList, Text } from '../../components/index.js';
@@ -46,11 +47,17 @@ export function LeaderboardTab({ batch }) {
       {notes.join(' ')}
     </Text>
   );
+  const createAction = user.role === 'teacher' && {
+    icon: 'plus',
+    label: t('exams.list.create'),
+    onPress: () => router.push(`/test-editor?batchId=${batch.id}`),
+  };
   const emptyState = (
     <EmptyState
       icon="trophy-outline"
       title={t('performance.leaderboard.emptyTitle')}
       message={t('performance.leaderboard.emptyMessage')}
+      action={createAction}
     />
   );
 

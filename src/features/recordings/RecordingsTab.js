@@ -10,14 +10,15 @@ import { getRecordingHref, useBatchRecordings } from './queries.js';
 import { canManageRecording, RecordingMenu } from './RecordingMenu.js';
 import { RecordingRow } from './RecordingRow.js';
 
-function RecordingsEmptyState({ subject, isTeacher, onClearSubject }) {
+function RecordingsEmptyState({ subject, uploadAction, onClearSubject }) {
   const { t } = useTranslation();
+  const showAllAction = { label: t('recordings.showAll'), variant: 'secondary', onPress: onClearSubject };
   return (
     <EmptyState
       icon="play-circle-outline"
       title={subject ? t('recordings.emptySubjectTitle', { subject }) : t('recordings.emptyTitle')}
-      message={t(isTeacher ? 'recordings.emptyTeacherMessage' : 'recordings.emptyMessage')}
-      action={subject && { label: t('recordings.showAll'), variant: 'secondary', onPress: onClearSubject }}
+      message={t(uploadAction ? 'recordings.emptyTeacherMessage' : 'recordings.emptyMessage')}
+      action={subject ? showAllAction : uploadAction}
     />
   );
 }
@@ -32,13 +33,12 @@ export function RecordingsTab({ batch }) {
   const recordings = recordingsQuery.data ?? [];
   const { getPosition } = usePlaybackPositions(recordings.map(({ id }) => id));
 
-  const isTeacher = user.role === 'teacher';
   const subjectOptions = [
     { value: null, label: t('common.all') },
     ...subjects.map((value) => ({ value, label: value })),
   ];
   const hasFilter = subject !== null || recordings.length > 0;
-  const uploadAction = {
+  const uploadAction = user.role === 'teacher' && {
     icon: 'upload',
     label: t('recordings.upload'),
     onPress: () => router.push(`/recording-form?batchId=${batch.id}`),
@@ -64,14 +64,14 @@ export function RecordingsTab({ batch }) {
   }
 
   return (
-    <FloatingActionArea action={isTeacher ? uploadAction : null}>
+    <FloatingActionArea action={recordings.length > 0 ? uploadAction : null}>
       <QueryList
         query={recordingsQuery}
         renderItem={renderRecording}
         getSectionTitle={({ recordedAt }) => formatPattern(recordedAt, 'MMMM yyyy')}
         header={hasFilter ? <FilterPills options={subjectOptions} value={subject} onChange={setSubject} /> : null}
         emptyState={
-          <RecordingsEmptyState subject={subject} isTeacher={isTeacher} onClearSubject={() => setSubject(null)} />
+          <RecordingsEmptyState subject={subject} uploadAction={uploadAction} onClearSubject={() => setSubject(null)} />
         }
       />
       <RecordingMenu recording={menuRecording} onClose={() => setMenuRecording(null)} />

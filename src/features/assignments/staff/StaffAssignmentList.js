@@ -25,15 +25,17 @@ function StaffAssignmentCard({ assignment, studentCount }) {
 export function StaffAssignmentList({ batch }) {
   const { t } = useTranslation();
   const isTeacher = useUser().role === 'teacher';
-  const createAction = {
+  const assignmentsQuery = useAssignments([batch]);
+  const createAction = isTeacher && {
+    icon: 'plus',
     label: t('assignments.newAssignment'),
     onPress: () => router.push(`/assignment-form?batchId=${batch.id}`),
   };
 
   return (
-    <FloatingActionArea action={isTeacher ? createAction : null}>
+    <FloatingActionArea action={assignmentsQuery.data?.length ? createAction : null}>
       <QueryList
-        query={useAssignments([batch])}
+        query={assignmentsQuery}
         variant="cards"
         renderItem={(assignment) => <StaffAssignmentCard assignment={assignment} studentCount={batch.studentCount} />}
         emptyState={
@@ -41,6 +43,7 @@ export function StaffAssignmentList({ batch }) {
             icon={ASSIGNMENT_ICON}
             title={t('assignments.empty.all.title')}
             message={t(isTeacher ? 'assignments.firstAssignmentMessage' : 'assignments.empty.all.message')}
+            action={createAction}
           />
         }
       />
