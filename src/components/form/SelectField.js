@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '../OptionSheet.js';
 import { Field, PickerButton } from './Field.js';
 
@@ -16,6 +17,7 @@ export function SelectField({
   emptyMessage,
   style,
 }) {
+  const { t } = useTranslation();
   const { field, fieldState } = useController({ name });
   const [isOpen, setIsOpen] = useState(false);
   const selectedValues = isMultiple ? field.value : [field.value];
@@ -33,7 +35,7 @@ export function SelectField({
       <PickerButton
         label={label}
         valueText={selectedLabels.join(', ')}
-        placeholder={placeholder}
+        placeholder={pagedQuery?.isLoading ? t('common.loading') : placeholder}
         hasError={fieldState.invalid}
         isDisabled={isDisabled}
         onPress={() => setIsOpen(true)}

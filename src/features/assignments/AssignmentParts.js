@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card, Column, Divider, Icon, IconTile, Pill, Row, Text } from '../../components/index.js';
+import { spacing } from '../../constants/theme.js';
 import { i18n } from '../../services/i18n.js';
 import { formatDateTime } from '../../utils/formatDate.js';
 import { formatScore } from '../../utils/formatNumber.js';
@@ -87,23 +89,31 @@ export function AssignmentCard({ assignment, batchName, trailing, pills, childre
 /** The title, due date, instructions and attachments on an assignment's own screen. */
 export function AssignmentDetails({ assignment, pills }) {
   return (
-    <>
-      <Card>
-        <Column gap="xs">
-          <Text variant="title" role="heading">
-            {assignment.title}
-          </Text>
-          <Text color="textSecondary">{formatSubjectAndMarks(assignment)}</Text>
+    <Card>
+      <Column gap="xs">
+        <Text variant="title" role="heading">
+          {assignment.title}
+        </Text>
+        <Text color="textSecondary">{formatSubjectAndMarks(assignment)}</Text>
+      </Column>
+      <DueDateRow dueAt={assignment.dueAt}>{pills}</DueDateRow>
+      {assignment.instructions ? (
+        <>
+          <Divider />
+          <Text selectable>{assignment.instructions}</Text>
+        </>
+      ) : null}
+      {assignment.attachments.length > 0 ? (
+        <Column style={styles.lastRow}>
+          <Divider />
+          <QuestionSheetRow paths={assignment.attachments} />
         </Column>
-        <DueDateRow dueAt={assignment.dueAt}>{pills}</DueDateRow>
-        {assignment.instructions ? (
-          <>
-            <Divider />
-            <Text selectable>{assignment.instructions}</Text>
-          </>
-        ) : null}
-      </Card>
-      {assignment.attachments.length > 0 ? <QuestionSheetRow paths={assignment.attachments} /> : null}
-    </>
+      ) : null}
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The row has its own vertical padding, which replaces the card's.
+  lastRow: { marginBottom: -spacing.md },
+});

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { joinIds } from '../../../functions/domain/ids.js';
-import { QueryView, Screen } from '../../components/index.js';
+import { DetailSkeleton, QueryView, Screen } from '../../components/index.js';
 import { useUser } from '../../contexts/UserContext.js';
 import { combineQueries } from '../../hooks/queries.js';
 import { useBatch } from '../courses/queries.js';
@@ -39,7 +39,10 @@ export function AssignmentScreen() {
   }
   return (
     <Screen {...headerProps}>
-      <QueryView query={assignment === null ? assignmentQuery : combineQueries({ assignmentQuery, submissionQuery })} />
+      <QueryView
+        query={assignment === null ? assignmentQuery : combineQueries({ assignmentQuery, submissionQuery })}
+        skeleton={<DetailSkeleton />}
+      />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, RowGroup } from '../../components/index.js';
+import { ListRow } from '../../components/index.js';
 import { FileViewerModal } from '../media/viewer/FileViewerModal.js';
 
 /** Opens the teacher's attachments at `paths` in the full-screen viewer. */
@@ -15,14 +15,12 @@ export function QuestionSheetRow({ paths }) {
 
   return (
     <>
-      <RowGroup>
-        <ListRow
-          icon="paperclip"
-          title={title}
-          subtitle={t('assignments.fileCount', { count: paths.length })}
-          onPress={() => setIsOpen(true)}
-        />
-      </RowGroup>
+      <ListRow
+        icon="paperclip"
+        title={title}
+        subtitle={t('assignments.fileCount', { count: paths.length })}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen ? <FileViewerModal files={files} onClose={() => setIsOpen(false)} /> : null}
     </>
   );

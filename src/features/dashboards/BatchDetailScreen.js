@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { HeaderButton, PagerTabs, QueryView, Screen } from '../../components/index.js';
+import { HeaderButton, PagerTabs, QueryView, RowsSkeleton, Screen, TabsSkeleton } from '../../components/index.js';
 import { useUser } from '../../contexts/UserContext.js';
 import { combineQueries, mapQuery } from '../../hooks/queries.js';
 import { AssignmentsTab } from '../assignments/AssignmentsTab.js';
@@ -62,6 +62,11 @@ export function BatchDetailScreen() {
     icon: lockReason ? 'lock-outline' : null,
     content: lockReason ? <LockedTab batch={batch} tabKey={key} lockReason={lockReason} /> : <Tab batch={batch} />,
   }));
+  const skeleton = (
+    <TabsSkeleton>
+      <RowsSkeleton />
+    </TabsSkeleton>
+  );
 
   return (
     <Screen
@@ -84,7 +89,9 @@ export function BatchDetailScreen() {
         ) : null
       }
     >
-      <QueryView query={accessQuery}>{() => <PagerTabs tabs={tabs} requestedKey={tab} />}</QueryView>
+      <QueryView query={accessQuery} skeleton={skeleton}>
+        {() => <PagerTabs tabs={tabs} requestedKey={tab} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -36,7 +36,10 @@ export function OptionBubbles({ question, questionNumber, answer, onChangeAnswer
         style={[
           styles.bubble,
           question.allowMultiple && styles.square,
-          { backgroundColor: isChosen ? colors.text : colors.surface, borderColor: colors.border },
+          {
+            backgroundColor: isChosen ? colors.text : colors.surface,
+            borderColor: isChosen ? colors.text : colors.textSecondary,
+          },
         ]}
       >
         <Text variant="bodyStrong" color={isChosen ? 'background' : 'text'} maxFontSizeMultiplier={1.4}>
@@ -139,7 +142,7 @@ const styles = StyleSheet.create({
   row: { paddingVertical: 6 },
   number: { minWidth: 34 },
   bubbles: { flexGrow: 1, flexShrink: 1 },
-  bubble: { ...cell, width: MIN_TOUCH_SIZE, alignItems: 'center', borderRadius: radii.pill },
+  bubble: { ...cell, borderWidth: 1, width: MIN_TOUCH_SIZE, alignItems: 'center', borderRadius: radii.pill },
   square: { borderRadius: spacing.md },
   numericCell: { ...cell, flex: 1, paddingHorizontal: 14, borderRadius: radii.input },
 });

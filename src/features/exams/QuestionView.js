@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { parseOptionIndexes, scoreQuestion } from '../../../functions/domain/scoring.js';
 import { Column, StatCard, StatRow, Text } from '../../components/index.js';
-import { radii } from '../../constants/theme.js';
+import { radii, spacing } from '../../constants/theme.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { playSelectionHaptic } from '../../utils/haptics.js';
 import { MediaImage } from '../media/index.js';
@@ -84,7 +84,7 @@ export const QuestionStem = memo(function QuestionStem({ question, formulas, var
           label={t('exams.runner.figure')}
           contentFit="contain"
           canZoom
-          style={[styles.image, { backgroundColor: colors.paper }]}
+          style={[styles.image, { backgroundColor: colors.paper, borderColor: colors.paper }]}
         />
       ) : null}
     </>
@@ -111,5 +111,6 @@ export function QuestionView({ question, formulas, answer, onChangeAnswer, corre
 }
 
 const styles = StyleSheet.create({
-  image: { width: '100%', height: 200, borderRadius: radii.button },
+  // The border keeps the rounded corners from clipping the figure's labels.
+  image: { width: '100%', height: 200, borderWidth: spacing.sm, borderRadius: radii.button },
 });

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { QueryView, Screen } from '../../components/index.js';
+import { QueryView, Screen, StatsSkeleton } from '../../components/index.js';
 import { combineQueries } from '../../hooks/queries.js';
 import { useLocalAttempts } from './localAttempts.js';
 import { useTest } from './queries.js';
@@ -40,7 +40,10 @@ export function TestScreen() {
   const error = loadError ?? query.error;
   return (
     <Screen title={t('exams.test')}>
-      <QueryView query={{ ...query, data: null, error, isLoading: !error && (query.isLoading || !manager) }} />
+      <QueryView
+        query={{ ...query, data: null, error, isLoading: !error && (query.isLoading || !manager) }}
+        skeleton={<StatsSkeleton hasChart={false} />}
+      />
     </Screen>
   );
 }

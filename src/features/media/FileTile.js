@@ -1,12 +1,14 @@
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
-import { Icon, Text, Touchable } from '../../components/index.js';
+import { IconTile, Text, Touchable } from '../../components/index.js';
 import { radii, spacing } from '../../constants/theme.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { KIND_APPEARANCE } from './fileKinds.js';
 import { MediaImage } from './MediaImage.js';
 
 export const TILE_SIZE = 92;
+
+const ICON_SIZE_RATIO = 0.4;
 
 /** The square thumbnail of `file` (`{ kind, name }` with a local `uri` or a stored `path`). */
 export function FileTile({ file: { kind, name, uri, path }, label, size = TILE_SIZE, onPress }) {
@@ -20,10 +22,10 @@ export function FileTile({ file: { kind, name, uri, path }, label, size = TILE_S
         label={label}
         isDisabled={!onPress}
         onPress={onPress}
-        style={[tileStyle, styles.document, { backgroundColor: colors[`${tone}Tint`] }]}
+        style={[tileStyle, styles.document, { backgroundColor: colors.surface }]}
       >
-        <Icon name={icon} size={28} color={tone} />
-        <Text variant="captionStrong" color={tone} numberOfLines={2} maxFontSizeMultiplier={1.2}>
+        <IconTile icon={icon} tone={tone} size={size * ICON_SIZE_RATIO} />
+        <Text variant="captionStrong" numberOfLines={2} maxFontSizeMultiplier={1.2}>
           {name ?? label}
         </Text>
       </Touchable>

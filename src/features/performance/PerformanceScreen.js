@@ -3,36 +3,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listResults } from '../../../functions/domain/performance.js';
 import {
-  Card,
   EmptyState,
   HeaderButton,
   OptionSheet,
   QueryView,
   Screen,
   ScrollBody,
-  Skeleton,
-  SkeletonBlock,
+  StatsSkeleton,
 } from '../../components/index.js';
-import { radii } from '../../constants/theme.js';
 import { useUser } from '../../contexts/UserContext.js';
 import { mapQuery } from '../../hooks/queries.js';
 import { useMyBatches } from '../courses/queries.js';
 import { RankHistoryCard, RecentResults, RevisionRows, ScoresCard, SummaryStats } from './performanceCards.js';
 import { useStudentSummary } from './queries.js';
-
-function PerformanceSkeleton() {
-  return (
-    <Skeleton>
-      <SkeletonBlock height={68} radius={radii.card} />
-      {[148, 46, 88].map((contentHeight) => (
-        <Card key={contentHeight}>
-          <SkeletonBlock width="35%" height={18} />
-          <SkeletonBlock height={contentHeight} />
-        </Card>
-      ))}
-    </Skeleton>
-  );
-}
 
 function NoResults({ batch }) {
   const { t } = useTranslation();
@@ -93,7 +76,7 @@ export function PerformanceScreen() {
         )
       }
     >
-      <QueryView query={query} skeleton={<PerformanceSkeleton />}>
+      <QueryView query={query} skeleton={<StatsSkeleton />}>
         {(summary) => <PerformanceBody batch={batch} summary={summary} onRefresh={query.retry} />}
       </QueryView>
       <OptionSheet

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 import { createGradeSchema, MAX_FEEDBACK_LENGTH, returnSchema } from '../../../../functions/domain/assignments.js';
 import { Field, NumberField, useFormDraft, useSchemaForm } from '../../../components/form/index.js';
-import { Button, Notice, Row, Text, TextInput } from '../../../components/index.js';
+import { Button, Row, Text, TextInput } from '../../../components/index.js';
 import { useGrowingInputStyle } from '../../../components/thread/index.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { showToast } from '../../../services/toast.js';
@@ -78,7 +78,6 @@ export function GradeForm({ submission, hasNext, disabledReason, onSaved }) {
         />
         <FeedbackField />
       </Row>
-      {disabledReason ? <Notice tone="warning" message={disabledReason} /> : null}
       <Row>
         <Button
           label={t('assignments.return')}
@@ -98,6 +97,11 @@ export function GradeForm({ submission, hasNext, disabledReason, onSaved }) {
           style={styles.wideItem}
         />
       </Row>
+      {disabledReason ? (
+        <Text variant="caption" color="textSecondary" align="center">
+          {disabledReason}
+        </Text>
+      ) : null}
     </FormProvider>
   );
 }

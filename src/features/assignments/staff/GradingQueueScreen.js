@@ -45,6 +45,12 @@ export function GradingQueueScreen() {
             icon="clipboard-check-outline"
             title={t('assignments.allGraded')}
             message={t('assignments.allGradedMessage')}
+            action={{
+              icon: 'plus',
+              label: t('assignments.newAssignment'),
+              variant: 'secondary',
+              onPress: () => router.push('/assignment-form'),
+            }}
           />
         }
       />

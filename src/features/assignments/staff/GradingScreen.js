@@ -2,8 +2,8 @@ import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Notice, QueryView, Screen, Skeleton, SkeletonBlock } from '../../../components/index.js';
-import { spacing } from '../../../constants/theme.js';
+import { Notice, QueryView, Row, Screen, Skeleton, SkeletonBlock } from '../../../components/index.js';
+import { radii, spacing } from '../../../constants/theme.js';
 import { useIsOffline } from '../../../services/connectivity.js';
 import { navigateBack } from '../../../utils/navigation.js';
 import { AssignmentStatusPill, LatePill } from '../AssignmentParts.js';
@@ -76,6 +76,22 @@ function SubmissionReview({ submission, scope }) {
   );
 }
 
+function SubmissionSkeleton() {
+  return (
+    <Skeleton>
+      <Row justify="space-between">
+        <SkeletonBlock width={136} height={40} radius={radii.pill} />
+        <SkeletonBlock width={96} height={40} radius={radii.pill} />
+      </Row>
+      <SkeletonBlock height={320} />
+      <Row justify="space-between">
+        <SkeletonBlock width="36%" height={52} />
+        <SkeletonBlock width="61%" height={52} />
+      </Row>
+    </Skeleton>
+  );
+}
+
 export function GradingScreen() {
   const { t } = useTranslation();
   const { submissionId, scope = 'all' } = useLocalSearchParams();
@@ -84,15 +100,9 @@ export function GradingScreen() {
   if (submissionQuery.data) {
     return <SubmissionReview key={submissionId} submission={submissionQuery.data} scope={scope} />;
   }
-  const skeleton = (
-    <Skeleton>
-      <SkeletonBlock height={380} />
-      <SkeletonBlock height={52} />
-    </Skeleton>
-  );
   return (
     <Screen isPlain title={t('assignments.gradingQueue')}>
-      <QueryView query={submissionQuery} skeleton={skeleton} />
+      <QueryView query={submissionQuery} skeleton={<SubmissionSkeleton />} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, FilterPills, ListRow, Notice, QueryList, Screen, Section } from '../../../components/index.js';
+import { Avatar, Button, FilterPills, ListRow, Notice, QueryList, Screen, Section } from '../../../components/index.js';
 import { useUser } from '../../../contexts/UserContext.js';
 import { AssignmentDetails } from '../AssignmentParts.js';
 import { AssignmentMenu } from './AssignmentMenu.js';
@@ -20,10 +20,14 @@ export function StaffAssignment({ assignment, batch, headerProps }) {
   const countsQuery = useSubmissionCounts(assignment);
   const submissionsQuery = useAssignmentSubmissions(assignment, STATUSES_BY_GROUP[group]);
   const missingStudentsQuery = useMissingStudents(isMissingGroup ? assignment : null);
+  const firstWaitingSubmission = isTeacher && group === 'waiting' ? submissionsQuery.data?.[0] : null;
+
+  function openSubmission({ id }) {
+    router.push(`/grading/${id}?scope=assignment`);
+  }
 
   function renderSubmission(submission) {
-    const openSubmission = () => router.push(`/grading/${submission.id}?scope=assignment`);
-    return <SubmissionRow submission={submission} onPress={isTeacher ? openSubmission : undefined} />;
+    return <SubmissionRow submission={submission} onPress={isTeacher ? () => openSubmission(submission) : undefined} />;
   }
 
   function renderMissingStudent({ studentName, createdAt }) {
@@ -49,6 +53,11 @@ export function StaffAssignment({ assignment, batch, headerProps }) {
     <Screen
       {...headerProps}
       actions={isTeacher && user.id === assignment.authorId ? <AssignmentMenu assignment={assignment} /> : null}
+      footer={
+        firstWaitingSubmission && (
+          <Button label={t('assignments.startGrading')} onPress={() => openSubmission(firstWaitingSubmission)} />
+        )
+      }
     >
       <QueryList
         query={isMissingGroup ? missingStudentsQuery : submissionsQuery}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Column, Divider, HeroCard, Pill, Row, Text } from '../../../components/index.js';
+import { Column, Divider, HeroCard, Icon, Pill, Row, Text } from '../../../components/index.js';
 import { formatDateTime } from '../../../utils/formatDate.js';
 import { formatPercent } from '../../../utils/formatNumber.js';
 import { useBatch } from '../../courses/queries.js';
@@ -26,9 +26,12 @@ export function FeedbackCard({ submission }) {
           <Pill label={formatPercent(marks / maxMarks)} tone="primary" />
         </Row>
       ) : (
-        <Text variant="title" color="onHero">
-          {t('assignments.redoTitle')}
-        </Text>
+        <Row>
+          <Icon name="undo-variant" color="primary" />
+          <Text variant="title" color="onHero">
+            {t('assignments.redoTitle')}
+          </Text>
+        </Row>
       )}
       <Divider color="heroDivider" />
       {feedback ? (

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getAssignmentStatus } from '../../../../functions/domain/assignments.js';
@@ -43,6 +44,7 @@ export function StudentAssignmentList({ batches }) {
     ...Object.keys(STATUSES_BY_FILTER).map((value) => ({ value, label: t(`assignments.status.${value}`) })),
   ];
   const emptyKey = `assignments.empty.${filter ?? 'all'}`;
+  const browseAction = { label: t('assignments.seeCourses'), onPress: () => router.dismissTo('/courses') };
 
   return (
     <QueryList
@@ -54,7 +56,12 @@ export function StudentAssignmentList({ batches }) {
       footer={filter && query.hasMore ? <TextLink label={t('assignments.showOlder')} onPress={query.loadMore} /> : null}
       renderItem={renderAssignment}
       emptyState={
-        <EmptyState icon={ASSIGNMENT_ICON} title={t(`${emptyKey}.title`)} message={t(`${emptyKey}.message`)} />
+        <EmptyState
+          icon={ASSIGNMENT_ICON}
+          title={t(`${emptyKey}.title`)}
+          message={t(`${emptyKey}.message`)}
+          action={batches.length === 0 ? browseAction : null}
+        />
       }
     />
   );

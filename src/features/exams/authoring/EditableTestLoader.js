@@ -3,7 +3,7 @@ import { FormSkeleton, QueryView, Screen } from '../../../components/index.js';
 import { useEditableTest } from './queries.js';
 
 /** Renders `children(editableTest)`, a whole screen, for the route's `testId`. See `useEditableTest`. */
-export function EditableTestLoader({ title, children }) {
+export function EditableTestLoader({ skeleton = <FormSkeleton />, children, ...headerProps }) {
   const { testId } = useLocalSearchParams();
   const editableTestQuery = useEditableTest(testId);
 
@@ -11,8 +11,8 @@ export function EditableTestLoader({ title, children }) {
     return children(editableTestQuery.data);
   }
   return (
-    <Screen title={title}>
-      <QueryView query={editableTestQuery} skeleton={<FormSkeleton />} />
+    <Screen {...headerProps}>
+      <QueryView query={editableTestQuery} skeleton={skeleton} />
     </Screen>
   );
 }

@@ -3,7 +3,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { listQuestionTexts } from '../../../../functions/domain/testAuthoring.js';
-import { Button, EmptyState, ProgressBar, Row, Screen, ScrollBody, TextLink } from '../../../components/index.js';
+import {
+  Button,
+  EmptyState,
+  ProgressBar,
+  QuestionSkeleton,
+  Row,
+  Screen,
+  ScrollBody,
+  TextLink,
+} from '../../../components/index.js';
 import { navigateBack } from '../../../utils/navigation.js';
 import { FileViewer } from '../../media/index.js';
 import { QuestionView } from '../QuestionView.js';
@@ -95,7 +104,7 @@ export function TestPreviewScreen() {
   const { t } = useTranslation();
   const { questionId } = useLocalSearchParams();
   return (
-    <EditableTestLoader title={t('authoring.preview.title')}>
+    <EditableTestLoader isPlain title={t('authoring.preview.title')} skeleton={<QuestionSkeleton />}>
       {({ draft }) => <TestPreview draft={draft} initialQuestionId={questionId} />}
     </EditableTestLoader>
   );

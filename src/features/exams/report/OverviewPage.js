@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { getTestPhase } from '../../../../functions/domain/attempts.js';
 import {
-  CardsSkeleton,
+  ChartSkeleton,
   ListRow,
   Notice,
   QueryView,
@@ -54,13 +54,13 @@ export function OverviewPage({ test, batch, canEdit }) {
           label={t('exams.report.average')}
         />
         <StatCard
-          value={testResult ? formatNumber(testResult.topScore) : MISSING_VALUE}
+          value={testResult ? formatPercent(testResult.topScore / test.maxScore) : MISSING_VALUE}
           label={t('exams.report.topScore')}
         />
       </StatRow>
       <LateAttempts test={test} canEdit={canEdit} />
       {test.rankedAt ? (
-        <QueryView query={resultQuery} skeleton={<CardsSkeleton count={1} />} isInline>
+        <QueryView query={resultQuery} skeleton={<ChartSkeleton />} isInline>
           {() =>
             testResult ? (
               <HistogramCard title={t('exams.report.distribution')} testResult={testResult} />

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { STAFF_ROLES } from '../../../../functions/domain/accounts.js';
-import { HeaderButton, PagerTabs, QueryView, Screen } from '../../../components/index.js';
+import { HeaderButton, PagerTabs, QueryView, Screen, StatsSkeleton, TabsSkeleton } from '../../../components/index.js';
 import { useServices } from '../../../contexts/ServicesContext.js';
 import { useUser } from '../../../contexts/UserContext.js';
 import { mapQuery } from '../../../hooks/queries.js';
@@ -58,6 +58,11 @@ export function TestReportScreen() {
     { key: 'students', label: t('courses.students'), content: <StudentsPage test={test} /> },
     { key: 'questions', label: t('exams.questions'), content: <QuestionsPage test={test} canEdit={canEdit} /> },
   ];
+  const skeleton = (
+    <TabsSkeleton>
+      <StatsSkeleton />
+    </TabsSkeleton>
+  );
 
   return (
     <Screen
@@ -65,7 +70,9 @@ export function TestReportScreen() {
       subtitle={batch?.name}
       actions={test ? <ReportActions test={test} canEdit={canEdit} /> : null}
     >
-      <QueryView query={testQuery}>{() => <PagerTabs tabs={tabs} />}</QueryView>
+      <QueryView query={testQuery} skeleton={skeleton}>
+        {() => <PagerTabs tabs={tabs} />}
+      </QueryView>
     </Screen>
   );
 }

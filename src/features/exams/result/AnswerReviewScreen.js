@@ -3,7 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { groupByKey } from '../../../../functions/domain/arrays.js';
 import { scoreQuestion } from '../../../../functions/domain/scoring.js';
-import { EmptyState, FilterPills, QueryList, QueryView, Screen, ScrollBody } from '../../../components/index.js';
+import {
+  EmptyState,
+  FilterPills,
+  QueryList,
+  QueryView,
+  QuestionSkeleton,
+  Screen,
+  ScrollBody,
+} from '../../../components/index.js';
 import { useUser } from '../../../contexts/UserContext.js';
 import { combineQueries, mapQuery } from '../../../hooks/queries.js';
 import { useNow } from '../../../hooks/useNow.js';
@@ -30,7 +38,7 @@ function ReviewList({ attempt }) {
     { value: null, label: t('common.all') },
     ...OUTCOME_FILTERS.filter((outcome) => questionsByOutcome.has(outcome)).map((outcome) => ({
       value: outcome,
-      label: `${t(`exams.outcomes.${outcome}`)} ${questionsByOutcome.get(outcome).length}`,
+      label: `${t(`exams.outcomes.${outcome}`)} (${questionsByOutcome.get(outcome).length})`,
     })),
   ];
   const header = paper && (
@@ -45,6 +53,7 @@ function ReviewList({ attempt }) {
       query={mapQuery(paperQuery, () => questionsByOutcome.get(selectedOutcome) ?? questions)}
       variant="cards"
       header={header}
+      skeleton={<QuestionSkeleton />}
       getSectionTitle={({ section }) => section}
       renderItem={(question) => <AnswerReviewCard question={question} attempt={attempt} paper={paper} />}
     />
@@ -64,7 +73,7 @@ export function AnswerReviewScreen() {
       return (
         <ScrollBody>
           <EmptyState
-            icon="lock-clock"
+            icon="lock-outline"
             title={t('exams.review.lockedTitle')}
             message={t('exams.review.lockedMessage', { time: formatInlineDateTime(test.solutionsReleaseAt) })}
             action={{ label: t('common.goBack'), onPress: navigateBack }}
@@ -77,7 +86,9 @@ export function AnswerReviewScreen() {
 
   return (
     <Screen title={t('exams.review.title')} subtitle={subtitleParts.filter(Boolean).join(' · ')}>
-      <QueryView query={mapQuery(query, (data) => (data.attempt ? data : null))}>{renderBody}</QueryView>
+      <QueryView query={mapQuery(query, (data) => (data.attempt ? data : null))} skeleton={<QuestionSkeleton />}>
+        {renderBody}
+      </QueryView>
     </Screen>
   );
 }

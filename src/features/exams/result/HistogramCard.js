@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { Line, Rect } from 'react-native-svg';
 import { getHistogramBinIndex } from '../../../../functions/domain/ranking.js';
 import { Card, Pill, Row, Text } from '../../../components/index.js';
 import { useTheme } from '../../../contexts/ThemeContext.js';
@@ -11,6 +11,27 @@ const MIN_BAR_HEIGHT = 4;
 const LABEL_HEIGHT = 32;
 const LABEL_WIDTH = 96;
 const CHART_HEIGHT = MAX_BAR_HEIGHT + LABEL_HEIGHT;
+const TICK_AREA_HEIGHT = 12;
+
+/** The two spacers keep the average's label below its tick, and clear of the labels at the ends. */
+function ScoreAxis({ averageScore, averageRatio, maxScore }) {
+  const { t } = useTranslation();
+  return (
+    <Row gap="xs" style={styles.axis}>
+      <Text variant="caption" color="textSecondary">
+        0
+      </Text>
+      <View style={{ flex: averageRatio }} />
+      <Text variant="caption" color="textSecondary">
+        {t('exams.result.average', { score: averageScore })}
+      </Text>
+      <View style={{ flex: 1 - averageRatio }} />
+      <Text variant="caption" color="textSecondary">
+        {formatNumber(maxScore)}
+      </Text>
+    </Row>
+  );
+}
 
 /**
  * The score distribution of `testResult`. `marker` (`{ score, label }`) highlights one student's bar.
@@ -21,6 +42,7 @@ export function HistogramCard({ title, testResult, marker }) {
   const { colors, isDark } = useTheme();
   const { histogram, maxScore, participantCount } = testResult;
   const averageScore = formatNumber(Math.round(testResult.averageScore * 10) / 10);
+  const averageRatio = Math.max(0, testResult.averageScore / maxScore);
   const topScore = formatNumber(testResult.topScore);
   const markedBinIndex = marker && getHistogramBinIndex(marker.score, maxScore);
   const binPercent = 100 / histogram.length;
@@ -39,7 +61,8 @@ export function HistogramCard({ title, testResult, marker }) {
         width={`${0.84 * binPercent}%`}
         height={height}
         rx={Math.min(6, height / 2)}
-        fill={isHighlighted(binIndex) ? colors.primary : colors.border}
+        fill={isHighlighted(binIndex) ? colors.primary : colors.textSecondary}
+        fillOpacity={isHighlighted(binIndex) ? 1 : 0.25}
       />
     );
   }
@@ -49,7 +72,10 @@ export function HistogramCard({ title, testResult, marker }) {
       return null;
     }
     return (
-      <View key={binIndex} style={[styles.label, { left: `${(binIndex + 0.5) * binPercent}%`, bottom: height + 4 }]}>
+      <View
+        key={binIndex}
+        style={[styles.label, { left: `${(binIndex + 0.5) * binPercent}%`, bottom: TICK_AREA_HEIGHT + height + 4 }]}
+      >
         {marker ? (
           <Pill tone={isDark ? 'primary' : 'dark'} label={marker.label} />
         ) : (
@@ -76,22 +102,25 @@ export function HistogramCard({ title, testResult, marker }) {
         role="img"
         aria-label={t('exams.result.chartLabel', { participantCount, averageScore, topScore })}
       >
-        <Svg width="100%" height={CHART_HEIGHT}>
+        <Svg width="100%" height={CHART_HEIGHT + TICK_AREA_HEIGHT}>
           {barHeights.map(renderBar)}
+          <Line
+            x1={`${averageRatio * 100}%`}
+            x2={`${averageRatio * 100}%`}
+            y1={CHART_HEIGHT + 3}
+            y2={CHART_HEIGHT + TICK_AREA_HEIGHT}
+            stroke={colors.textSecondary}
+            strokeWidth={2}
+          />
         </Svg>
         {barHeights.map(renderLabel)}
       </View>
-      <Row justify="space-between">
-        {['0', t('exams.result.average', { score: averageScore }), formatNumber(maxScore)].map((text) => (
-          <Text key={text} variant="caption" color="textSecondary">
-            {text}
-          </Text>
-        ))}
-      </Row>
+      <ScoreAxis averageScore={averageScore} averageRatio={averageRatio} maxScore={maxScore} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  axis: { marginTop: -6 },
   label: { position: 'absolute', width: LABEL_WIDTH, marginLeft: -LABEL_WIDTH / 2, alignItems: 'center' },
 });

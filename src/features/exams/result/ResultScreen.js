@@ -1,10 +1,11 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, QueryView, Screen, ScrollBody } from '../../../components/index.js';
+import { EmptyState, QueryView, Screen, ScrollBody, StatsSkeleton } from '../../../components/index.js';
 import { useUser } from '../../../contexts/UserContext.js';
 import { navigateBack } from '../../../utils/navigation.js';
 import { useAttempt } from '../queries.js';
 import { ResultView } from './ResultView.js';
+import { ScoreSummaryPlaceholder } from './ScoreSummary.js';
 
 export function ResultScreen() {
   const { t } = useTranslation();
@@ -32,8 +33,10 @@ export function ResultScreen() {
     return <ResultView attempt={attemptQuery.data} />;
   }
   return (
-    <Screen title={t('exams.result.title')}>
-      <QueryView query={attemptQuery}>{renderMissingResult}</QueryView>
+    <Screen title={t('exams.result.title')} headerContent={attemptQuery.isLoading ? <ScoreSummaryPlaceholder /> : null}>
+      <QueryView query={attemptQuery} skeleton={<StatsSkeleton />}>
+        {renderMissingResult}
+      </QueryView>
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
 import {
   Button,
-  CardsSkeleton,
+  ChartSkeleton,
   HeaderButton,
   HeroScreen,
   ListRow,
@@ -55,7 +55,7 @@ function PeerChart({ test, attempt, isOwn }) {
   const marker = { score: attempt.score, label: isOwn ? t('exams.result.you') : getInitials(attempt.studentName) };
   const title = t(isOwn ? 'exams.result.peerTitle' : 'exams.report.distribution');
   return (
-    <QueryView query={useTestResult(test)} skeleton={<CardsSkeleton count={1} />} isInline>
+    <QueryView query={useTestResult(test)} skeleton={<ChartSkeleton />} isInline>
       {(testResult) =>
         testResult.participantCount > 0 ? <HistogramCard title={title} testResult={testResult} marker={marker} /> : null
       }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { Column, Row, Text } from '../../../components/index.js';
+import { Column, Row, SkeletonBlock, Text } from '../../../components/index.js';
 import { useTheme } from '../../../contexts/ThemeContext.js';
 import { formatNumber } from '../../../utils/formatNumber.js';
 
@@ -64,6 +64,18 @@ function Figure({ label, children }) {
       </Text>
       {children}
     </Column>
+  );
+}
+
+export function ScoreSummaryPlaceholder() {
+  return (
+    <Row gap="xl" style={styles.summary}>
+      <SkeletonBlock width={RING_SIZE} height={RING_SIZE} radius={RING_CENTER} color="primaryOverlay" />
+      <Column gap="lg" isFlexible>
+        <SkeletonBlock width="60%" height={36} color="primaryOverlay" />
+        <SkeletonBlock width="45%" height={36} color="primaryOverlay" />
+      </Column>
+    </Row>
   );
 }
 

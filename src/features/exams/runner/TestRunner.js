@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, ErrorState, ScrollBody, Skeleton, SkeletonBlock } from '../../../components/index.js';
+import { Button, Column, ErrorState, QuestionSkeleton, ScrollBody } from '../../../components/index.js';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard.js';
 import { usePaper } from '../usePaper.js';
 import { PaletteSheet } from './Palette.js';
@@ -11,18 +11,6 @@ import { RunnerToolbar, StepButtons } from './RunnerControls.js';
 import { RunnerFrame } from './RunnerFrame.js';
 import { PaperFilesNotice, StorageNotice } from './RunnerNotices.js';
 import { SubmitSheet } from './SubmitSheet.js';
-
-function QuestionSkeleton() {
-  return (
-    <Skeleton>
-      <SkeletonBlock width="40%" height={20} />
-      <SkeletonBlock height={96} />
-      {[0, 1, 2, 3].map((optionIndex) => (
-        <SkeletonBlock key={optionIndex} height={58} />
-      ))}
-    </Skeleton>
-  );
-}
 
 function useQuestionIndex(session, questions) {
   const [questionIndex, setQuestionIndex] = useState(session.getQuestionIndex);

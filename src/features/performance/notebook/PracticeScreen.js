@@ -1,7 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, ProgressBar, QueryView, Screen, ScrollBody } from '../../../components/index.js';
+import {
+  Button,
+  EmptyState,
+  ProgressBar,
+  QueryView,
+  QuestionSkeleton,
+  Screen,
+  ScrollBody,
+} from '../../../components/index.js';
 import { buildQueryResult } from '../../../hooks/useSubscriptions.js';
 import { navigateBack } from '../../../utils/navigation.js';
 import { PracticeCard } from './PracticeCard.js';
@@ -64,7 +72,7 @@ function PracticeRound({ headerProps, cards, onCardDone, onContinue }) {
   if (!roundQuery.data) {
     return (
       <Screen {...headerProps}>
-        <QueryView query={roundQuery} />
+        <QueryView query={roundQuery} skeleton={<QuestionSkeleton />} />
       </Screen>
     );
   }
@@ -117,7 +125,7 @@ export function PracticeScreen() {
   if (!notebookQuery.data) {
     return (
       <Screen {...headerProps}>
-        <QueryView query={notebookQuery} />
+        <QueryView query={notebookQuery} skeleton={<QuestionSkeleton />} />
       </Screen>
     );
   }

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MAX_QUESTION_COUNT } from '../../../../../functions/domain/testAuthoring.js';
-import { Button, HeaderButton, MenuSheet, Row, Screen, Text } from '../../../../components/index.js';
+import { Button, CardsSkeleton, HeaderButton, MenuSheet, Row, Screen, Text } from '../../../../components/index.js';
 import { buildBlankQuestion, findInvalidField } from '../draftEdits.js';
 import { EditableTestLoader } from '../EditableTestLoader.js';
 import { useDraftActions } from '../queries.js';
@@ -147,7 +147,7 @@ export function TestEditorScreen() {
     return <NewTestForm batchId={batchId} />;
   }
   return (
-    <EditableTestLoader title={t('authoring.editor.title')}>
+    <EditableTestLoader title={t('authoring.editor.title')} skeleton={<CardsSkeleton />}>
       {(editableTest) => <TestEditor key={testId} editableTest={editableTest} />}
     </EditableTestLoader>
   );
