@@ -148,15 +148,23 @@ test('removing an attachment deletes its file', async () => {
   expect(await form.fileSystem.listFiles()).toEqual([]);
 });
 
-test('denied photo access offers the settings and leaves the camera working', async () => {
+test('denied photo access offers the settings', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   await chooseOutcome('photos', 'denied');
   await renderForm();
 
   await tapControl('Gallery');
   await tapControl('Open settings');
-  await tapControl('Camera');
 
   expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('denied photo access leaves the camera working', async () => {
+  await chooseOutcome('photos', 'denied');
+  await renderForm();
+  await tapControl('Gallery');
+
+  await tapControl('Camera');
+
   expect(await screen.findByLabelText('Remove Photo 1')).toBeOnTheScreen();
 });

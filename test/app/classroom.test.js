@@ -42,15 +42,23 @@ test('a student sees Reconnecting while the teacher is disconnected, then the vi
   expect(await findTeacherVideo(fixture.session)).toBeOnTheScreen();
 });
 
-test('a student who denied the microphone is told how to enable it and can still chat', async () => {
+test('a student who denied the microphone is told how to enable it', async () => {
   await chooseOutcome('microphone', 'denied');
   await enterClassAsStudent(await createLiveClass(db));
 
   await tapControl('Raise hand');
+
+  expect(await screen.findByText(/^To speak, allow it in Settings/)).toBeOnTheScreen();
+});
+
+test('a student who denied the microphone can still chat', async () => {
+  await chooseOutcome('microphone', 'denied');
+  await enterClassAsStudent(await createLiveClass(db));
+  await tapControl('Raise hand');
+
   await typeText('Message the class', 'Why is torque zero?');
   await tapControl('Send');
 
-  expect(await screen.findByText(/^To speak, allow it in Settings/)).toBeOnTheScreen();
   expect(await screen.findByText('Why is torque zero?')).toBeOnTheScreen();
 });
 

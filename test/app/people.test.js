@@ -2,6 +2,7 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 import { buildSessionRevocation } from '../../functions/domain/sessions.js';
 import { db, renderApp } from '../support/app/renderApp.js';
 import { openDrawerLink, tapControl, toggleSwitch, typeText } from '../support/app/userActions.js';
+import { getUserField } from '../support/app/userFields.js';
 import { createUser, generatePhoneNumber, makeUnique } from '../support/factories.js';
 import { createFamily } from '../support/familyFactories.js';
 
@@ -16,10 +17,6 @@ async function searchPeople(searchText) {
   await renderAsAdmin();
   await tapControl('People');
   await typeText('Search by name or number', searchText);
-}
-
-async function getUserField({ id }, field) {
-  return (await db.doc(`users/${id}`).get()).get(field);
 }
 
 test('People finds a person by the start of a number', async () => {

@@ -3,7 +3,7 @@ import { ENVIRONMENTS } from '../../dev/environments.js';
 import { runScheduledJobs } from '../../dev/scheduledJobs.js';
 import { DAY_MS } from '../../functions/domain/durations.js';
 import { db, renderApp } from '../support/app/renderApp.js';
-import { chooseOutcome, tapControl } from '../support/app/userActions.js';
+import { chooseOutcome, tapControl, tapControls } from '../support/app/userActions.js';
 import { createSubmittedAttempt, createTest } from '../support/examFactories.js';
 import { createBatchWithMembers, createEnrolledStudent } from '../support/factories.js';
 
@@ -48,11 +48,16 @@ test('Performance shows the average score, the rank history and the weakest topi
   expect(screen.getByText('Weakest topic · 4 of 6 right')).toBeOnTheScreen();
 });
 
-test("the leaderboard pins the student's change in rank and hides a hidden name", async () => {
+test("the leaderboard pins the student's change in rank", async () => {
   await openLeaderboard();
 
   expect(await screen.findByText('Up 1 since Test 1')).toBeOnTheScreen();
-  expect(screen.getByText('Name hidden')).toBeOnTheScreen();
+});
+
+test("the leaderboard omits a classmate's hidden name", async () => {
+  await openLeaderboard();
+
+  expect(await screen.findByText('Name hidden')).toBeOnTheScreen();
 });
 
 test('the overall leaderboard adds up the tests', async () => {
@@ -84,9 +89,7 @@ test('the notebook works offline across restarts and uploads the review on recon
   await chooseOutcome('network', 'offline');
 
   await renderApp();
-  for (const name of ['Performance', 'Mistake notebook', 'Start revision', 'Venus', 'Check answer', 'Easy']) {
-    await tapControl(name);
-  }
+  await tapControls('Performance', 'Mistake notebook', 'Start revision', 'Venus', 'Check answer', 'Easy');
   await renderApp();
   await tapControl('Performance');
   await screen.findByText('1 question to revise today');

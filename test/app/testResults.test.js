@@ -4,7 +4,7 @@ import { runScheduledJobs } from '../../dev/scheduledJobs.js';
 import { HOUR_MS } from '../../functions/domain/durations.js';
 import { db, renderApp } from '../support/app/renderApp.js';
 import { openTestAsStudent } from '../support/app/testRunner.js';
-import { chooseOutcome, openDrawerLink, tapControl } from '../support/app/userActions.js';
+import { chooseOutcome, openDrawerLink, tapControl, tapControls } from '../support/app/userActions.js';
 import { buildQuestions, createSubmittedAttempt, createTest } from '../support/examFactories.js';
 import { createBatchWithMembers } from '../support/factories.js';
 
@@ -30,9 +30,7 @@ async function createRankedTest(attemptFields) {
 async function openReport(fixture) {
   const services = await renderApp({ user: fixture.teacher });
   await openDrawerLink('Batches');
-  for (const name of [fixture.batch.name, 'Tests', fixture.test.title]) {
-    await tapControl(name);
-  }
+  await tapControls(fixture.batch.name, 'Tests', fixture.test.title);
   return services;
 }
 
@@ -60,9 +58,7 @@ test('a past result and its solutions open offline after a restart', async () =>
 test("a teacher's key correction changes the student's score", async () => {
   await openReport(await createRankedTest());
 
-  for (const name of ['Questions', 'Change key', 'Question 1, option C', 'Save and regrade']) {
-    await tapControl(name);
-  }
+  await tapControls('Questions', 'Change key', 'Question 1, option C', 'Save and regrade');
   await screen.findByText('Key saved');
   await tapControl('Students');
 

@@ -4,7 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { HOUR_MS } from '../../functions/domain/durations.js';
 import { db, renderApp } from '../support/app/renderApp.js';
 import { chooseOptions, startNewTest, submitTest } from '../support/app/testRunner.js';
-import { chooseOutcome, tapControl } from '../support/app/userActions.js';
+import { chooseOutcome, tapControl, tapControls } from '../support/app/userActions.js';
 import { buildQuestions } from '../support/examFactories.js';
 
 // React Native's Jest preset defines performance.now as a mock of Date.now.
@@ -14,12 +14,6 @@ afterEach(() => {
 
 function advanceMonotonicClock(durationMs) {
   performance.now.mockImplementation(() => Date.now() + durationMs);
-}
-
-async function tapControls(...names) {
-  for (const name of names) {
-    await tapControl(name);
-  }
 }
 
 test('a killed app resumes offline at the same question with its answer and time', async () => {

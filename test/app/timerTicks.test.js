@@ -22,10 +22,10 @@ async function waitForTick(timerPattern) {
   await waitFor(() => expect(screen.getByText(timerPattern).props.children).not.toBe(initialText));
 }
 
-/** Resolves to whether the element with `text` rendered again while `run` was pending. */
-async function isRenderedDuring(text, run) {
+/** Resolves to whether the element with `text` rendered again while `runSteps` was pending. */
+async function isRenderedDuring(text, runSteps) {
   const initialProps = screen.getByText(text).props;
-  await run();
+  await runSteps();
   return screen.getByText(text).props !== initialProps;
 }
 

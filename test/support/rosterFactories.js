@@ -11,8 +11,8 @@ export function buildRosterFile(lines, header = ROSTER_HEADER) {
 
 /** Returns rows in the order of `ROSTER_HEADER`, with unused phones. Each pair of rows has one parent. */
 export function generateRosterRows(rowCount) {
-  const phonePrefix = `97${randomInt(100, 1000)}`;
-  const buildPhone = (serialNumber) => phonePrefix + String(serialNumber).padStart(5, '0');
+  const firstPhone = randomInt(9_700_000_000, 9_799_000_000);
+  const buildPhone = (offset) => String(firstPhone + offset);
 
   return Array.from({ length: rowCount }, (_, rowIndex) => {
     const familyIndex = Math.floor(rowIndex / 2);
@@ -20,7 +20,7 @@ export function generateRosterRows(rowCount) {
       name: `${FIRST_NAMES[rowIndex % FIRST_NAMES.length]} Family${familyIndex}`,
       phone: buildPhone(rowIndex),
       parentName: `Sunita Family${familyIndex}`,
-      parentPhone: buildPhone(50_000 + familyIndex),
+      parentPhone: buildPhone(rowCount + familyIndex),
       paidAmount: [2000, 0, 5000][rowIndex % 3],
     };
   });

@@ -1,4 +1,5 @@
 import { createMediaDeviceServices } from './mediaDeviceServices.js';
+
 /** Replacements for the device services whose native code does not run in Jest. */
 export function createTestDeviceServices() {
   return {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createTest } from '../examFactories.js';
 import { createBatchWithMembers } from '../factories.js';
 import { db, renderApp } from './renderApp.js';
-import { tapControl } from './userActions.js';
+import { tapControl, tapControls } from './userActions.js';
 
 /** From the student's home screen, starts the test and waits for its paper. */
 export async function startTestFromHome(title) {
@@ -40,7 +40,5 @@ export async function submitTest() {
 /** Opens the test from the Tests tab. Without `student`, the app restarts with its stored sign-in. */
 export async function openTestAsStudent({ student, batch, test }) {
   await renderApp({ user: student });
-  for (const name of ['Courses', batch.name, 'Tests', test.title]) {
-    await tapControl(name);
-  }
+  await tapControls('Courses', batch.name, 'Tests', test.title);
 }

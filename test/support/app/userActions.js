@@ -17,6 +17,12 @@ export async function tapControl(name) {
   await dispatchEvent(controls.at(-1), 'press');
 }
 
+export async function tapControls(...names) {
+  for (const name of names) {
+    await tapControl(name);
+  }
+}
+
 /** Replaces the text of the input that has `label`. */
 export async function typeText(label, text) {
   const inputs = await screen.findAllByLabelText(label);

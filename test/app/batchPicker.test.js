@@ -1,0 +1,45 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { db, renderApp } from '../support/app/renderApp.js';
+import { tapControl, typeText } from '../support/app/userActions.js';
+import { createBatch, createCourse, createUser } from '../support/factories.js';
+
+const PAGE_SIZE = 20;
+
+/**
+ * Opens the admin's batch picker and returns a batch that is not on its first page. Batches are listed newest first,
+ * so these are backdated, which leaves the first page to the batches of a test that is running concurrently.
+ */
+async function openBatchPicker() {
+  const course = await createCourse(db);
+  const [oldestBatch] = await Promise.all(
+    Array.from({ length: PAGE_SIZE + 1 }, (_, batchIndex) =>
+      createBatch(db, { course, createdAt: new Date(batchIndex) }),
+    ),
+  );
+  await renderApp({ user: await createUser(db, 'admin'), initialUrl: '/exports' });
+  await tapControl('Batch');
+  await screen.findByText('Show more');
+  return oldestBatch;
+}
+
+function countOptions() {
+  return screen.getAllByRole('radio').length;
+}
+
+test("an admin's batch picker loads older batches on request", async () => {
+  await openBatchPicker();
+  const initialCount = countOptions();
+
+  await tapControl('Show more');
+
+  await waitFor(() => expect(countOptions()).toBeGreaterThan(initialCount));
+});
+
+test('a search in the batch picker finds a batch beyond the first page', async () => {
+  const { name } = await openBatchPicker();
+  expect(screen.queryByText(name)).toBeNull();
+
+  await typeText('Search', name);
+
+  expect(await screen.findByText(name)).toBeOnTheScreen();
+});
