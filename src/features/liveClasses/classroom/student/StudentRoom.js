@@ -54,7 +54,8 @@ function HandPill({ hand, microphone }) {
   return <Pill tone="accent" icon="hand-back-right" label={label} />;
 }
 
-function StudentClassroom({ session, stage }) {
+/** The chat is passed as `children`, so that a change of the hand does not render its messages. */
+function StudentClassroom({ session, stage, children }) {
   const { t } = useTranslation();
   const backend = useBackend();
   const { id, name } = useUser();
@@ -95,7 +96,7 @@ function StudentClassroom({ session, stage }) {
         </Text>
         <HandPill hand={hand} microphone={microphone} />
       </Row>
-      <ClassChat session={session} />
+      {children}
     </ClassroomLayout>
   );
 }
@@ -141,7 +142,9 @@ export function StudentRoom({ session }) {
   };
   return (
     <ThemeProvider scheme="dark">
-      <StudentClassroom session={session} stage={stage} />
+      <StudentClassroom session={session} stage={stage}>
+        <ClassChat session={session} />
+      </StudentClassroom>
     </ThemeProvider>
   );
 }

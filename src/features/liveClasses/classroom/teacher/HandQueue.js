@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { MINUTE_MS, SECOND_MS } from '../../../../../functions/domain/durations.js';
 import { getSpeakerStream } from '../../../../../functions/domain/liveClasses.js';
 import { Avatar, Button, ListRow, Row, Text, TextLink } from '../../../../components/index.js';
@@ -80,11 +79,10 @@ export function HandQueue({ session: { id: sessionId, speaker }, queueQuery }) {
     );
   }
 
-  if (queue.length === 0 && !speaker) {
-    return (
-      <PanelPlaceholder query={queueQuery} icon="hand-back-right-outline" emptyMessage={t('liveClasses.hands.empty')} />
-    );
-  }
+  const isEmpty = queue.length === 0 && !speaker;
+  const placeholder = (
+    <PanelPlaceholder query={queueQuery} icon="hand-back-right-outline" emptyMessage={t('liveClasses.hands.empty')} />
+  );
   const header = (
     <>
       <Row justify="space-between" style={styles.titleRow}>
@@ -101,20 +99,21 @@ export function HandQueue({ session: { id: sessionId, speaker }, queueQuery }) {
     </>
   );
   return (
-    <FlashList
+    // The list stays mounted while empty, so the first hand mounts only its row. FlashList would add measuring passes.
+    <FlatList
       data={queue}
-      keyExtractor={({ id }) => id}
       renderItem={renderHandRaise}
-      ListHeaderComponent={header}
+      ListHeaderComponent={isEmpty ? null : header}
+      ListEmptyComponent={isEmpty ? placeholder : null}
       onEndReached={queueQuery.loadMore}
-      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReachedThreshold={0.5}
       contentContainerStyle={styles.list}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.sm },
+  list: { flexGrow: 1, paddingHorizontal: spacing.sm },
   titleRow: { paddingHorizontal: spacing.sm },
   row: { paddingHorizontal: spacing.sm, borderRadius: radii.button },
 });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, MenuSheet } from '../../../../components/index.js';
 import { useAction } from '../../../../hooks/useAction.js';
@@ -23,7 +23,7 @@ function ChatSwitch({ session: { id: sessionId, isChatEnabled } }) {
   );
 }
 
-export function TeacherChat({ session }) {
+export const TeacherChat = memo(function TeacherChat({ session }) {
   const { t } = useTranslation();
   const { pinMessage, removeMessage } = useTeacherActions(session.id);
   const pinAction = useAction(pinMessage);
@@ -64,4 +64,4 @@ export function TeacherChat({ session }) {
       />
     </>
   );
-}
+});

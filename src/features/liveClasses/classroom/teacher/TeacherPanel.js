@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, CountBadge, Row, Text, Touchable } from '../../../../components/index.js';
@@ -12,28 +12,37 @@ import { TeacherPoll } from './TeacherPoll.js';
 
 const TAB_KEYS = ['chat', 'hands', 'poll', 'people'];
 
-/** The teacher's tabs. Chat stays mounted to keep its draft; the others unsubscribe when hidden. */
-export function TeacherPanel({ session }) {
+const PanelTab = memo(function PanelTab({ tabKey, count, isActive, onSelect }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isActive}
+      onPress={() => onSelect(tabKey)}
+      style={[styles.tab, { borderColor: isActive ? colors.primary : colors.border }]}
+    >
+      <Text variant="bodyStrong" color={isActive ? 'text' : 'textSecondary'} maxFontSizeMultiplier={1.3}>
+        {t(`liveClasses.tabs.${tabKey}`)}
+      </Text>
+      <CountBadge count={count} tone="primary" maxCount={9} />
+    </Touchable>
+  );
+});
+
+/**
+ * The teacher's tabs. Chat stays mounted to keep its draft; the others unsubscribe when hidden.
+ * Every raised hand renders this component, so the tabs and the chat are memoized.
+ */
+export function TeacherPanel({ session }) {
   const [activeKey, setActiveKey] = useState('chat');
   const queueQuery = useHandQueue(session.id);
 
   function renderTab(tabKey) {
-    const isActive = tabKey === activeKey;
+    const count = tabKey === 'hands' ? queueQuery.data?.length : 0;
     return (
-      <Touchable
-        key={tabKey}
-        role="tab"
-        aria-selected={isActive}
-        onPress={() => setActiveKey(tabKey)}
-        style={[styles.tab, { borderColor: isActive ? colors.primary : colors.border }]}
-      >
-        <Text variant="bodyStrong" color={isActive ? 'text' : 'textSecondary'} maxFontSizeMultiplier={1.3}>
-          {t(`liveClasses.tabs.${tabKey}`)}
-        </Text>
-        {tabKey === 'hands' ? <CountBadge count={queueQuery.data?.length} tone="primary" maxCount={9} /> : null}
-      </Touchable>
+      <PanelTab key={tabKey} tabKey={tabKey} count={count} isActive={tabKey === activeKey} onSelect={setActiveKey} />
     );
   }
 
