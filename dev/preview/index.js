@@ -12,7 +12,7 @@ import { createMediaDeviceServices } from './mediaDeviceServices.js';
 import { PagerView } from './PagerView.js';
 
 const backButton = {
-  intercept(onPress) {
+  interceptPress(onPress) {
     const handleKeyDown = (event) => event.key === 'Escape' && onPress();
     window.addEventListener('keydown', handleKeyDown);
     return () => window.removeEventListener('keydown', handleKeyDown);

@@ -2,13 +2,13 @@ import { HOUR_MS } from '../../functions/domain/durations.js';
 import { buildMediaPath } from '../../functions/domain/mediaPaths.js';
 import { parseQuestionText } from '../../functions/parsers/questions.js';
 import { buildBlankQuestion, listImportedQuestions } from '../../src/features/exams/authoring/draftEdits.js';
-import { serialize } from '../../src/utils/serialization.js';
+import { serializeValue } from '../../src/utils/serialization.js';
 import { buildSeedPdf, putSeedFile } from './mediaFiles.js';
 import { writeDocuments } from './support.js';
 
 const TEACHER_ID = 'teacher-ravi';
 
-/** The last question has no answer, so the editor has something to point out. */
+/** The last question has no answer, so the editor shows a validation error. */
 export const DRAFT_PAPER_TEXT = String.raw`Revision Test
 Section: Physics
 Q1. A block of mass $m$ on a spring of constant $k$ has period $T$. What is the period for a mass of $4m$?
@@ -73,7 +73,12 @@ export async function seedTestDrafts(context) {
   };
   const documents = [typedDraft, await buildPaperDraft(context)].map((draft, draftIndex) => {
     const editedAt = new Date(context.now - (draftIndex + 2) * HOUR_MS);
-    return { id: draft.id, batchId: draft.batchId, content: serialize({ ...draft, editedAt }), updatedAt: editedAt };
+    return {
+      id: draft.id,
+      batchId: draft.batchId,
+      content: serializeValue({ ...draft, editedAt }),
+      updatedAt: editedAt,
+    };
   });
   await writeDocuments(context.db, `users/${TEACHER_ID}/testDrafts`, documents);
 }

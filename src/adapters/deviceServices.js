@@ -22,7 +22,7 @@ function createNetwork() {
 
 const backButton = {
   /** Calls `onPress` instead of navigating back, until the returned function is called. */
-  intercept(onPress) {
+  interceptPress(onPress) {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onPress();
       return true;

@@ -1,7 +1,7 @@
 // Each hook returns `{ data, isLoading, isStale, error, retry }`. `data` is undefined until it is known.
 // A null argument keeps a query loading, for a read that depends on another.
 import { useCallback, useMemo, useState } from 'react';
-import { deserialize, serialize } from '../utils/serialization.js';
+import { deserializeValue, serializeValue } from '../utils/serialization.js';
 import { getCacheKey, useSubscriptions } from './useSubscriptions.js';
 
 const DEFAULT_PAGE_SIZE = 20;
@@ -58,8 +58,11 @@ function mergeResults(results, orderBy) {
 export function useCollection(sourceOrSources) {
   const sources = sourceOrSources ? [sourceOrSources].flat() : null;
   const query = useSubscriptions(sources);
-  const orderKey = serialize(sources?.[0]?.orderBy ?? []);
-  return useMemo(() => mapQuery(query, (results) => mergeResults(results, deserialize(orderKey))), [query, orderKey]);
+  const orderKey = serializeValue(sources?.[0]?.orderBy ?? []);
+  return useMemo(
+    () => mapQuery(query, (results) => mergeResults(results, deserializeValue(orderKey))),
+    [query, orderKey],
+  );
 }
 
 /**
@@ -68,7 +71,7 @@ export function useCollection(sourceOrSources) {
  */
 export function usePagedCollection(sourceOrSources, pageSize = DEFAULT_PAGE_SIZE) {
   const sources = sourceOrSources ? [sourceOrSources].flat() : null;
-  const sourcesKey = serialize(sources);
+  const sourcesKey = serializeValue(sources);
   const [page, setPage] = useState({ sourcesKey, limit: pageSize });
   const limit = page.sourcesKey === sourcesKey ? page.limit : pageSize;
 

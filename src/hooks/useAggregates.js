@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useBackend } from '../contexts/ServicesContext.js';
 import { useIsOffline } from '../services/connectivity.js';
 import { useSession } from '../services/session.js';
-import { deserialize, serialize } from '../utils/serialization.js';
+import { deserializeValue, serializeValue } from '../utils/serialization.js';
 import { mapQuery } from './queries.js';
 import { buildQueryResult, getCacheKey } from './useSubscriptions.js';
 
@@ -17,7 +17,7 @@ export function useAggregates(sources, { refreshIntervalMs } = {}) {
   const documentCache = useSession((session) => session.documentCache);
   const isOffline = useIsOffline();
   const isFocused = useIsFocused();
-  const sourcesKey = sources ? serialize(sources) : null;
+  const sourcesKey = sources ? serializeValue(sources) : null;
   const cacheKey = `aggregate:${sources?.map(getCacheKey)}`;
   const [received, setReceived] = useState({});
   const [retryCount, setRetryCount] = useState(0);
@@ -29,7 +29,7 @@ export function useAggregates(sources, { refreshIntervalMs } = {}) {
     }
     let isActive = true;
     let refreshTimer;
-    Promise.all(deserialize(sourcesKey).map((source) => reader.fetchAggregate(source)))
+    Promise.all(deserializeValue(sourcesKey).map((source) => reader.fetchAggregate(source)))
       .then(
         (data) => {
           if (isActive) {

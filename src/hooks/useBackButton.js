@@ -11,5 +11,8 @@ export function useBackButton(onPress, isActive = true) {
     onPressRef.current = onPress;
   });
 
-  useEffect(() => (isActive ? backButton.intercept(() => onPressRef.current()) : undefined), [backButton, isActive]);
+  useEffect(
+    () => (isActive ? backButton.interceptPress(() => onPressRef.current()) : undefined),
+    [backButton, isActive],
+  );
 }

@@ -4,14 +4,14 @@ import { useBackend } from '../contexts/ServicesContext.js';
 import { addFailedListeners, useIsOffline } from '../services/connectivity.js';
 import { AppError, getErrorReason } from '../services/errors.js';
 import { useSession } from '../services/session.js';
-import { deserialize, serialize } from '../utils/serialization.js';
+import { deserializeValue, serializeValue } from '../utils/serialization.js';
 
 const RESUBSCRIBE_DELAY_MS = 15 * SECOND_MS;
 const OFFLINE_ERROR = new AppError('offline', 'The app is offline and the source is not cached');
 
 /** A source whose filter contains the current time sets `cacheKey`, so that a later start finds its entry. */
 export function getCacheKey(source) {
-  return source.cacheKey ?? serialize(source);
+  return source.cacheKey ?? serializeValue(source);
 }
 
 /** Returns the result object of a data hook. `isStale` is true for data from the local cache. */
@@ -54,7 +54,7 @@ export function useSubscriptions(sources) {
   const { reader } = useBackend();
   const documentCache = useSession((session) => session.documentCache);
   const isOffline = useIsOffline();
-  const sourcesKey = serialize(sources);
+  const sourcesKey = serializeValue(sources);
   const [received, setReceived] = useState({ sourcesKey, results: {} });
   const [retryCount, setRetryCount] = useState(0);
 
@@ -64,7 +64,7 @@ export function useSubscriptions(sources) {
   }, []);
 
   useEffect(() => {
-    const unsubscribeFunctions = (deserialize(sourcesKey) ?? []).map((source, sourceIndex) =>
+    const unsubscribeFunctions = (deserializeValue(sourcesKey) ?? []).map((source, sourceIndex) =>
       subscribeWithCache({ reader, documentCache }, source, (result) =>
         setReceived((previous) => ({
           sourcesKey,
@@ -77,7 +77,7 @@ export function useSubscriptions(sources) {
 
   const { data, error, isStale } = useMemo(() => {
     const receivedResults = received.sourcesKey === sourcesKey ? received.results : {};
-    const results = deserialize(sourcesKey)?.map(
+    const results = deserializeValue(sourcesKey)?.map(
       (source, sourceIndex) =>
         receivedResults[sourceIndex] ?? { data: documentCache.getData(getCacheKey(source)), isStale: true },
     );

@@ -1,4 +1,4 @@
-import { serialize } from '../utils/serialization.js';
+import { serializeValue } from '../utils/serialization.js';
 import { getCacheStorage } from './storage.js';
 
 const MAX_TOTAL_LENGTH = 1_500_000;
@@ -31,7 +31,7 @@ export async function loadDocumentCache(userId) {
     clearTimeout(flushTimer);
     flushTimer = null;
     for (const entry of entries.values()) {
-      entry.length ??= serialize(entry.data).length;
+      entry.length ??= serializeValue(entry.data).length;
     }
     evictOldestEntries();
 
@@ -59,7 +59,7 @@ export async function loadDocumentCache(userId) {
       flushTimer ??= setTimeout(flushEntries, FLUSH_DELAY_MS);
     },
     /** Stores pending changes and ignores later ones. */
-    close() {
+    closeCache() {
       isClosed = true;
       return flushEntries();
     },

@@ -53,7 +53,7 @@ async function openSession(user) {
   const session = useSession.getState();
   const isSameUser = session.user?.id === user.id;
   if (!isSameUser) {
-    await session.documentCache?.close();
+    await session.documentCache?.closeCache();
   }
   const documentCache = isSameUser ? session.documentCache : await loadDocumentCache(user.id);
   useSession.setState({ status: 'signedIn', user, documentCache });
@@ -63,7 +63,7 @@ async function closeSession(status) {
   const { user, documentCache } = useSession.getState();
   useSession.setState({ ...LOADING_SESSION, status });
   if (user) {
-    await documentCache.close();
+    await documentCache.closeCache();
     await deviceStorage.removeItem('user');
     for (const userId of [user.id, ...(await listSuspendedUserIds())]) {
       await Promise.all([getCacheStorage(userId).clearItems(), getSessionStorage(userId).clearItems()]);
@@ -76,7 +76,7 @@ async function closeSession(status) {
 async function suspendSession() {
   const { user, documentCache } = useSession.getState();
   useSession.setState(LOADING_SESSION);
-  await Promise.all([documentCache.close(), deviceStorage.removeItem('user')]);
+  await Promise.all([documentCache.closeCache(), deviceStorage.removeItem('user')]);
   await deviceStorage.setItem('suspendedUserIds', [...new Set([user.id, ...(await listSuspendedUserIds())])]);
 }
 
@@ -202,7 +202,7 @@ export function startSession({ auth, reader }) {
   return function stopSession() {
     unsubscribeFromAuth();
     stopProfileWatch();
-    useSession.getState().documentCache?.close();
+    useSession.getState().documentCache?.closeCache();
     useSession.setState(LOADING_SESSION);
   };
 }

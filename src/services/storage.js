@@ -1,6 +1,6 @@
 // AsyncStorage keys have the form `marigold:1:<area>:<owner>:<key>`, where 1 is the format version.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { deserialize, serialize } from '../utils/serialization.js';
+import { deserializeValue, serializeValue } from '../utils/serialization.js';
 import { AppError } from './errors.js';
 
 const KEY_PREFIX = 'marigold:1:';
@@ -43,16 +43,18 @@ function createStorage(area, ownerId) {
     /** Resolves to the stored value, or null. */
     async getItem(key) {
       await lastWrite;
-      return deserialize((await AsyncStorage.getItem(prefix + key)) ?? 'null');
+      return deserializeValue((await AsyncStorage.getItem(prefix + key)) ?? 'null');
     },
     /** Resolves to `[key, value]` pairs for the keys that start with `keyPrefix`. */
     async listEntries(keyPrefix = '') {
       await lastWrite;
       const entries = await AsyncStorage.multiGet(await listKeys(prefix + keyPrefix));
-      return entries.filter(([, text]) => text).map(([key, text]) => [key.slice(prefix.length), deserialize(text)]);
+      return entries
+        .filter(([, text]) => text)
+        .map(([key, text]) => [key.slice(prefix.length), deserializeValue(text)]);
     },
     setItem(key, value) {
-      const text = serialize(value);
+      const text = serializeValue(value);
       return enqueueWrite(() => writeText(prefix + key, text));
     },
     removeItem: (key) => enqueueWrite(() => AsyncStorage.removeItem(prefix + key)),

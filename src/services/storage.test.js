@@ -42,7 +42,7 @@ test('evicts the oldest cached documents above the size limit', async () => {
   const cache = await loadDocumentCache('asha');
   ['first', 'second', 'third', 'fourth'].forEach((key) => cache.setData(key, 'x'.repeat(400_000)));
 
-  await cache.close();
+  await cache.closeCache();
 
   expect((await getCacheStorage('asha').listEntries()).map(([key]) => key)).toEqual(['second', 'third', 'fourth']);
 });

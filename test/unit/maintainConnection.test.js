@@ -73,19 +73,19 @@ test('retryNow opens no second connection', async () => {
   assert.equal(server.attemptCount, 1);
 });
 
-test('stop ends the retries', async () => {
+test('stopConnection ends the retries', async () => {
   const { server, controller } = await startConnection({ isAvailable: false });
 
-  controller.stop();
+  controller.stopConnection();
   await advanceSeconds(30);
 
   assert.equal(server.attemptCount, 1);
 });
 
-test('stop closes a connection that opens afterwards', async () => {
+test('stopConnection closes a connection that opens afterwards', async () => {
   const close = mock.fn();
 
-  maintainConnection(async () => ({ close }), assert.fail).stop();
+  maintainConnection(async () => ({ close }), assert.fail).stopConnection();
   await flushPromises();
 
   assert.equal(close.mock.callCount(), 1);

@@ -9,13 +9,13 @@ import { subscribeToReconnect } from '../../services/connectivity.js';
 import { createMessageOutbox } from '../../services/messageOutbox.js';
 
 // Every thread of the signed-in user shares one outbox.
-let current = null;
+let sharedOutbox = null;
 
 function getOutbox(backend, userId) {
-  if (current?.backend !== backend || current.userId !== userId) {
-    current = { backend, userId, outbox: createMessageOutbox(backend, userId) };
+  if (sharedOutbox?.backend !== backend || sharedOutbox.userId !== userId) {
+    sharedOutbox = { backend, userId, outbox: createMessageOutbox(backend, userId) };
   }
-  return current.outbox;
+  return sharedOutbox.outbox;
 }
 
 /** Retries unsent messages at start and on reconnect, whichever screen is open. Call it once, while signed in. */

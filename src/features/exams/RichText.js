@@ -41,7 +41,7 @@ function FormulaSegment({ formula, segment, variant, color }) {
   );
 }
 
-function listPieces(part) {
+function listTokens(part) {
   if (part.formula) {
     return part.formula.segments.map((segment, index) => ({
       formula: part.formula,
@@ -52,17 +52,17 @@ function listPieces(part) {
   return (part.text ?? part.source).match(/\n|[^\S\n]+|\S+[^\S\n]*/g).map((text) => ({ text }));
 }
 
-/** Returns lines of words. A word is an array of the text pieces and formula segments that must not wrap apart. */
+/** Returns lines of words. A word is an array of the text tokens and formula segments that must not wrap apart. */
 function buildLines(parts) {
   const lines = [[]];
-  for (const piece of parts.flatMap(listPieces)) {
+  for (const token of parts.flatMap(listTokens)) {
     const lastWord = lines.at(-1).at(-1);
-    if (piece.text === '\n') {
+    if (token.text === '\n') {
       lines.push([]);
-    } else if (!lastWord || piece.canBreakBefore || /\s$/.test(lastWord.at(-1).text ?? '')) {
-      lines.at(-1).push([piece]);
+    } else if (!lastWord || token.canBreakBefore || /\s$/.test(lastWord.at(-1).text ?? '')) {
+      lines.at(-1).push([token]);
     } else {
-      lastWord.push(piece);
+      lastWord.push(token);
     }
   }
   return lines;
@@ -87,13 +87,13 @@ export function RichText({ text, formulas, variant = 'question', color = 'text' 
     );
   }
 
-  function renderPiece({ text: pieceText, formula, segment }, pieceIndex) {
+  function renderToken({ text: tokenText, formula, segment }, tokenIndex) {
     return formula ? (
-      <FormulaSegment key={pieceIndex} formula={formula} segment={segment} variant={variant} color={color} />
+      <FormulaSegment key={tokenIndex} formula={formula} segment={segment} variant={variant} color={color} />
     ) : (
-      <Text key={pieceIndex} variant={variant} color={color}>
+      <Text key={tokenIndex} variant={variant} color={color}>
         {/* Native text measurement can drop a trailing space, but not a no-break space. */}
-        {pieceText.replace(/\s+$/, '\u00a0')}
+        {tokenText.replace(/\s+$/, '\u00a0')}
       </Text>
     );
   }
@@ -103,9 +103,9 @@ export function RichText({ text, formulas, variant = 'question', color = 'text' 
     <View accessible role="img" aria-label={accessibleText} style={styles.shrinkable}>
       {buildLines(parts).map((words, lineIndex) => (
         <View key={lineIndex} style={[styles.line, { minHeight: typography[variant].lineHeight }]}>
-          {words.map((pieces, wordIndex) => (
+          {words.map((tokens, wordIndex) => (
             <View key={wordIndex} style={styles.word}>
-              {pieces.map(renderPiece)}
+              {tokens.map(renderToken)}
             </View>
           ))}
         </View>

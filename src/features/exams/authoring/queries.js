@@ -13,7 +13,7 @@ import { getErrorMessage } from '../../../services/errors.js';
 import { getServerNow } from '../../../services/serverClock.js';
 import { getDurableStorage } from '../../../services/storage.js';
 import { showToast } from '../../../services/toast.js';
-import { deserialize, serialize } from '../../../utils/serialization.js';
+import { deserializeValue, serializeValue } from '../../../utils/serialization.js';
 import { useTest } from '../queries.js';
 import { buildDraftFromTest } from './draftEdits.js';
 
@@ -45,7 +45,7 @@ export function useTestDraftUploads() {
       if (isUploaded) {
         return;
       }
-      const fields = { batchId: draft.batchId, content: serialize(draft), updatedAt: serverTimestamp() };
+      const fields = { batchId: draft.batchId, content: serializeValue(draft), updatedAt: serverTimestamp() };
       await commitWrite(() => setDoc(doc(db, draftsPath, testId), fields));
       if (draftStore.getEntries()[testId]?.draft === draft) {
         await draftStore.setEntry(testId, { draft, isUploaded: true });
@@ -67,7 +67,7 @@ export function useTestDrafts(batchId) {
   });
   const serverDocuments = serverQuery.data;
   const serverDrafts = useMemo(
-    () => serverDocuments?.map(({ content }) => deserialize(content)) ?? [],
+    () => serverDocuments?.map(({ content }) => deserializeValue(content)) ?? [],
     [serverDocuments],
   );
   const localDrafts = Object.values(localEntries ?? {})
@@ -83,7 +83,7 @@ function useSavedDraft(testId) {
   const localEntries = useStoredEntries(useDraftStore());
   const serverQuery = useDocument(`${useDraftsPath()}/${testId}`);
   const serverContent = serverQuery.data?.content;
-  const serverDraft = useMemo(() => serverContent && deserialize(serverContent), [serverContent]);
+  const serverDraft = useMemo(() => serverContent && deserializeValue(serverContent), [serverContent]);
   const localEntry = localEntries?.[testId];
 
   if (localEntry && isLocalCopyCurrent(localEntry, serverQuery)) {

@@ -59,7 +59,7 @@ export function maintainConnection(connect, onChange) {
         attemptConnection();
       }
     },
-    stop() {
+    stopConnection() {
       isStopped = true;
       clearTimeout(retryTimer);
       endConnection();

@@ -18,7 +18,7 @@ export function useConnection(connect) {
     controllerRef.current = controller;
     return () => {
       unsubscribe();
-      controller.stop();
+      controller.stopConnection();
       setState(CLOSED_STATE);
     };
   }, [connect]);
