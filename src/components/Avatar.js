@@ -1,21 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { sumValues } from '../../functions/domain/arrays.js';
 import { fonts, radii } from '../constants/theme.js';
 import { useTheme } from '../contexts/ThemeContext.js';
 import { getInitials } from '../utils/names.js';
+import { getStableTone } from '../utils/tones.js';
 import { Text } from './Text.js';
-
-const TONES = ['accent', 'info', 'highlight', 'success', 'warning'];
-
-// The tone depends on the initials only, so a full name and its short form have the same colour.
-function getTone(initials) {
-  return TONES[sumValues([...initials].map((character) => character.codePointAt(0))) % TONES.length];
-}
 
 export function Avatar({ name, size = 40 }) {
   const { colors } = useTheme();
   const initials = getInitials(name);
-  const tone = getTone(initials);
+  // The tone depends on the initials only, so a full name and its short form have the same colour.
+  const tone = getStableTone(initials);
 
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor: colors[`${tone}Tint`] }]}>

@@ -1,6 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../constants/theme.js';
 import { useTheme } from '../contexts/ThemeContext.js';
+import { useIsOffline } from '../services/connectivity.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
@@ -10,7 +12,7 @@ const MAX_LABEL_SCALE = 1.4;
 
 const VARIANTS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
-  secondary: { background: 'surface', foreground: 'text', border: 'border' },
+  secondary: { background: 'surface', foreground: 'text', border: 'controlBorder' },
   muted: { background: 'surfaceMuted', foreground: 'text' },
   danger: { background: 'dangerTint', foreground: 'danger' },
   plain: { background: 'transparent', foreground: 'textSecondary' },
@@ -76,6 +78,15 @@ export function Button({
       ) : null}
     </View>
   );
+}
+
+/** A `Button` that is disabled offline. A compact one has no room for the reason, so it shows the Offline icon. */
+export function NetworkButton(buttonProps) {
+  const { t } = useTranslation();
+  const offlineProps = buttonProps.isCompact
+    ? { isDisabled: true, icon: 'cloud-off-outline' }
+    : { disabledReason: t('common.needsConnection') };
+  return <Button {...buttonProps} {...(useIsOffline() ? offlineProps : null)} />;
 }
 
 export function IconButton({ icon, label, onPress, variant = 'muted', isDisabled, isLoading, style, children }) {

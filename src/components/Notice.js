@@ -8,10 +8,22 @@ import { Touchable } from './Touchable.js';
 
 const DEFAULT_ICONS = { danger: 'alert-circle-outline', warning: 'alert-outline', success: 'check-circle-outline' };
 
+function ActionLabel({ label, tone, style }) {
+  return (
+    <Row gap="xs" style={style}>
+      <Text variant="bodyStrong" color={tone}>
+        {label}
+      </Text>
+      <Icon name="arrow-right" size={16} color={tone} />
+    </Row>
+  );
+}
+
 /** A tinted banner. With `action` (`{ label, onPress }`), the whole banner is tappable. */
 export function Notice({ tone = 'info', icon = DEFAULT_ICONS[tone] ?? 'information-outline', title, message, action }) {
   const { colors } = useTheme();
   const bannerStyle = [styles.banner, { backgroundColor: colors[`${tone}Tint`] }];
+  const hasActionBelow = Boolean(action && title && message);
   const content = (
     <>
       <Icon name={icon} color={tone} />
@@ -26,6 +38,7 @@ export function Notice({ tone = 'info', icon = DEFAULT_ICONS[tone] ?? 'informati
             {message}
           </Text>
         ) : null}
+        {hasActionBelow ? <ActionLabel label={action.label} tone={tone} style={styles.bottomAction} /> : null}
       </Column>
     </>
   );
@@ -40,12 +53,7 @@ export function Notice({ tone = 'info', icon = DEFAULT_ICONS[tone] ?? 'informati
   return (
     <Touchable onPress={action.onPress} style={bannerStyle}>
       {content}
-      <Row gap="xs" style={styles.action}>
-        <Text variant="bodyStrong" color={tone}>
-          {action.label}
-        </Text>
-        <Icon name="arrow-right" size={16} color={tone} />
-      </Row>
+      {hasActionBelow ? null : <ActionLabel label={action.label} tone={tone} style={styles.sideAction} />}
     </Touchable>
   );
 }
@@ -60,5 +68,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.button,
   },
-  action: { maxWidth: '40%' },
+  sideAction: { maxWidth: '40%' },
+  bottomAction: { marginTop: spacing.xs },
 });

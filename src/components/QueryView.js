@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../services/errors.js';
 import { navigateBack } from '../utils/navigation.js';
-import { Notice } from './Notice.js';
 import { ScrollBody } from './ScrollBody.js';
 import { CardsSkeleton } from './Skeleton.js';
-import { EmptyState, ErrorState } from './StateView.js';
+import { EmptyState, ErrorState, InlineError } from './StateView.js';
 
 function MissingDocumentState() {
   const { t } = useTranslation();
@@ -29,19 +27,11 @@ export function QueryView({
   isInline = false,
   children,
 }) {
-  const { t } = useTranslation();
-
   if (query.isLoading) {
     return isInline ? skeleton : <ScrollBody>{skeleton}</ScrollBody>;
   }
   if (query.error && isInline) {
-    return (
-      <Notice
-        tone="danger"
-        message={getErrorMessage(query.error)}
-        action={{ label: t('common.retry'), onPress: query.retry }}
-      />
-    );
+    return <InlineError error={query.error} onRetry={query.retry} />;
   }
   if (query.error) {
     return (

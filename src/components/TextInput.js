@@ -8,7 +8,7 @@ import { IsInsideSheetContext } from './Sheet.js';
 /** Returns the style of the bordered box around an input or a picker. */
 export function useInputFrameStyle({ hasError, isFocused }) {
   const { colors } = useTheme();
-  const borderColor = isFocused ? colors.text : colors.border;
+  const borderColor = isFocused ? colors.text : colors.controlBorder;
   return [styles.frame, { backgroundColor: colors.surface, borderColor: hasError ? colors.danger : borderColor }];
 }
 

@@ -51,7 +51,8 @@ export function FloatingTabBar({ tabs, state, navigation }) {
   };
 
   return (
-    <View style={[styles.overlay, { bottom }]}>
+    <View style={[styles.overlay, { paddingBottom: bottom }]}>
+      <View style={[styles.backing, { backgroundColor: colors.background }]} />
       <View style={styles.bar}>
         {HAS_BLUR ? <BlurView tint={isDark ? 'dark' : 'light'} style={styles.blur} /> : null}
         <View role="tablist" style={[styles.tabs, surfaceStyle]}>
@@ -72,11 +73,15 @@ export function FloatingTabBar({ tabs, state, navigation }) {
 const styles = StyleSheet.create({
   overlay: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.lg,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  // Hides scrolled content that would show as a clipped strip below the bar.
+  backing: { position: 'absolute', top: TAB_BAR_HEIGHT - radii.hero, bottom: 0, left: 0, right: 0 },
   bar: { width: '100%', maxWidth: 480, borderRadius: radii.hero, boxShadow: FLOATING_SHADOW },
   blur: { position: 'absolute', inset: 0, borderRadius: radii.hero, overflow: 'hidden' },
   tabs: {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Avatar,
   Card,
+  DetailSkeleton,
   Divider,
   HeaderButton,
   ListRow,
@@ -17,6 +18,7 @@ import {
 import { useUser } from '../../contexts/UserContext.js';
 import { useAction } from '../../hooks/useAction.js';
 import { requestConfirmation } from '../../services/confirmation.js';
+import { useIsOffline } from '../../services/connectivity.js';
 import { formatDateTime, formatTime, formatWeekdayDate } from '../../utils/formatDate.js';
 import { navigateBack } from '../../utils/navigation.js';
 import { useBatch } from '../courses/queries.js';
@@ -25,6 +27,7 @@ import { useAnnouncement, useAnnouncementActions } from './queries.js';
 
 function AuthorActions({ announcementId }) {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const deleteAction = useAction(useAnnouncementActions().deleteAnnouncement, {
     successMessage: t('announcements.deleted'),
   });
@@ -47,9 +50,15 @@ function AuthorActions({ announcementId }) {
       <HeaderButton
         icon="pencil-outline"
         label={t('common.edit')}
+        isDisabled={isOffline}
         onPress={() => router.push(`/announcement-form?announcementId=${announcementId}`)}
       />
-      <HeaderButton icon="trash-can-outline" label={t('common.delete')} onPress={confirmDelete} />
+      <HeaderButton
+        icon="trash-can-outline"
+        label={t('common.delete')}
+        isDisabled={isOffline}
+        onPress={confirmDelete}
+      />
     </>
   );
 }
@@ -104,7 +113,9 @@ export function AnnouncementScreen() {
       subtitle={announcement && (announcement.batchId ? batchName : t('announcements.everyone'))}
       actions={announcement?.authorId === userId ? <AuthorActions announcementId={announcementId} /> : null}
     >
-      <QueryView query={announcementQuery}>{() => <AnnouncementDetails announcement={announcement} />}</QueryView>
+      <QueryView query={announcementQuery} skeleton={<DetailSkeleton />}>
+        {() => <AnnouncementDetails announcement={announcement} />}
+      </QueryView>
     </Screen>
   );
 }

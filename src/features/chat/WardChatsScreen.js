@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Notice, ScrollBody } from '../../components/index.js';
+import { Notice, RowsSkeleton, ScrollBody } from '../../components/index.js';
 import { WardScreen } from '../parents/WardScreen.js';
 import { TeacherChatList } from './TeacherChatList.js';
 
 export function WardChatsScreen() {
   const { t } = useTranslation();
   return (
-    <WardScreen title={t('navigation.chats')} subtitle={t('chat.withTeacher')}>
+    <WardScreen title={t('navigation.chats')} subtitle={t('chat.withTeacher')} skeleton={<RowsSkeleton count={3} />}>
       {(ward) => (
         <ScrollBody>
           <TeacherChatList ward={ward} />

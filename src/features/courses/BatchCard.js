@@ -5,6 +5,7 @@ import { Card, Column, Divider, Icon, IconTile, Row, Text, Touchable } from '../
 import { spacing } from '../../constants/theme.js';
 import { i18n } from '../../services/i18n.js';
 import { countDaysUntil, formatShortDate } from '../../utils/formatDate.js';
+import { getStableTone } from '../../utils/tones.js';
 
 export function formatBatchSize({ teacherIds, studentCount }) {
   return `${i18n.t('courses.teacherCount', { count: teacherIds.length })} · ${i18n.t('courses.studentCount', { count: studentCount })}`;
@@ -37,7 +38,7 @@ export function BatchCard({ batch, badge, children }) {
     <Card>
       <Touchable onPress={() => router.push(`/batches/${batch.id}`)} style={styles.summary}>
         <Row gap="md">
-          <IconTile icon="school-outline" />
+          <IconTile icon="school-outline" tone={getStableTone(batch.courseTitle)} />
           <Column isFlexible>
             <Text variant="heading">{batch.name}</Text>
             <Text variant="caption" color="textSecondary">

@@ -27,10 +27,16 @@ export function CatalogMenu({ name, isActive, extraItems = [], onClose, onEdit, 
     ? { icon: 'archive-outline', title: t('courses.archive'), subtitle: t('courses.archiveHint') }
     : { icon: 'archive-arrow-up-outline', title: t('courses.restore'), subtitle: t('courses.restoreHint') };
   const items = [
-    { icon: 'pencil-outline', title: t('common.edit'), onPress: onEdit },
+    { icon: 'pencil-outline', title: t('common.edit'), requiresNetwork: true, onPress: onEdit },
     ...extraItems,
-    { ...archiveItem, onPress: archiveAction.run },
-    { icon: 'trash-can-outline', title: t('common.delete'), isDestructive: true, onPress: confirmDelete },
+    { ...archiveItem, requiresNetwork: true, onPress: archiveAction.run },
+    {
+      icon: 'trash-can-outline',
+      title: t('common.delete'),
+      isDestructive: true,
+      requiresNetwork: true,
+      onPress: confirmDelete,
+    },
   ];
 
   return <MenuSheet title={name} items={items} onClose={onClose} />;

@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, FilterPills, ListRow, QueryList, Screen } from '../../components/index.js';
+import { getStableTone } from '../../utils/tones.js';
 import { useCourses } from './queries.js';
 
 function renderCourse({ id, title, description }) {
   return (
     <ListRow
       icon="book-open-page-variant-outline"
+      tone={getStableTone(title)}
       title={title}
       subtitle={description}
       onPress={() => router.push(`/catalog/${id}`)}

@@ -39,6 +39,7 @@ function BatchMenu({ batch, onClose }) {
     icon: 'calendar-multiple',
     title: t('courses.feePlan'),
     subtitle: t('courses.feePlanHint'),
+    requiresNetwork: true,
     onPress: () => router.push(`/fee-plans/${batch.id}`),
   };
 

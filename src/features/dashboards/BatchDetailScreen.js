@@ -60,7 +60,7 @@ export function BatchDetailScreen() {
     key,
     label: t(`dashboards.batchTabs.${key}`),
     icon: lockReason ? 'lock-outline' : null,
-    content: lockReason ? <LockedTab batch={batch} tabKey={key} lockReason={lockReason} /> : <Tab batch={batch} />,
+    content: lockReason ? <LockedTab batch={batch} lockReason={lockReason} /> : <Tab batch={batch} />,
   }));
   const skeleton = (
     <TabsSkeleton>

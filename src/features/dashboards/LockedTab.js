@@ -1,31 +1,68 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Card, EmptyState, ScrollBody, Text } from '../../components/index.js';
+import { StyleSheet } from 'react-native';
+import { Avatar, Card, Column, Divider, EmptyState, Notice, Row, ScrollBody, Text } from '../../components/index.js';
 import { formatBatchStart } from '../courses/BatchCard.js';
 import { useCourse } from '../courses/queries.js';
+import { BatchBenefits } from './BatchBenefits.js';
 
-export function LockedTab({ batch, tabKey, lockReason }) {
+function CourseCard({ batch }) {
   const { t } = useTranslation();
   const description = useCourse(batch.courseId).data?.description;
+
+  return (
+    <Card>
+      <Column>
+        <Text variant="title">{batch.courseTitle}</Text>
+        <Text variant="captionStrong" color="accent">
+          {formatBatchStart(batch)}
+        </Text>
+      </Column>
+      {description ? <Text color="textSecondary">{description}</Text> : null}
+      <Divider />
+      <Text variant="captionStrong" color="textSecondary">
+        {t(batch.teacherIds.length > 0 ? 'courses.teachers' : 'courses.noTeachers')}
+      </Text>
+      <Row gap="md" canWrap>
+        {Object.entries(batch.teacherNames).map(([teacherId, name]) => (
+          <Row key={teacherId} style={styles.teacher}>
+            <Avatar name={name} size={32} />
+            <Text variant="bodyStrong">{name}</Text>
+          </Row>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+export function LockedTab({ batch, lockReason }) {
+  const { t } = useTranslation();
+  const title = t(`dashboards.locked.${lockReason}.title`);
+  const message = t(`dashboards.locked.${lockReason}.message`);
   const feesAction = { label: t('dashboards.viewFees'), onPress: () => router.push('/fees') };
 
+  if (lockReason === 'unpaid') {
+    return (
+      <ScrollBody>
+        <Notice tone="accent" icon="lock-outline" title={title} message={message} />
+        <CourseCard batch={batch} />
+        <BatchBenefits />
+      </ScrollBody>
+    );
+  }
   return (
     <ScrollBody>
       <EmptyState
         icon="lock-outline"
-        title={t(`dashboards.locked.${lockReason}.title`)}
-        message={t(
-          lockReason === 'unpaid' ? `dashboards.tabSummaries.${tabKey}` : `dashboards.locked.${lockReason}.message`,
-        )}
+        title={title}
+        message={message}
         action={lockReason === 'suspended' ? feesAction : null}
       />
-      <Card gap="sm">
-        <Text variant="heading">{batch.courseTitle}</Text>
-        {description ? <Text color="textSecondary">{description}</Text> : null}
-        <Text variant="captionStrong" color="accent">
-          {[formatBatchStart(batch), ...Object.values(batch.teacherNames)].join(' · ')}
-        </Text>
-      </Card>
+      <CourseCard batch={batch} />
     </ScrollBody>
   );
 }
+
+const styles = StyleSheet.create({
+  teacher: { maxWidth: '100%' },
+});

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { InvoiceList } from '../fees/dashboardParts.js';
+import { InvoiceList, InvoicesSkeleton } from '../fees/dashboardParts.js';
 import { WardScreen } from '../parents/WardScreen.js';
 
 export function ParentFeesScreen() {
   const { t } = useTranslation();
   return (
-    <WardScreen title={t('navigation.fees')}>{(ward) => <InvoiceList key={ward.id} studentId={ward.id} />}</WardScreen>
+    <WardScreen title={t('navigation.fees')} skeleton={<InvoicesSkeleton />}>
+      {(ward) => <InvoiceList key={ward.id} studentId={ward.id} />}
+    </WardScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ErrorState, QueryView, Section } from '../../components/index.js';
+import { QueryView, Section, StatsSkeleton } from '../../components/index.js';
 import { TeacherChatList } from '../chat/TeacherChatList.js';
 import { FeeStatCard } from '../fees/dashboardParts.js';
 import { NoWardState } from '../parents/NoWardState.js';
@@ -23,14 +23,10 @@ function WardSections({ ward }) {
 export function ParentHomeScreen() {
   const wardQuery = useSelectedWard();
   return (
-    <GreetingScreen headerContent={<WardSwitcher />} onRefresh={wardQuery.retry}>
-      {wardQuery.error ? (
-        <ErrorState error={wardQuery.error} onRetry={wardQuery.retry} />
-      ) : (
-        <QueryView query={wardQuery} isInline>
-          {(ward) => (ward ? <WardSections key={ward.id} ward={ward} /> : <NoWardState />)}
-        </QueryView>
-      )}
+    <GreetingScreen query={wardQuery} headerContent={<WardSwitcher />}>
+      <QueryView query={wardQuery} skeleton={<StatsSkeleton />} isInline>
+        {(ward) => (ward ? <WardSections key={ward.id} ward={ward} /> : <NoWardState />)}
+      </QueryView>
     </GreetingScreen>
   );
 }

@@ -1,12 +1,20 @@
+import { openURL } from 'expo-linking';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { formatPhoneNumber } from '../../../functions/domain/phone.js';
-import { QueryView, Screen, ScrollBody } from '../../components/index.js';
+import { HeaderButton, QueryView, Screen, ScrollBody, StatsSkeleton } from '../../components/index.js';
+import { showToast } from '../../services/toast.js';
 import { PersonAccountSection } from '../accounts/dashboardParts.js';
 import { usePerson } from '../accounts/queries.js';
 import { StudentFeesSection } from '../fees/dashboardParts.js';
 import { PersonLinksSection } from '../parents/admin/PersonLinksSection.js';
 import { StudentProgress } from '../parents/progress/StudentProgress.js';
+
+function CallButton({ person }) {
+  const { t } = useTranslation();
+  const openDialer = () => openURL(`tel:${person.phone}`).catch(() => showToast(t('dashboards.cannotCall'), 'info'));
+  return <HeaderButton icon="phone-outline" label={t('dashboards.call', { name: person.name })} onPress={openDialer} />;
+}
 
 export function PersonScreen() {
   const { t } = useTranslation();
@@ -19,8 +27,9 @@ export function PersonScreen() {
     <Screen
       title={person?.name ?? t('navigation.people')}
       subtitle={person && `${t(`roles.${person.role}`)} · ${formatPhoneNumber(person.phone)}`}
+      actions={person ? <CallButton person={person} /> : null}
     >
-      <QueryView query={personQuery}>
+      <QueryView query={personQuery} skeleton={<StatsSkeleton />}>
         {() => (
           <ScrollBody onRefresh={personQuery.retry}>
             {isStudent ? <StudentProgress student={person} /> : null}

@@ -7,6 +7,7 @@ import { useMyBatches } from '../courses/queries.js';
 import { QueuedAttemptNotices } from '../exams/dashboardParts.js';
 import { FeeDueBanner } from '../fees/dashboardParts.js';
 import { NextClassCard } from '../liveClasses/dashboardParts.js';
+import { BatchBenefits } from './BatchBenefits.js';
 import { GreetingScreen } from './GreetingScreen.js';
 import { ToDoSection } from './ToDoSection.js';
 
@@ -34,13 +35,14 @@ export function StudentHomeScreen() {
 
   return (
     <GreetingScreen
+      query={batchesQuery}
       hero={hasNoBatch ? <FirstBatchCard /> : <NextClassCard batchesQuery={batchesQuery} />}
-      onRefresh={batchesQuery.retry}
     >
       <QueuedAttemptNotices />
       <FeeDueBanner studentId={studentId} />
       {hasNoBatch ? null : <ToDoSection batchesQuery={batchesQuery} />}
       <LatestAnnouncements batchesQuery={batchesQuery} />
+      {hasNoBatch ? <BatchBenefits /> : null}
     </GreetingScreen>
   );
 }

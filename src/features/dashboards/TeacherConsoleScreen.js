@@ -2,7 +2,20 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sumValues } from '../../../functions/domain/arrays.js';
-import { EmptyState, MenuSheet, QueryView, Screen, ScrollBody, Section, TileGrid } from '../../components/index.js';
+import {
+  Column,
+  EmptyState,
+  MenuSheet,
+  QueryView,
+  Row,
+  Screen,
+  ScrollBody,
+  Section,
+  Skeleton,
+  SkeletonBlock,
+  TileGrid,
+} from '../../components/index.js';
+import { radii } from '../../constants/theme.js';
 import { GradingQueueTile } from '../assignments/dashboardParts.js';
 import { ParentChatsTile } from '../chat/ParentChatsTile.js';
 import { useMyBatches } from '../courses/queries.js';
@@ -41,6 +54,25 @@ function UploadTile() {
   );
 }
 
+function ConsoleSkeleton() {
+  const tile = (
+    <Column isFlexible>
+      <SkeletonBlock height={126} radius={radii.card} />
+    </Column>
+  );
+  return (
+    <Skeleton>
+      <SkeletonBlock width="35%" height={22} />
+      {[0, 1, 2].map((rowIndex) => (
+        <Row key={rowIndex} gap="md">
+          {tile}
+          {tile}
+        </Row>
+      ))}
+    </Skeleton>
+  );
+}
+
 function ConsoleSections({ batches }) {
   const { t } = useTranslation();
 
@@ -76,7 +108,7 @@ export function TeacherConsoleScreen() {
   const batchesQuery = useMyBatches();
   const batches = batchesQuery.data;
   const subtitle =
-    batches &&
+    batches?.length > 0 &&
     [
       t('courses.batchCount', { count: batches.length }),
       t('courses.studentCount', { count: sumValues(batches.map(({ studentCount }) => studentCount)) }),
@@ -84,7 +116,7 @@ export function TeacherConsoleScreen() {
 
   return (
     <Screen title={t('navigation.console')} subtitle={subtitle} actions={<NotificationBell />}>
-      <QueryView query={batchesQuery}>
+      <QueryView query={batchesQuery} skeleton={<ConsoleSkeleton />}>
         {() => (
           <ScrollBody onRefresh={batchesQuery.retry}>
             <ConsoleSections batches={batches} />

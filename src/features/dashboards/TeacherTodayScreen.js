@@ -6,8 +6,8 @@ import { GreetingScreen } from './GreetingScreen.js';
 export function TeacherTodayScreen() {
   const batchesQuery = useMyBatches();
   return (
-    <GreetingScreen hero={<NextClassCard batchesQuery={batchesQuery} />} onRefresh={batchesQuery.retry}>
-      {batchesQuery.data ? <TeacherAgenda batches={batchesQuery.data} /> : null}
+    <GreetingScreen query={batchesQuery} hero={<NextClassCard batchesQuery={batchesQuery} />}>
+      {batchesQuery.data?.length === 0 ? null : <TeacherAgenda batches={batchesQuery.data} />}
       <LatestAnnouncements batchesQuery={batchesQuery} />
     </GreetingScreen>
   );

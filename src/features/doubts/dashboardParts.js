@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ActionTile, CountBadge, ListRow } from '../../components/index.js';
+import { ActionTile } from '../../components/index.js';
 import { useNow } from '../../hooks/useNow.js';
 import { formatWaitingTime } from './DoubtPills.js';
-import { useInboxSummary, useOverdueDoubtCount } from './queries.js';
+import { useInboxSummary } from './queries.js';
 
 export function DoubtInboxTile({ batches }) {
   const { t } = useTranslation();
@@ -21,21 +21,6 @@ export function DoubtInboxTile({ batches }) {
       subtitle={subtitle}
       count={summary?.openCount}
       onPress={() => router.navigate('/doubt-inbox')}
-    />
-  );
-}
-
-export function OverdueDoubtsRow() {
-  const { t } = useTranslation();
-  const overdueCount = useOverdueDoubtCount().data;
-  return (
-    <ListRow
-      icon="clock-alert-outline"
-      tone="danger"
-      title={t('doubts.overdue')}
-      subtitle={t(overdueCount === 0 ? 'doubts.noOverdueTitle' : 'doubts.overdueHint')}
-      trailing={overdueCount > 0 ? <CountBadge count={overdueCount} tone="danger" /> : undefined}
-      onPress={() => router.push('/overdue-doubts')}
     />
   );
 }

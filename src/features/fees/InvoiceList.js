@@ -5,13 +5,11 @@ import { isOpenInvoice, listDueInvoices, sortInvoices } from '../../../functions
 import {
   Button,
   Card,
-  CardsSkeleton,
   Column,
   EmptyState,
   Notice,
   QueryView,
   RowGroup,
-  RowsSkeleton,
   ScrollBody,
   Text,
   TextLink,
@@ -19,6 +17,7 @@ import {
 import { useUser } from '../../contexts/UserContext.js';
 import { useIsOffline } from '../../services/connectivity.js';
 import { FeeProgress } from './FeeProgress.js';
+import { InvoicesSkeleton } from './FeeSkeletons.js';
 import { InvoiceRow } from './InvoiceRow.js';
 import { formatRecordAmount } from './invoiceText.js';
 import { openPaymentSheet } from './payment/PaymentHost.js';
@@ -68,7 +67,8 @@ function BatchInvoices({ invoices }) {
       {canCancel ? (
         <TextLink
           label={t('fees.cancel.action')}
-          color="textSecondary"
+          color="danger"
+          isDisabled={isOffline}
           onPress={() => cancelEnrolment({ batchId, batchName, studentId })}
         />
       ) : null}
@@ -92,15 +92,9 @@ function NoInvoicesState() {
 /** A screen body with the invoices of `studentId` by batch, for the student or a linked parent. */
 export function InvoiceList({ studentId }) {
   const invoicesQuery = useInvoices(studentId);
-  const skeleton = (
-    <>
-      <CardsSkeleton count={1} />
-      <RowsSkeleton count={3} />
-    </>
-  );
 
   return (
-    <QueryView query={invoicesQuery} skeleton={skeleton}>
+    <QueryView query={invoicesQuery} skeleton={<InvoicesSkeleton />}>
       {(invoices) => (
         <ScrollBody gap="xl" onRefresh={invoicesQuery.retry}>
           {invoices.length === 0 ? <NoInvoicesState /> : null}

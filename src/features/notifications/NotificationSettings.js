@@ -5,6 +5,7 @@ import { Notice, RowGroup, Section, SwitchRow } from '../../components/index.js'
 import { toggleValue } from '../../components/OptionSheet.js';
 import { useUser } from '../../contexts/UserContext.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useIsOffline } from '../../services/connectivity.js';
 import { useUpdateProfile } from '../accounts/queries.js';
 import { CATEGORY_APPEARANCE } from './categoryAppearance.js';
 import { usePushPermission } from './pushPermission.js';
@@ -12,6 +13,7 @@ import { usePushPermission } from './pushPermission.js';
 function CategorySwitch({ category }) {
   const { t } = useTranslation();
   const { role, mutedCategories } = useUser();
+  const isOffline = useIsOffline();
   const updateProfile = useUpdateProfile();
   const toggleAction = useAction(() => updateProfile({ mutedCategories: toggleValue(mutedCategories, category) }));
 
@@ -20,6 +22,7 @@ function CategorySwitch({ category }) {
       {...CATEGORY_APPEARANCE[category]}
       title={t(`notifications.categories.${category}`, { context: role })}
       value={!mutedCategories.includes(category)}
+      isDisabled={isOffline}
       onChange={toggleAction.run}
     />
   );

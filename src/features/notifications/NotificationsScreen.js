@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { getNotificationCategory } from '../../../functions/domain/notifications.js';
 import { Column, EmptyState, HeaderButton, ListRow, Pill, QueryList, Screen, Text } from '../../components/index.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useIsOffline } from '../../services/connectivity.js';
 import { formatDay, formatTime } from '../../utils/formatDate.js';
 import { CATEGORY_APPEARANCE } from './categoryAppearance.js';
-import { openNotificationTarget } from './openNotificationTarget.js';
+import { openLink } from '../../utils/navigation.js';
 import { useNotificationActions, useNotifications, useUnreadCount } from './queries.js';
 
 function NotificationRow({ notification }) {
@@ -18,7 +19,7 @@ function NotificationRow({ notification }) {
       // After a failure the item stays unread.
       markRead([id]).catch(() => {});
     }
-    openNotificationTarget(href);
+    openLink(href);
   }
 
   const trailing = (
@@ -42,6 +43,7 @@ function NotificationRow({ notification }) {
 
 export function NotificationsScreen() {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const count = useUnreadCount();
   const markAllAction = useAction(useNotificationActions().markAllRead);
 
@@ -55,6 +57,7 @@ export function NotificationsScreen() {
             icon="check-all"
             label={t('notifications.markAllRead')}
             onPress={markAllAction.run}
+            isDisabled={isOffline}
             isLoading={markAllAction.isPending}
           />
         ) : null

@@ -1,6 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Button, Card, ListRow, RowGroup, Section, Sheet, Text } from '../../components/index.js';
+import {
+  Avatar,
+  Button,
+  Card,
+  ListRow,
+  NetworkButton,
+  RowGroup,
+  Section,
+  Sheet,
+  Text,
+} from '../../components/index.js';
 import { useUser } from '../../contexts/UserContext.js';
 import { useAction } from '../../hooks/useAction.js';
 import { formatLinkCode } from './formatLinkTarget.js';
@@ -14,7 +24,7 @@ export function LinkCodeSection() {
   const [code, setCode] = useState(null);
   const showAction = useAction(async () => setCode(await getLinkCode()));
   const showButton = (
-    <Button
+    <NetworkButton
       label={t('parents.showCode')}
       variant="secondary"
       isCompact

@@ -7,7 +7,7 @@ import { useOwnLinkRequests } from './queries.js';
 const APPEARANCE_BY_STATUS = {
   none: { icon: 'account-child-outline' },
   requested: { icon: 'timer-sand' },
-  rejected: { icon: 'account-cancel-outline', petalColor: 'dangerTint' },
+  rejected: { icon: 'account-cancel-outline', petalColor: 'dangerPetal' },
 };
 
 /** What a parent without a ward sees: an invitation, or the state of their request. */

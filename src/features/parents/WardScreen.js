@@ -4,11 +4,11 @@ import { useSelectedWard } from './queries.js';
 import { WardSwitcher } from './WardSwitcher.js';
 
 /** A parent tab about one ward. `children(ward)` returns its body. */
-export function WardScreen({ children, ...screenProps }) {
+export function WardScreen({ skeleton, children, ...screenProps }) {
   const wardQuery = useSelectedWard();
   return (
     <Screen subtitle={wardQuery.data?.name} headerContent={<WardSwitcher />} {...screenProps}>
-      <QueryView query={wardQuery} emptyState={<NoWardState />}>
+      <QueryView query={wardQuery} skeleton={skeleton} emptyState={<NoWardState />}>
         {children}
       </QueryView>
     </Screen>

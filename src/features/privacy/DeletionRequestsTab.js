@@ -2,7 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getRemovalDate } from '../../../functions/domain/deletion.js';
 import { formatPhoneNumber } from '../../../functions/domain/phone.js';
-import { Avatar, Button, Card, Column, EmptyState, Notice, QueryList, Row, Text } from '../../components/index.js';
+import {
+  Avatar,
+  Card,
+  Column,
+  EmptyState,
+  NetworkButton,
+  Notice,
+  QueryList,
+  Row,
+  Text,
+} from '../../components/index.js';
 import { useAction } from '../../hooks/useAction.js';
 import { requestConfirmation } from '../../services/confirmation.js';
 import { showToast } from '../../services/toast.js';
@@ -24,7 +34,7 @@ function RequestButton({ actionName, person, onConfirm, isDestructive = false })
 
   const action = useAction(confirmAction);
   return (
-    <Button
+    <NetworkButton
       label={getText('label')}
       accessibilityLabel={`${getText('label')}: ${person.name}`}
       variant={isDestructive ? 'danger' : 'secondary'}

@@ -64,7 +64,7 @@ function ImportResult({ preview, progress: { rows, skippedRows } }) {
         <>
           <EmptyState
             icon="check-bold"
-            petalColor="successTint"
+            petalColor="successPetal"
             title={t('roster.doneTitle', { count: rows.length - skippedRows.length })}
             message={t('roster.doneMessage')}
           />

@@ -5,7 +5,7 @@ import * as v from 'valibot';
 import { OTP_LENGTH, otpSchema } from '../../../../functions/domain/accounts.js';
 import { createNewPinFormSchema, pinSchema } from '../../../../functions/domain/family.js';
 import { TextField, useSchemaForm } from '../../../components/form/index.js';
-import { Button, Notice, Sheet, Text, TextLink } from '../../../components/index.js';
+import { NetworkButton, Notice, Sheet, Text, TextLink } from '../../../components/index.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { NewPinFields, PinField } from './PinFields.js';
 
@@ -22,7 +22,7 @@ function PinForm({ schema, onSubmit, children }) {
     <FormProvider {...form}>
       {children}
       {submitAction.errorMessage ? <Notice tone="danger" message={submitAction.errorMessage} /> : null}
-      <Button
+      <NetworkButton
         label={t('family.openProfile')}
         onPress={form.handleSubmit((values) => submitAction.run(values))}
         isLoading={submitAction.isPending}
@@ -42,7 +42,7 @@ function NewPinWithCodeForm({ onRequestCode, onSubmit }) {
       <>
         <Notice icon="message-lock-outline" message={t('family.codeNeeded')} />
         {errorNotice}
-        <Button label={t('accounts.getCode')} onPress={sendAction.run} isLoading={sendAction.isPending} />
+        <NetworkButton label={t('accounts.getCode')} onPress={sendAction.run} isLoading={sendAction.isPending} />
       </>
     );
   }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Notice, Sheet, Text } from '../../../components/index.js';
+import { Button, Card, NetworkButton, Notice, Sheet, Text } from '../../../components/index.js';
 import { spacing } from '../../../constants/theme.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { usePersonActions } from '../queries.js';
@@ -26,7 +26,7 @@ export function PinResetSheet({ person, onClose }) {
           <Button label={t('common.done')} onPress={onClose} />
         </>
       ) : (
-        <Button
+        <NetworkButton
           label={t('people.resetPin')}
           variant="danger"
           onPress={resetAction.run}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ROLES } from '../../../../functions/domain/accounts.js';
-import { Button, Notice, Sheet } from '../../../components/index.js';
+import { NetworkButton, Notice, Sheet } from '../../../components/index.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { usePersonActions } from '../queries.js';
 import { RoleOptions } from '../RoleField.js';
@@ -19,7 +19,7 @@ export function RoleSheet({ person, onClose }) {
     <Sheet title={t('people.roleOf', { name: person.name })} onClose={onClose}>
       <RoleOptions roles={ROLES} value={selectedRole} onChange={setSelectedRole} />
       {saveAction.errorMessage ? <Notice tone="danger" message={saveAction.errorMessage} /> : null}
-      <Button label={t('people.saveRole')} onPress={saveAction.run} isLoading={saveAction.isPending} />
+      <NetworkButton label={t('people.saveRole')} onPress={saveAction.run} isLoading={saveAction.isPending} />
     </Sheet>
   );
 }

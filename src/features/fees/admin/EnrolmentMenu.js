@@ -39,23 +39,27 @@ export function EnrolmentMenu({ enrolment, invoices }) {
     dueInvoices.length > 0 && {
       title: t('fees.discount.title'),
       icon: 'sale-outline',
+      requiresNetwork: true,
       onPress: () => setOpenSheetName('discount'),
     },
     !isUnpaid && {
       title: t('fees.transfer.title'),
       icon: 'swap-horizontal',
+      requiresNetwork: true,
       onPress: () => setOpenSheetName('transfer'),
     },
     !isUnpaid && {
       title: t(`fees.access.actions.${status}`),
       icon: status === 'active' ? 'lock-outline' : 'lock-open-variant-outline',
       isDestructive: status === 'active',
+      requiresNetwork: true,
       onPress: confirmStatusChange,
     },
     isUnpaid && {
       title: t('fees.cancel.action'),
       icon: 'close',
       isDestructive: true,
+      requiresNetwork: true,
       onPress: () => cancelEnrolment({ batchId, batchName: batch.name, studentId }),
     },
   ];

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Column, Divider, Notice, Pill, Row, Text } from '../../../components/index.js';
+import { Card, Column, Divider, NetworkButton, Notice, Pill, Row, Text } from '../../../components/index.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { requestConfirmation } from '../../../services/confirmation.js';
 import { formatAge } from '../../../utils/formatDate.js';
@@ -11,10 +11,15 @@ import { StudentRow } from './StudentRow.js';
 function ReferenceHeader({ review }) {
   const { t } = useTranslation();
   return (
-    <Row justify="space-between">
-      <Text variant="heading" selectable>
-        {review.reference ? formatReference(review.reference) : t('fees.approvals.noReference')}
-      </Text>
+    <Row>
+      <Column isFlexible>
+        <Text variant="caption" color="textSecondary">
+          {t('fees.receipt.lines.reference')}
+        </Text>
+        <Text variant="heading" selectable>
+          {review.reference ? formatReference(review.reference) : t('fees.approvals.noReference')}
+        </Text>
+      </Column>
       <Pill label={t(`fees.methods.${review.method}`)} tone="info" />
     </Row>
   );
@@ -44,7 +49,13 @@ function ReviewDecision({ review, children }) {
 function DecisionButton({ review, label, ...buttonProps }) {
   const accessibilityLabel = `${label}: ${formatStudentName(review)}`;
   return (
-    <Button label={label} accessibilityLabel={accessibilityLabel} isCompact style={styles.button} {...buttonProps} />
+    <NetworkButton
+      label={label}
+      accessibilityLabel={accessibilityLabel}
+      isCompact
+      style={styles.button}
+      {...buttonProps}
+    />
   );
 }
 

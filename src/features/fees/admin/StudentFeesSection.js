@@ -3,12 +3,12 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isOpenInvoice, listDueInvoices, sortInvoices } from '../../../../functions/domain/fees.js';
 import {
-  Button,
   Card,
   CardsSkeleton,
   Column,
   Divider,
   ListRow,
+  NetworkButton,
   OptionSheet,
   Pill,
   QueryView,
@@ -19,6 +19,7 @@ import {
 } from '../../../components/index.js';
 import { combineQueries } from '../../../hooks/queries.js';
 import { useAction } from '../../../hooks/useAction.js';
+import { useIsOffline } from '../../../services/connectivity.js';
 import { ENROLMENT_TONES } from '../../courses/enrolmentTones.js';
 import { useEnrolments } from '../../courses/queries.js';
 import { FeeProgress } from '../FeeProgress.js';
@@ -60,7 +61,7 @@ function BatchFeesCard({ enrolment, invoices }) {
           <Column>
             {sortInvoices(invoices).reverse().map(renderInvoice)}
             {nextDueInvoice ? (
-              <Button
+              <NetworkButton
                 label={t('fees.record.title')}
                 icon="cash-plus"
                 isCompact
@@ -87,7 +88,8 @@ export function StudentFeesSection({ student }) {
   const query = combineQueries({ enrolments: useEnrolments(student.id), invoices: useInvoices(student.id) });
   const enrolAction = useAction(usePayerActions().enrolStudent, { successMessage: t('fees.student.enrolled') });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const sectionAction = { label: t('fees.student.enrol'), onPress: () => setIsPickerOpen(true) };
+  const isOffline = useIsOffline();
+  const sectionAction = { label: t('fees.student.enrol'), isDisabled: isOffline, onPress: () => setIsPickerOpen(true) };
 
   function renderBatches({ enrolments, invoices }) {
     const batchIds = [...new Set([...enrolments, ...invoices].map(({ batchId }) => batchId))];

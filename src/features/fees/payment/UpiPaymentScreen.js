@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { isOpenInvoice } from '../../../../functions/domain/fees.js';
 import { upiClaimSchema } from '../../../../functions/domain/feeSchemas.js';
 import { FormScreen, TextField, useFormDraft, useSchemaForm } from '../../../components/form/index.js';
-import { CardsSkeleton, EmptyState, Notice, QueryView, Screen, Section } from '../../../components/index.js';
+import { EmptyState, Notice, QueryView, Screen, Section } from '../../../components/index.js';
+import { UpiPaymentSkeleton } from '../FeeSkeletons.js';
 import { formatInvoiceTitle, formatReference } from '../invoiceText.js';
 import { useInvoice, usePayerActions } from '../queries.js';
 import { RejectedClaimNotice } from './RejectedClaimNotice.js';
@@ -73,7 +74,7 @@ export function UpiPaymentScreen() {
   }
   return (
     <Screen title={t('fees.upi.title')}>
-      <QueryView query={invoiceQuery} skeleton={<CardsSkeleton count={2} />}>
+      <QueryView query={invoiceQuery} skeleton={<UpiPaymentSkeleton />}>
         {() => (
           <EmptyState
             icon="check"

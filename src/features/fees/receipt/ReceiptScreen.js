@@ -9,9 +9,9 @@ import {
   Divider,
   EmptyState,
   IconTile,
+  NetworkButton,
   QueryView,
   Row,
-  RowsSkeleton,
   Screen,
   ScrollBody,
   Text,
@@ -22,6 +22,7 @@ import { useAction } from '../../../hooks/useAction.js';
 import { useInstitute } from '../../../services/institute.js';
 import { navigateBack } from '../../../utils/navigation.js';
 import { RefundSheet } from '../admin/RefundSheet.js';
+import { ReceiptSkeleton } from '../FeeSkeletons.js';
 import { INVOICE_APPEARANCES } from '../InvoiceRow.js';
 import { formatRecordAmount, getInvoiceState } from '../invoiceText.js';
 import { useInvoice } from '../queries.js';
@@ -82,7 +83,7 @@ function ReceiptActions({ invoice, isJustPaid }) {
         isLoading={shareAction.isPending}
       />
       {canRefund ? (
-        <Button label={t('fees.refund.title')} variant="secondary" onPress={() => setIsRefundOpen(true)} />
+        <NetworkButton label={t('fees.refund.title')} variant="secondary" onPress={() => setIsRefundOpen(true)} />
       ) : null}
       {isRefundOpen ? <RefundSheet invoice={invoice} onClose={() => setIsRefundOpen(false)} /> : null}
     </>
@@ -103,7 +104,7 @@ export function ReceiptScreen() {
       subtitle={invoiceQuery.data?.receiptBatchName}
       footer={hasReceipt ? <ReceiptActions invoice={invoiceQuery.data} isJustPaid={Boolean(isJustPaid)} /> : null}
     >
-      <QueryView query={{ ...invoiceQuery, isLoading }} skeleton={<RowsSkeleton />}>
+      <QueryView query={{ ...invoiceQuery, isLoading }} skeleton={<ReceiptSkeleton />}>
         {(invoice) => (
           <ScrollBody>
             {hasReceipt ? (

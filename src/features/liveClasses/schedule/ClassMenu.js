@@ -29,12 +29,14 @@ export function ClassMenu({ session, onClose }) {
     {
       title: t('common.edit'),
       icon: 'pencil-outline',
+      requiresNetwork: true,
       onPress: () => router.push(`/class-form?sessionId=${session.id}`),
     },
     ...(session?.seriesId ? ['one', 'following'] : ['one']).map((scope) => ({
       title: t(`liveClasses.cancel.action.${scope}`),
       icon: scope === 'one' ? 'calendar-remove-outline' : 'repeat-off',
       isDestructive: true,
+      requiresNetwork: true,
       onPress: () => confirmCancellation(scope),
     })),
   ];

@@ -8,7 +8,7 @@ import { useTeacherSessions } from '../queries.js';
 import { ClassCard } from './ClassCard.js';
 import { ClassMenu } from './ClassMenu.js';
 
-/** The teacher's classes of today and tomorrow in all of `batches`. */
+/** The teacher's classes of today and tomorrow in all of `batches`, which is undefined while it loads. */
 export function TeacherAgenda({ batches }) {
   const { t } = useTranslation();
   const now = useNow();
@@ -26,7 +26,7 @@ export function TeacherAgenda({ batches }) {
         batch={batch}
         byline={batch.name}
         now={now}
-        entryVariant="muted"
+        entryVariant="secondary"
         onManage={setManagedSession}
       />
     );

@@ -1,8 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPhoneNumber } from '../../../../functions/domain/phone.js';
-import { Avatar, Button, Notice, OptionCard, QueryView, RowsSkeleton, Sheet, Text } from '../../../components/index.js';
+import {
+  Avatar,
+  Button,
+  NetworkButton,
+  Notice,
+  OptionCard,
+  QueryView,
+  RowsSkeleton,
+  Sheet,
+  Text,
+} from '../../../components/index.js';
 import { useAction } from '../../../hooks/useAction.js';
+import { useIsOffline } from '../../../services/connectivity.js';
 import { usePerson } from '../../accounts/queries.js';
 import { formatLinkTarget } from '../formatLinkTarget.js';
 import { useLinkActions } from '../queries.js';
@@ -10,6 +21,7 @@ import { useLinkCandidates } from './queries.js';
 
 export function LinkDecisionSheet({ request, onClose }) {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const { decideLink } = useLinkActions();
   const parent = usePerson(request.parentId).data;
   const candidatesQuery = useLinkCandidates(request);
@@ -55,10 +67,11 @@ export function LinkDecisionSheet({ request, onClose }) {
           label={t('parents.approve')}
           onPress={approveAction.run}
           isLoading={approveAction.isPending}
+          isDisabled={isOffline}
           disabledReason={studentId ? null : t('parents.pickChild')}
         />
       ) : null}
-      <Button
+      <NetworkButton
         label={t('parents.reject')}
         variant="danger"
         onPress={rejectAction.run}

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow, QueryView, RowGroup, RowsSkeleton, Section, TextLink } from '../../../components/index.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { requestConfirmation } from '../../../services/confirmation.js';
+import { useIsOffline } from '../../../services/connectivity.js';
 import { formatLongDate } from '../../../utils/formatDate.js';
 import { useApprovedLinks, useLinkActions } from '../queries.js';
 
 function LinkRow({ link, showsParent }) {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const revokeAction = useAction(useLinkActions().revokeLink, { successMessage: t('parents.linkRevoked') });
   const { parentName, studentName } = link;
   const [personId, name] = showsParent ? [link.parentId, parentName] : [link.studentId, studentName];
@@ -34,7 +36,7 @@ function LinkRow({ link, showsParent }) {
         <TextLink
           label={t('parents.revoke')}
           color="danger"
-          isDisabled={revokeAction.isPending}
+          isDisabled={isOffline || revokeAction.isPending}
           onPress={confirmRevoke}
         />
       }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ScoreChart } from '../../../components/charts/ScoreChart.js';
+import { ScoreChart, ScoreChartLegend } from '../../../components/charts/ScoreChart.js';
 import {
   Card,
   Divider,
@@ -12,12 +12,14 @@ import {
   Section,
   StatCard,
   StatRow,
+  StatsSkeleton,
   Text,
 } from '../../../components/index.js';
 import { useServices } from '../../../contexts/ServicesContext.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { formatShortDate } from '../../../utils/formatDate.js';
 import { formatNumber, formatPercent, formatScore } from '../../../utils/formatNumber.js';
+import { getFirstName } from '../../../utils/names.js';
 import { useStudentProgress } from './queries.js';
 import { buildReportCard } from './reportCard.js';
 
@@ -37,6 +39,7 @@ function RecentScores({ student, progress: { results, latestResult, batches } })
     <Card gap={null} style={latestResult && { paddingBottom: 2 }}>
       <Section title={t('parents.recentScores')} action={{ label: t('parents.reportCard'), onPress: shareAction.run }}>
         {latestResult ? <ScoreChart results={results} /> : <Text color="textSecondary">{t('parents.noScores')}</Text>}
+        {latestResult ? <ScoreChartLegend studentLabel={getFirstName(student.name)} /> : null}
         {latestResult ? <Divider /> : null}
       </Section>
       {latestResult ? (
@@ -99,7 +102,7 @@ export function StudentProgress({ student, thirdStat }) {
   }
 
   return (
-    <QueryView query={useStudentProgress(student.id)} isInline>
+    <QueryView query={useStudentProgress(student.id)} skeleton={<StatsSkeleton />} isInline>
       {renderProgress}
     </QueryView>
   );
