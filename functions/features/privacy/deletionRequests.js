@@ -4,17 +4,22 @@ import { userIdSchema } from '../../domain/accounts.js';
 import { buildSessionRevocation } from '../../domain/sessions.js';
 import { addAuditEntry } from '../../runtime/auditLog.js';
 import { assertRole } from '../../runtime/authorization.js';
-import { getDocument, getRequiredDocument, listDocuments } from '../../runtime/documents.js';
+import { getDocument, getRequiredDocument } from '../../runtime/documents.js';
 import { parseInput } from '../../runtime/input.js';
 import { revokeRefreshTokens, setAuthUserDisabled } from '../accounts/authUsers.js';
 import { listTaughtBatches, removeBatchTeacher } from '../accounts/roles.js';
 import { assertNotLastAdmin } from '../accounts/userQueries.js';
-import { refreshStudentCount } from '../fees/importedEnrolment.js';
 import { listHidingUpdates, listRestoringUpdates } from './relationships.js';
 
-async function refreshStudentCounts(db, studentId) {
-  const enrolments = await listDocuments(db.collection('enrolments').where('studentId', '==', studentId));
-  await Promise.all(enrolments.map(({ batchId }) => refreshStudentCount(db, batchId)));
+/** Applies `updates`, and adds `countChange` to the `studentCount` of each batch whose enrolment they change. */
+function updateRelationships(db, transaction, updates, countChange) {
+  for (const { snapshot, changes } of updates) {
+    transaction.update(snapshot.ref, changes);
+    if (snapshot.ref.parent.id === 'enrolments') {
+      const batchReference = db.doc(`batches/${snapshot.get('batchId')}`);
+      transaction.update(batchReference, { studentCount: FieldValue.increment(countChange) });
+    }
+  }
 }
 
 /** Hides the caller's profile and ends its sessions. `restoreUser` reverses it until the removal starts. */
@@ -31,7 +36,7 @@ export async function requestDeletion(context) {
     const updates = await listHidingUpdates(db, user.id, transaction);
 
     taughtBatches.forEach((batch) => removeBatchTeacher(db, transaction, batch, user.id));
-    updates.forEach(({ reference, changes }) => transaction.update(reference, changes));
+    updateRelationships(db, transaction, updates, -1);
     transaction.update(db.doc(`users/${user.id}`), {
       deletionRequestedAt: now,
       taughtBatchIds: taughtBatches.map(({ id }) => id),
@@ -42,7 +47,6 @@ export async function requestDeletion(context) {
 
   await setAuthUserDisabled(auth, caller.id, true);
   await revokeRefreshTokens(auth, caller.id);
-  await refreshStudentCounts(db, caller.id);
 }
 
 function addBatchTeacher(db, transaction, batch, { id, name }) {
@@ -67,13 +71,12 @@ export async function restoreUser(context, input) {
     }
     const taughtBatches = await Promise.all(taughtBatchIds.map((id) => getDocument(db, 'batches', id, transaction)));
     const updates = await listRestoringUpdates(db, userId, transaction);
+    // After the commit, the request leaves the admin's list and a failure here could not be retried.
+    await setAuthUserDisabled(auth, userId, false);
 
     taughtBatches.filter(Boolean).forEach((batch) => addBatchTeacher(db, transaction, batch, user));
-    updates.forEach(({ reference, changes }) => transaction.update(reference, changes));
+    updateRelationships(db, transaction, updates, 1);
     transaction.update(db.doc(`users/${userId}`), { deletionRequestedAt: null, taughtBatchIds: FieldValue.delete() });
     addAuditEntry(transaction, context, { category: 'access', action: 'userRestored', target: user });
   });
-
-  await setAuthUserDisabled(auth, userId, false);
-  await refreshStudentCounts(db, userId);
 }

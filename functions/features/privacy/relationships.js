@@ -36,12 +36,12 @@ async function listRelationships(db, userId, transaction) {
   return entries;
 }
 
-/** Returns the `[{ reference, changes }]` that deactivate the active relationships of `userId`. */
+/** Returns the `[{ snapshot, changes }]` that deactivate the active relationships of `userId`. */
 export async function listHidingUpdates(db, userId, transaction) {
   return (await listRelationships(db, userId, transaction))
     .filter(({ snapshot, field, activeValue }) => snapshot.get(field) === activeValue)
     .map(({ snapshot, field, hiddenValue }) => ({
-      reference: snapshot.ref,
+      snapshot,
       changes: { [field]: hiddenValue, isHiddenByDeletion: true },
     }));
 }
@@ -56,7 +56,7 @@ export async function listRestoringUpdates(db, userId, transaction) {
     const otherUserIds = idFields.map((idField) => snapshot.get(idField)).filter((id) => id !== userId);
     const otherUsers = await Promise.all(otherUserIds.map((id) => getDocument(db, 'users', id, transaction)));
     if (otherUsers.every((user) => user && !user.deletionRequestedAt)) {
-      updates.push({ reference: snapshot.ref, changes: { [field]: activeValue, isHiddenByDeletion: false } });
+      updates.push({ snapshot, changes: { [field]: activeValue, isHiddenByDeletion: false } });
     }
   }
   return updates;
