@@ -7,6 +7,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@shopify',
   '@gorhom',
+  '@firebase/firestore',
   'd3-',
   'internmap',
   'jose',
@@ -24,6 +25,7 @@ function createProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['<rootDir>/src/**/*.test.js', '<rootDir>/test/{acceptance,app}/**/*.test.js'],
     resolver: '<rootDir>/test/support/app/resolver.cjs',
+    testEnvironment: '<rootDir>/test/support/app/environment.cjs',
     transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions], '\\.mjs$': ['babel-jest', babelOptions] },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
     setupFiles: ['<rootDir>/test/support/app/nativeModuleMocks.js'],
@@ -33,7 +35,8 @@ function createProject(platform) {
 
 export default {
   projects: PLATFORMS.map(createProject),
-  maxWorkers: 2,
+  // On the emulator, a listener can miss the creation of a document while another test writes to the same database.
+  maxWorkers: 1,
   workerIdleMemoryLimit: '1500MB',
   testTimeout: 150_000,
 };

@@ -1,8 +1,7 @@
 const resolveReactNative = require('react-native/jest/resolver');
 
-// The phone build of Firestore needs XMLHttpRequest, which Jest lacks, so Firebase and the Admin SDK get their Node builds.
-// Auth keeps its phone build, which has the AsyncStorage persistence.
-const NODE_REQUEST_PATTERN = /^(firebase[/-]|@firebase\/(?!auth$))/;
+// The Admin SDK gets its Node build. Auth and Firestore keep the builds that a phone runs.
+const NODE_REQUEST_PATTERN = /^(firebase[/-]|@firebase\/(?!auth$|firestore$))/;
 const NODE_IMPORTER_PATTERN = /node_modules\/(firebase-admin|firebase-functions|@google-cloud|google-|gaxios|jwks-rsa)/;
 
 module.exports = function resolveModule(request, options) {
