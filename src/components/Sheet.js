@@ -1,11 +1,13 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef } from 'react';
+import { createContext, useEffect, useEffectEvent, useId, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentColumn, radii, spacing } from '../constants/theme.js';
 import { ThemeProvider, useTheme } from '../contexts/ThemeContext.js';
 import { useBackButton } from '../hooks/useBackButton.js';
+import { addOpenSheet, useOpenSheets } from '../services/openSheets.js';
+import { SheetUnderlay } from './SheetUnderlay.js';
 import { Text } from './Text.js';
 
 export const IsInsideSheetContext = createContext(false);
@@ -35,12 +37,16 @@ function OpenSheet({ title, label = title, onClose, children }) {
   const { colors, isDark } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const modalRef = useRef(null);
+  const id = useId();
+  const isCovered = useOpenSheets(({ sheets }) => sheets.slice(0, -1).some((sheet) => sheet.id === id));
+  const handleClose = useEffectEvent(() => onClose());
 
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current.present();
   }, []);
 
+  useEffect(() => addOpenSheet({ id, onClose: () => handleClose() }), [id]);
   useBackButton(onClose);
 
   // The modal also reports a dismissal after this component unmounts, when `onClose` has already run.
@@ -67,9 +73,9 @@ function OpenSheet({ title, label = title, onClose, children }) {
       handleIndicatorStyle={{ backgroundColor: colors.border }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
+        <SheetUnderlay
+          isCovered={isCovered}
           role="dialog"
-          aria-modal
           aria-label={label}
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: bottom + spacing.lg }]}
@@ -82,7 +88,7 @@ function OpenSheet({ title, label = title, onClose, children }) {
             ) : null}
             <IsInsideSheetContext value>{children}</IsInsideSheetContext>
           </ThemeProvider>
-        </View>
+        </SheetUnderlay>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );

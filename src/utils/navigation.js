@@ -1,4 +1,11 @@
 import { router } from 'expo-router';
+import { ROLE_TABS } from '../constants/navigation.js';
+
+const TAB_PATHS = Object.values(ROLE_TABS).flatMap((tabs) => tabs.map(({ routeName }) => `/${routeName}`));
+
+export function getHomePath(role) {
+  return `/${ROLE_TABS[role][0].routeName}`;
+}
 
 /** Returns to the previous screen, or to the role's home when a deep link opened this one. */
 export function navigateBack() {
@@ -6,5 +13,14 @@ export function navigateBack() {
     router.back();
   } else {
     router.replace('/');
+  }
+}
+
+/** Avoids `router.push`, which would mount a second set of tabs or a second copy of an open live class. */
+export function openLink(href) {
+  if (TAB_PATHS.includes(href.split('?')[0]) && router.canDismiss()) {
+    router.dismissTo(href);
+  } else {
+    router.navigate(href);
   }
 }

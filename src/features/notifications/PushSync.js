@@ -7,15 +7,17 @@ import { requestConfirmation } from '../../services/confirmation.js';
 import { useIsOffline } from '../../services/connectivity.js';
 import { warnUnlessNetworkError } from '../../services/errors.js';
 import { i18n } from '../../services/i18n.js';
+import { closeAllSheets } from '../../services/openSheets.js';
 import { addSignOutListener } from '../../services/session.js';
 import { getSessionStorage } from '../../services/storage.js';
 import { showToast } from '../../services/toast.js';
+import { openLink } from '../../utils/navigation.js';
 import { useLocalAttempts } from '../exams/localAttempts.js';
-import { openNotificationTarget } from './openNotificationTarget.js';
 import { usePushPermission } from './pushPermission.js';
 import { useNotificationActions } from './queries.js';
 
 const UNREGISTER_TIMEOUT_MS = 5 * SECOND_MS;
+const REGISTER_RETRY_DELAY_MS = 60 * SECOND_MS;
 
 /** Explains the system's permission dialog before it opens, once per sign-in. */
 function usePermissionPrompt() {
@@ -54,6 +56,7 @@ function useTokenRegistration() {
   useEffect(() => {
     let registration = null;
     let isActive = true;
+    let retryTimer;
 
     async function registerToken() {
       registration = { token: await push.register(), platform: push.platform };
@@ -62,8 +65,17 @@ function useTokenRegistration() {
       }
     }
 
+    function registerWithRetry() {
+      registerToken().catch((error) => {
+        if (isActive) {
+          warnUnlessNetworkError(error);
+          retryTimer = setTimeout(registerWithRetry, REGISTER_RETRY_DELAY_MS);
+        }
+      });
+    }
+
     if (!isOffline) {
-      registerToken().catch((error) => isActive && warnUnlessNetworkError(error));
+      registerWithRetry();
     }
     const removeSignOutListener = addSignOutListener(async () => {
       await push.dismissAll();
@@ -73,6 +85,7 @@ function useTokenRegistration() {
     });
     return () => {
       isActive = false;
+      clearTimeout(retryTimer);
       removeSignOutListener();
     };
   }, [push, backend, isOffline]);
@@ -101,7 +114,8 @@ function useMessageHandling() {
     }
 
     async function openMessage({ notificationId, href }) {
-      openNotificationTarget(href);
+      closeAllSheets();
+      openLink(href);
       const notification = await fetchNotification(notificationId);
       if (!notification) {
         // The push was for another profile on this phone number.

@@ -1,8 +1,8 @@
 import { Redirect, Stack } from 'expo-router';
 import { ROLES } from '../../../functions/domain/accounts.js';
 import { useStackOptions } from '../../components/navigation/ScreenStack.js';
-import { ROLE_TABS } from '../../constants/navigation.js';
 import { useUser } from '../../contexts/UserContext.js';
+import { getHomePath } from '../../utils/navigation.js';
 
 /** Each route group exists only for its role. A link into another group does not open. */
 export function RootNavigator() {
@@ -27,5 +27,5 @@ export function RootNavigator() {
 
 export function HomeRedirect() {
   const user = useUser();
-  return <Redirect href={user ? `/${ROLE_TABS[user.role][0].routeName}` : '/sign-in'} />;
+  return <Redirect href={user ? getHomePath(user.role) : '/sign-in'} />;
 }

@@ -14,6 +14,7 @@ import { SavedFilesSync } from '../media/SavedFilesSync.js';
 import { PushSync } from '../notifications/PushSync.js';
 import { useReviewUploads } from '../performance/notebook/queries.js';
 import { usePlaybackPositionSync } from '../recordings/playbackPositions.js';
+import { useDeferredLink } from './systemLinks.js';
 
 function useServerClockSync() {
   const backend = useBackend();
@@ -41,6 +42,7 @@ export function SignedInEffects() {
   useTestDraftUploads();
   useReviewUploads();
   usePlaybackPositionSync();
+  useDeferredLink();
   return (
     <>
       <SubmissionQueueSync />
