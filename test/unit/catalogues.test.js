@@ -3,11 +3,9 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { TYPES_BY_CATEGORY } from '../../functions/domain/notifications.js';
 
-const CATALOGUE_PATHS = [
-  ...readdirSync('src/locales/en')
-    .filter((fileName) => fileName.endsWith('.json'))
-    .map((fileName) => `src/locales/en/${fileName}`),
-];
+const CATALOGUE_PATHS = readdirSync('src/locales/en')
+  .filter((fileName) => fileName.endsWith('.json'))
+  .map((fileName) => `src/locales/en/${fileName}`);
 const NOTIFICATION_CATALOGUE_PATH = 'functions/features/notifications/locales/en.json';
 
 function flattenCatalogue(node, prefix = '') {

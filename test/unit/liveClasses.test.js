@@ -92,11 +92,11 @@ test('attendance minutes stay between 0 and the length of the class', () => {
     fc.nat(90),
     fc.nat(90),
     fc.boolean(),
-    (from, length, earlier, isConnected) => {
+    (fromMinute, durationMin, earlierMinutes, isConnected) => {
       const { minutes } = summarizeVisit({
-        fromMinute: from,
-        toMinute: from + length,
-        earlierMinutes: earlier,
+        fromMinute,
+        toMinute: fromMinute + durationMin,
+        earlierMinutes,
         isConnected,
       });
       return minutes >= 0 && minutes <= 60;

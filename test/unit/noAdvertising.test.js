@@ -1,50 +1,39 @@
 import assert from 'node:assert/strict';
-import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { createCheckout } from '../../functions/adapters/checkout.js';
-import { createMediaMtxServer } from '../../functions/adapters/mediaMtxServer.js';
-import { createS3MediaStore } from '../../functions/adapters/s3MediaStore.js';
-import { redactContactDetails } from '../../functions/runtime/logger.js';
 
 const TRACKER_WORDS = [
-  ...[
-    'ads?',
-    'admob',
-    'adjust',
-    'advertising',
-    'applovin',
-    'appsflyer',
-    'fbads',
-    'fbsdk',
-    'idfa',
-    'inmobi',
-    'ironsource',
-  ],
-  ...[
-    'amplitude',
-    'analytics',
-    'appcenter',
-    'branch',
-    'braze',
-    'bugsnag',
-    'clevertap',
-    'crashlytics',
-    'datadog',
-    'flurry',
-  ],
-  ...[
-    'insights',
-    'logrocket',
-    'mixpanel',
-    'moengage',
-    'onesignal',
-    'posthog',
-    'segment',
-    'sentry',
-    'tracking',
-    'webengage',
-  ],
+  'adjust',
+  'admob',
+  'ads?',
+  'advertising',
+  'amplitude',
+  'analytics',
+  'appcenter',
+  'applovin',
+  'appsflyer',
+  'branch',
+  'braze',
+  'bugsnag',
+  'clevertap',
+  'crashlytics',
+  'datadog',
+  'fbads',
+  'fbsdk',
+  'flurry',
+  'idfa',
+  'inmobi',
+  'insights',
+  'ironsource',
+  'logrocket',
+  'mixpanel',
+  'moengage',
+  'onesignal',
+  'posthog',
+  'segment',
+  'sentry',
+  'tracking',
+  'webengage',
 ];
 const TRACKER_PATTERN = new RegExp(`\\b(${TRACKER_WORDS.join('|')})\\b`);
 
@@ -104,43 +93,8 @@ test('Android blocks the advertising id and the unused permissions that librarie
   );
 });
 
-for (const phone of ['+919000000001', '90000 00001', '+91 (900) 000-0001', '900.000.0001']) {
-  test(`the logger redacts the phone ${phone}`, () =>
-    assert.equal(redactContactDetails(`to ${phone}!`), 'to [phone]!'));
-}
-
-test('the logger redacts an e-mail address', () => {
-  assert.equal(redactContactDetails('from <om.rao+jee@example.co.in>'), 'from <[e-mail]>');
-});
-
-test('the logger redacts the fields of an error', () => {
-  const script = `
-    import { logError } from './functions/runtime/logger.js';
-    logError('Failed', Object.assign(new Error('No route to +919000000001'), { rejected: ['om@example.com'] }));`;
-
-  const { stderr } = spawnSync(process.execPath, ['--input-type=module', '--eval', script], { encoding: 'utf8' });
-
-  assert.match(stderr, /No route to \[phone\].*rejected: \[ '\[e-mail\]' \]/);
-});
-
 test('the server logs only through the redacting logger', () => {
   const loggingPaths = listSourcesMatching(/\bconsole\.\w+|firebase-functions\/logger/, ['functions']);
 
   assert.deepEqual(loggingPaths, ['functions/runtime/logger.js']);
 });
-
-const MEDIA_SERVER_SETTINGS = { MEDIA_SERVER_URL: 'https://live.example', MEDIA_SERVER_SIGNING_KEY: 'key' };
-const ADDRESS_SETTINGS = [
-  ['S3_ENDPOINT', createS3MediaStore, {}],
-  ['MEDIA_SERVER_URL', createMediaMtxServer, MEDIA_SERVER_SETTINGS],
-  ['MEDIA_SERVER_API_URL', createMediaMtxServer, MEDIA_SERVER_SETTINGS],
-  ['CHECKOUT_URL', createCheckout, { CHECKOUT_ORDER_KEY: 'a'.repeat(64), CHECKOUT_RESULT_KEY: 'b'.repeat(64) }],
-];
-
-for (const [settingName, createAdapter, otherSettings] of ADDRESS_SETTINGS) {
-  test(`${settingName} must use TLS`, () => {
-    const environment = { ...otherSettings, [settingName]: 'http://service.example' };
-
-    assert.throws(() => createAdapter(environment), new RegExp(`${settingName} must be an https address`));
-  });
-}

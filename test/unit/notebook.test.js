@@ -42,7 +42,7 @@ function createDownloaderFixture(questionFields) {
   };
 }
 
-test('a better rating never brings a card back sooner, whatever the history and clock', () => {
+test('a better rating never gives an earlier dueAt, whatever the history and clock', () => {
   const reviewArbitrary = fc.tuple(fc.constantFrom('again', 'hard', 'good', 'easy'), fc.integer({ min: -5, max: 400 }));
 
   fc.assert(
@@ -66,14 +66,14 @@ test('a better rating never brings a card back sooner, whatever the history and 
 });
 
 test('the interval grows after each correct review', () => {
-  const first = getNextSchedule(null, 'good', NOW);
+  const firstSchedule = getNextSchedule(null, 'good', NOW);
 
-  const second = getNextSchedule(first, 'good', first.dueAt);
+  const secondSchedule = getNextSchedule(firstSchedule, 'good', firstSchedule.dueAt);
 
-  assert.ok(second.dueAt - first.dueAt > first.dueAt - NOW);
+  assert.ok(secondSchedule.dueAt - firstSchedule.dueAt > firstSchedule.dueAt - NOW);
 });
 
-test('orders overdue cards before new ones, and leaves out later ones', () => {
+test('orders overdue cards before new ones, and omits those that are not due', () => {
   const schedules = { later: { dueAt: addDays(3) }, overdue: { dueAt: addDays(-1) } };
 
   const { dueCards } = buildNotebook([buildCardDocument(['later', 'new', 'overdue'], { schedules })], {}, NOW);

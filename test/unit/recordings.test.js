@@ -67,10 +67,10 @@ test('a file that ends inside its movie box has no header', async () => {
 });
 
 test('a file with corrupted header bytes gives no duration or a positive one', async () => {
-  const corruptions = fc.array(fc.tuple(fc.nat(100), fc.oneof(fc.nat(1), fc.nat(255))));
+  const corruptionsArbitrary = fc.array(fc.tuple(fc.nat(100), fc.oneof(fc.nat(1), fc.nat(255))));
 
   await fc.assert(
-    fc.asyncProperty(corruptions, async (changes) => {
+    fc.asyncProperty(corruptionsArbitrary, async (changes) => {
       const bytes = Buffer.from(sampleVideo);
       changes.forEach(([offset, value]) => bytes.writeUInt8(value, offset));
       const durationSec = (await readHeaderOf(bytes))?.durationSec ?? null;
@@ -81,10 +81,10 @@ test('a file with corrupted header bytes gives no duration or a positive one', a
 });
 
 test("a speaker's offset does not depend on how long the teacher was disconnected earlier", () => {
-  const seconds = fc.integer({ min: 1, max: 3600 });
+  const secondsArbitrary = fc.integer({ min: 1, max: 3600 });
 
   fc.assert(
-    fc.property(seconds, seconds, seconds, (firstDurationSec, gapSec, delaySec) => {
+    fc.property(secondsArbitrary, secondsArbitrary, secondsArbitrary, (firstDurationSec, gapSec, delaySec) => {
       const reconnectionSec = firstDurationSec + gapSec;
       const { speakers } = planTimeline([
         { isTeacher: true, startSec: 0, durationSec: firstDurationSec },

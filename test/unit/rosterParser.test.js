@@ -176,9 +176,12 @@ for (const [fileName, originalBytes, maxByte] of [
   ['a.xlsx', WORKBOOK, 255],
 ]) {
   test(`a corrupted ${fileName} gives only valid students and errors with a reason`, async () => {
-    const edits = fc.array(fc.tuple(fc.nat(originalBytes.length - 1), fc.nat(maxByte)), { minLength: 1, maxLength: 6 });
+    const editsArbitrary = fc.array(fc.tuple(fc.nat(originalBytes.length - 1), fc.nat(maxByte)), {
+      minLength: 1,
+      maxLength: 6,
+    });
 
-    const property = fc.asyncProperty(edits, async (byteEdits) => {
+    const property = fc.asyncProperty(editsArbitrary, async (byteEdits) => {
       const bytes = Buffer.from(originalBytes);
       byteEdits.forEach(([offset, byte]) => bytes.writeUInt8(byte, offset));
       const { students, errors } = await parseRoster(bytes, { fileName });
@@ -192,13 +195,15 @@ for (const [fileName, originalBytes, maxByte] of [
 }
 
 test('every row with a name is either a student or an error', async () => {
-  const cell = fc.oneof(
+  const cellArbitrary = fc.oneof(
     fc.stringMatching(/^[\w +.₹/-]{0,14}$/),
     fc.constantFrom('9000000001', '9000000002', '500', ''),
   );
-  const lines = fc.array(fc.tuple(fc.constantFrom('Om Rao', 'Ira', 'Z'), cell, cell, cell, cell), { minLength: 1 });
+  const rowsArbitrary = fc.array(fc.tuple(fc.constantFrom('Om Rao', 'Ira', 'Z'), ...Array(4).fill(cellArbitrary)), {
+    minLength: 1,
+  });
 
-  const property = fc.asyncProperty(lines, async (rows) => {
+  const property = fc.asyncProperty(rowsArbitrary, async (rows) => {
     const { students, errors } = await parseLine(rows.join('\n'));
     assert.equal(students.length + errors.length, rows.length);
   });

@@ -85,14 +85,18 @@ test('accepts a workbook with a distant cell that has only a style', async () =>
 });
 
 test('returns the cells that were written, for any delimiter and line ending', async () => {
-  const cell = fc.string({ unit: fc.constantFrom(...'aक1,;"\n\t| '), maxLength: 6 }).map((text) => `x${text}x`);
-  const table = fc.array(fc.tuple(cell, cell, cell), { maxLength: 8 }).map((rows) => [['a', 'b', 'c'], ...rows]);
-  const format = fc.record({
+  const cellArbitrary = fc
+    .string({ unit: fc.constantFrom(...'aक1,;"\n\t| '), maxLength: 6 })
+    .map((text) => `x${text}x`);
+  const tableArbitrary = fc
+    .array(fc.tuple(cellArbitrary, cellArbitrary, cellArbitrary), { maxLength: 8 })
+    .map((rows) => [['a', 'b', 'c'], ...rows]);
+  const formatArbitrary = fc.record({
     delimiter: fc.constantFrom(',', ';', '\t'),
     newline: fc.constantFrom('\n', '\r\n', '\r'),
   });
 
-  const property = fc.asyncProperty(table, format, async (rows, options) => {
+  const property = fc.asyncProperty(tableArbitrary, formatArbitrary, async (rows, options) => {
     const parsedRows = await readRows('a.csv', Papa.unparse(rows, options));
     assert.deepEqual(
       parsedRows.map(({ cells }) => cells),

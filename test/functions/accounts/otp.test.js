@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { decodeJwt } from 'jose';
-import { MINUTE_MS } from '../../../functions/domain/durations.js';
+import { MINUTE_MS, SECOND_MS } from '../../../functions/domain/durations.js';
 import { verifyOtp } from '../../../functions/features/accounts/signIn.js';
 import { listDocuments } from '../../../functions/runtime/documents.js';
 import { createUser, generatePhoneNumber } from '../../support/factories.js';
@@ -39,9 +39,10 @@ test('returns a token for the profile with the phone', async () => {
 test('stores neither the code nor the phone', async () => {
   const code = await requestCode(phone);
 
-  const storedText = JSON.stringify(await listDocuments(db.collection('otpChallenges')));
+  const challenges = await listDocuments(db.collection('otpChallenges'));
 
-  assert.doesNotMatch(storedText, new RegExp(`\\b${code}\\b|9000000001`));
+  assert.equal(challenges.length, 1);
+  assert.doesNotMatch(JSON.stringify(challenges), new RegExp(`\\b${code}\\b|9000000001`));
 });
 
 test('compares at most 5 of 20 concurrent wrong codes', async () => {
@@ -95,9 +96,12 @@ test('resets the attempt count after 15 minutes', async () => {
 });
 
 test('refuses a resend within 30 seconds', async () => {
-  await requestCode(phone);
+  const sentAt = new Date();
+  await requestCode(phone, { now: sentAt });
 
-  await assertRejectsWithReason(requestCode(phone), 'otp-already-sent');
+  const resendPromise = requestCode(phone, { now: new Date(sentAt.getTime() + 29 * SECOND_MS) });
+
+  await assertRejectsWithReason(resendPromise, 'otp-already-sent');
 });
 
 test('allows an immediate resend after a gateway failure', async () => {

@@ -99,13 +99,21 @@ test('stores the formulas of 300 questions, which exceed one document', async ()
   assert.equal((await listStoredLatex(`testQuestions/${testId}`)).length, 300);
 });
 
-test('removes the earlier formulas and keeps publishedAt when a test is published again', async () => {
+test('removes the earlier formulas when a test is published again', async () => {
   const { testId, callHandler } = await createFixture();
   await callHandler(publishTest, { questions: buildQuestions(1, { text: '$x$' }) });
 
   await callHandler(publishTest, {}, { now: addHours(1) });
 
   assert.deepEqual(await listStoredLatex(`testQuestions/${testId}`), []);
+});
+
+test('keeps publishedAt when a test is published again', async () => {
+  const { testId, callHandler } = await createFixture();
+  await callHandler(publishTest);
+
+  await callHandler(publishTest, {}, { now: addHours(1) });
+
   assert.deepEqual((await getDocument(db, 'tests', testId)).publishedAt, NOW);
 });
 

@@ -13,6 +13,7 @@ import { resolveUnmatchedPayment } from '../../../functions/features/fees/paymen
 import { confirmUpiClaim, rejectUpiClaim, submitUpiClaim } from '../../../functions/features/fees/upiClaims.js';
 import { listDocuments } from '../../../functions/runtime/documents.js';
 import { createBatch, createUser } from '../../support/factories.js';
+import { getDateFromToday } from '../../support/feeFactories.js';
 import { callAs, createPendingEnrolment, listPendingReviews, recordCashPayment } from '../../support/feeFixture.js';
 import { assertRejectsWithReason, db } from '../../support/functions.js';
 
@@ -29,34 +30,39 @@ function cancelAsStudent({ student, enrolmentKey }) {
 }
 
 const ADMIN_ACTIONS = [
-  { action: 'feePlanChanged', handler: saveFeePlan, input: { instalmentDueDates: ['2030-01-15'] } },
+  { action: 'feePlanChanged', handler: saveFeePlan, input: { instalmentDueDates: [getDateFromToday(30)] } },
   { action: 'paymentRecorded', handler: recordPayment, input: { method: 'cash', amount: 500_000, reference: '' } },
   { action: 'discountGranted', handler: grantDiscount, input: { amount: 100_000 } },
   { action: 'feeWaived', handler: grantDiscount, input: { amount: 500_000 } },
-  { action: 'refundRecorded', handler: recordRefund, arrange: recordCashPayment, input: { amount: 500_000 } },
-  { action: 'upiClaimConfirmed', handler: confirmUpiClaim, arrange: submitClaim, input: { amount: 500_000 } },
-  { action: 'upiClaimRejected', handler: rejectUpiClaim, arrange: submitClaim, input: { note: '' } },
+  { action: 'refundRecorded', handler: recordRefund, prepareFixture: recordCashPayment, input: { amount: 500_000 } },
+  { action: 'upiClaimConfirmed', handler: confirmUpiClaim, prepareFixture: submitClaim, input: { amount: 500_000 } },
+  { action: 'upiClaimRejected', handler: rejectUpiClaim, prepareFixture: submitClaim, input: { note: '' } },
   {
     action: 'unmatchedPaymentRefunded',
     handler: resolveUnmatchedPayment,
-    arrange: recordOverpayment,
+    prepareFixture: recordOverpayment,
     input: { status: 'refunded' },
   },
-  { action: 'enrolmentCreated', handler: enrolStudent, arrange: cancelAsStudent },
+  { action: 'enrolmentCreated', handler: enrolStudent, prepareFixture: cancelAsStudent },
   { action: 'enrolmentCancelled', handler: cancelEnrolment },
   {
     action: 'enrolmentSuspended',
     handler: setEnrolmentStatus,
-    arrange: recordCashPayment,
+    prepareFixture: recordCashPayment,
     input: { status: 'suspended' },
   },
-  { action: 'enrolmentTransferred', handler: transferEnrolment, arrange: recordCashPayment, input: { extraAmount: 0 } },
+  {
+    action: 'enrolmentTransferred',
+    handler: transferEnrolment,
+    prepareFixture: recordCashPayment,
+    input: { extraAmount: 0 },
+  },
 ];
 
 /** Returns `input` with every id that one of the handlers takes. */
-async function arrangeInput({ arrange, input }) {
+async function createInput({ prepareFixture, input }) {
   const fixture = await createPendingEnrolment();
-  await arrange?.(fixture);
+  await prepareFixture?.(fixture);
   return {
     ...fixture.enrolmentKey,
     requestId: 'request',
@@ -67,11 +73,11 @@ async function arrangeInput({ arrange, input }) {
   };
 }
 
-for (const { action, handler, ...arrangement } of ADMIN_ACTIONS) {
+for (const { action, handler, ...inputOptions } of ADMIN_ACTIONS) {
   test(`${handler.name} writes the audit entry ${action}`, async () => {
     const admin = await createUser(db, 'admin');
 
-    await callAs(admin, handler, await arrangeInput(arrangement));
+    await callAs(admin, handler, await createInput(inputOptions));
 
     const entries = await listDocuments(db.collection('auditLog').where('actorId', '==', admin.id));
     assert.deepEqual(
@@ -81,7 +87,7 @@ for (const { action, handler, ...arrangement } of ADMIN_ACTIONS) {
   });
 
   test(`denies ${action} to every role but admin`, async () => {
-    const input = await arrangeInput(arrangement);
+    const input = await createInput(inputOptions);
 
     for (const role of ['student', 'parent', 'teacher']) {
       await assertRejectsWithReason(callAs(await createUser(db, role), handler, input), 'permission-denied');

@@ -6,7 +6,7 @@ import { createBatch, createBatchWithMembers, createUser } from '../../support/f
 import { assertRejectsWithReason, createContext, db } from '../../support/functions.js';
 import { buildMaterial, createMaterial } from '../../support/materialFactories.js';
 
-async function assertDeletes(caller, material) {
+async function assertDeletionSucceeds(caller, material) {
   await deleteMaterial(createContext({ caller }), { materialId: material.id });
   assert.equal((await db.doc(`materials/${material.id}`).get()).exists, false);
 }
@@ -19,25 +19,31 @@ async function isFileKept(change) {
   return (await context.mediaStore.getFileInfo(path)) !== null;
 }
 
-test('the author deletes a material, and a repeated request succeeds', async () => {
+test('the author deletes a material', async () => {
+  const members = await createBatchWithMembers(db);
+
+  await assertDeletionSucceeds(members.teacher, await createMaterial(db, members));
+});
+
+test('a repeated deletion succeeds', async () => {
   const members = await createBatchWithMembers(db);
   const material = await createMaterial(db, members);
+  await assertDeletionSucceeds(members.teacher, material);
 
-  await assertDeletes(members.teacher, material);
-  await assertDeletes(members.teacher, material);
+  await assertDeletionSucceeds(members.teacher, material);
 });
 
 test('an admin deletes any material', async () => {
   const material = await createMaterial(db, await createBatchWithMembers(db));
 
-  await assertDeletes(await createUser(db, 'admin'), material);
+  await assertDeletionSucceeds(await createUser(db, 'admin'), material);
 });
 
 test('a teacher deletes the material of an author who has left the batch', async () => {
   const { batch, teacher } = await createBatchWithMembers(db);
   const material = await createMaterial(db, { batch, teacher: await createUser(db, 'teacher') });
 
-  await assertDeletes(teacher, material);
+  await assertDeletionSucceeds(teacher, material);
 });
 
 test("denies a teacher deleting a current colleague's material", async () => {

@@ -57,10 +57,7 @@ async function createSubmissionFile(batchId, student) {
 }
 
 function createTest(batchId) {
-  return createDocument(db, 'tests', {
-    batchId,
-    published: true,
-  });
+  return createDocument(db, 'tests', { batchId, published: true });
 }
 
 test("one student cannot obtain a URL for another's file", async () => {

@@ -8,7 +8,7 @@ import { createBatchWithMembers } from '../../support/factories.js';
 import { assertRejectsWithReason, createContext, db } from '../../support/functions.js';
 import { generateMediaPath } from '../../support/materialFactories.js';
 
-async function arrangeUpload(extension = 'pdf') {
+async function createUploadFixture(extension = 'pdf') {
   const { teacher, batch, student } = await createBatchWithMembers(db);
   return {
     student,
@@ -18,8 +18,8 @@ async function arrangeUpload(extension = 'pdf') {
   };
 }
 
-async function arrangeStoredFile() {
-  const upload = await arrangeUpload();
+async function createStoredFileFixture() {
+  const upload = await createUploadFixture();
   await putSeedFile(upload.context, { path: upload.path, contentType: 'application/pdf', bytes: Buffer.from('%PDF') });
   return upload;
 }
@@ -31,7 +31,7 @@ const SIZE_LIMITS = [
 
 for (const { extension, size, limit } of SIZE_LIMITS) {
   test(`presigns a .${extension} file of exactly ${limit}`, async () => {
-    const { context, path } = await arrangeUpload(extension);
+    const { context, path } = await createUploadFixture(extension);
 
     const { url } = await createUploadUrl(context, { path, size });
 
@@ -39,7 +39,7 @@ for (const { extension, size, limit } of SIZE_LIMITS) {
   });
 
   test(`refuses a .${extension} file of ${limit} plus one byte, and names the limit`, async () => {
-    const { context, path } = await arrangeUpload(extension);
+    const { context, path } = await createUploadFixture(extension);
 
     await assert.rejects(createUploadUrl(context, { path, size: size + 1 }), {
       details: { reason: 'file-above-limit', limit },
@@ -49,20 +49,20 @@ for (const { extension, size, limit } of SIZE_LIMITS) {
 
 for (const size of [0, -1, 1.5, '100']) {
   test(`refuses the size ${JSON.stringify(size)}`, async () => {
-    const { context, path } = await arrangeUpload();
+    const { context, path } = await createUploadFixture();
 
     await assertRejectsWithReason(createUploadUrl(context, { path, size }), 'invalid-input');
   });
 }
 
 test('refuses an unsupported file type', async () => {
-  const { context, path } = await arrangeUpload('html');
+  const { context, path } = await createUploadFixture('html');
 
   await assertRejectsWithReason(createUploadUrl(context, { path, size: 1 }), 'invalid-input');
 });
 
 test('refuses an upload after the hourly limit', async () => {
-  const { context, path } = await arrangeUpload();
+  const { context, path } = await createUploadFixture();
   const counter = { count: HOURLY_UPLOAD_LIMITS.teacher, expiresAt: new Date(Date.now() + HOUR_MS) };
   await db.doc(`rateLimits/upload-${context.caller.id}`).set(counter);
 
@@ -70,7 +70,7 @@ test('refuses an upload after the hourly limit', async () => {
 });
 
 test('reports storage without settings as unavailable', async () => {
-  const { context, path } = await arrangeUpload();
+  const { context, path } = await createUploadFixture();
 
   await assertRejectsWithReason(
     createUploadUrl({ ...context, mediaStore: null }, { path, size: 1 }),
@@ -79,7 +79,7 @@ test('reports storage without settings as unavailable', async () => {
 });
 
 test('returns the stored size and type of an attached file', async () => {
-  const { context, path, target } = await arrangeStoredFile();
+  const { context, path, target } = await createStoredFileFixture();
 
   assert.deepEqual(await assertUploadedFiles(context, [path], target), [
     { path, size: 4, contentType: 'application/pdf' },
@@ -87,7 +87,7 @@ test('returns the stored size and type of an attached file', async () => {
 });
 
 test('refuses an 11th attached file, and names the limit', async () => {
-  const { context, path, target } = await arrangeStoredFile();
+  const { context, path, target } = await createStoredFileFixture();
 
   await assert.rejects(assertUploadedFiles(context, Array(11).fill(path), target), {
     details: { reason: 'too-many-files', limit: 10 },
@@ -95,13 +95,13 @@ test('refuses an 11th attached file, and names the limit', async () => {
 });
 
 test('refuses to attach a file that was never uploaded', async () => {
-  const { context, path, target } = await arrangeUpload();
+  const { context, path, target } = await createUploadFixture();
 
   await assertRejectsWithReason(assertUploadedFiles(context, [path], target), 'file-not-uploaded');
 });
 
 test("refuses to attach another user's file", async () => {
-  const { context, path, target, student } = await arrangeStoredFile();
+  const { context, path, target, student } = await createStoredFileFixture();
 
   await assertRejectsWithReason(
     assertUploadedFiles({ ...context, caller: student }, [path], target),
@@ -110,7 +110,7 @@ test("refuses to attach another user's file", async () => {
 });
 
 test('refuses to attach a file that was uploaded for another document', async () => {
-  const { context, path, target } = await arrangeStoredFile();
+  const { context, path, target } = await createStoredFileFixture();
 
   await assertRejectsWithReason(
     assertUploadedFiles(context, [path], { ...target, parentId: 'other' }),

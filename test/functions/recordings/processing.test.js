@@ -22,7 +22,7 @@ async function createEndedSession(fields) {
   return createSession(db, { batch, teacher, status: 'ended', ...fields });
 }
 
-async function arrangeRecording(fields) {
+async function createFixture(fields) {
   const { teacher, batch, student } = await createBatchWithMembers(db);
   const { id } = await createClassRecording(db, { batch, teacher, ...fields });
   return { teacher, student, recordingId: id };
@@ -95,7 +95,7 @@ test('the endpoint refuses an unknown action', async () => {
 });
 
 test('attaching an upload links the recording to its class', async () => {
-  const { recordingId } = await arrangeRecording();
+  const { recordingId } = await createFixture();
   await uploadFile(recordingId);
 
   await callHook({ action: 'attachUpload', recordingId, durationSec: 3600 });
@@ -105,7 +105,7 @@ test('attaching an upload links the recording to its class', async () => {
 });
 
 test('an upload that never arrived is not attached', async () => {
-  const { recordingId } = await arrangeRecording();
+  const { recordingId } = await createFixture();
   await callHook({ action: 'createUpload', recordingId, size: 5 });
 
   await callHook({ action: 'attachUpload', recordingId, durationSec: 3600 });
@@ -114,7 +114,7 @@ test('an upload that never arrived is not attached', async () => {
 });
 
 test("a second attempt deletes the first attempt's file", async () => {
-  const { teacher, recordingId } = await arrangeRecording();
+  const { teacher, recordingId } = await createFixture();
   await uploadFile(recordingId);
 
   await uploadFile(recordingId);
@@ -123,13 +123,13 @@ test("a second attempt deletes the first attempt's file", async () => {
 });
 
 test('a ready recording gets no new upload URL', async () => {
-  const { recordingId } = await arrangeRecording({ status: 'ready' });
+  const { recordingId } = await createFixture({ status: 'ready' });
 
   assert.equal((await callHook({ action: 'createUpload', recordingId, size: 5 })).status, 400);
 });
 
 test('a first failure leaves the recording queued', async () => {
-  const { recordingId } = await arrangeRecording();
+  const { recordingId } = await createFixture();
 
   await callHook({ action: 'reportFailure', recordingId });
 
@@ -137,7 +137,7 @@ test('a first failure leaves the recording queued', async () => {
 });
 
 test('the last allowed failure fails the recording', async () => {
-  const { recordingId } = await arrangeRecording({ failureCount: MAX_FAILURE_COUNT - 1 });
+  const { recordingId } = await createFixture({ failureCount: MAX_FAILURE_COUNT - 1 });
 
   await callHook({ action: 'reportFailure', recordingId });
 
@@ -145,7 +145,7 @@ test('the last allowed failure fails the recording', async () => {
 });
 
 test('a failure report after a lost attachUpload response leaves the recording ready', async () => {
-  const { recordingId } = await arrangeRecording({ status: 'ready' });
+  const { recordingId } = await createFixture({ status: 'ready' });
 
   await callHook({ action: 'reportFailure', recordingId });
 
@@ -153,7 +153,7 @@ test('a failure report after a lost attachUpload response leaves the recording r
 });
 
 test('the segments of a failed recording and of an unknown room are kept', async () => {
-  const { recordingId } = await arrangeRecording({ status: 'failed' });
+  const { recordingId } = await createFixture({ status: 'failed' });
 
   const { body } = await callHook({ action: 'listQueue', roomIds: [recordingId, 'unknown'] });
 
@@ -161,7 +161,7 @@ test('the segments of a failed recording and of an unknown room are kept', async
 });
 
 test('the segments of a deleted recording are no longer needed', async () => {
-  const { teacher, recordingId } = await arrangeRecording({ status: 'failed' });
+  const { teacher, recordingId } = await createFixture({ status: 'failed' });
 
   await deleteRecording(createContext({ caller: teacher }), { recordingId });
 
@@ -170,7 +170,7 @@ test('the segments of a deleted recording are no longer needed', async () => {
 });
 
 test('a teacher queues a failed recording again', async () => {
-  const { teacher, recordingId } = await arrangeRecording({ status: 'failed', failureCount: MAX_FAILURE_COUNT });
+  const { teacher, recordingId } = await createFixture({ status: 'failed', failureCount: MAX_FAILURE_COUNT });
 
   await retryRecording(createContext({ caller: teacher, recorder }), { recordingId });
 
@@ -179,7 +179,7 @@ test('a teacher queues a failed recording again', async () => {
 });
 
 test('a retry leaves a ready recording ready', async () => {
-  const { teacher, recordingId } = await arrangeRecording({ status: 'ready' });
+  const { teacher, recordingId } = await createFixture({ status: 'ready' });
 
   await retryRecording(createContext({ caller: teacher, recorder }), { recordingId });
 
@@ -187,7 +187,7 @@ test('a retry leaves a ready recording ready', async () => {
 });
 
 test('a student cannot retry a recording', async () => {
-  const { student, recordingId } = await arrangeRecording({ status: 'failed' });
+  const { student, recordingId } = await createFixture({ status: 'failed' });
 
   await assertRejectsWithReason(
     retryRecording(createContext({ caller: student }), { recordingId }),
@@ -196,10 +196,13 @@ test('a student cannot retry a recording', async () => {
 });
 
 test('only a recording that has been queued for more than 12 hours is failed', async () => {
-  const stale = await arrangeRecording({ queuedAt: new Date(Date.now() - 13 * HOUR_MS) });
-  const recent = await arrangeRecording({ queuedAt: new Date(Date.now() - 11 * HOUR_MS) });
+  const staleFixture = await createFixture({ queuedAt: new Date(Date.now() - 13 * HOUR_MS) });
+  const recentFixture = await createFixture({ queuedAt: new Date(Date.now() - 11 * HOUR_MS) });
 
   await failStaleRecordings(createContext());
 
-  assert.deepEqual([await getStatus(stale.recordingId), await getStatus(recent.recordingId)], ['failed', 'processing']);
+  assert.deepEqual(
+    [await getStatus(staleFixture.recordingId), await getStatus(recentFixture.recordingId)],
+    ['failed', 'processing'],
+  );
 });
