@@ -9,6 +9,10 @@ function getEmulatorPorts({ emulators }) {
   return Object.fromEntries(portEntries.map(([name, emulator]) => [name, emulator.port]));
 }
 
+export function getStandInUrl({ ports }, host = '127.0.0.1') {
+  return `http://${host}:${ports.standIns}`;
+}
+
 export const ENVIRONMENTS = {
   development: {
     name: 'development',

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { buildSubmission } from '../../functions/domain/assignments.js';
 import { HOUR_MS, MINUTE_MS } from '../../functions/domain/durations.js';
 import { joinIds } from '../../functions/domain/ids.js';
@@ -6,7 +5,7 @@ import { buildMediaPath, parseMediaPath } from '../../functions/domain/mediaPath
 import { recordMissingAssignments } from '../../functions/features/assignments/missingAssignments.js';
 import { DEMO_ASSIGNMENTS } from './demoAssignments.js';
 import { BATCHES, getPerson } from './demoInstitute.js';
-import { buildSeedPdf, putSeedFile } from './mediaFiles.js';
+import { buildSeedPdf, putSeedFile, readSeedAsset } from './mediaFiles.js';
 import { getRelativeInstant, writeDocuments } from './support.js';
 
 async function buildPdfFile(fileName, title, lines) {
@@ -15,7 +14,7 @@ async function buildPdfFile(fileName, title, lines) {
 }
 
 async function readImageFile(fileName) {
-  return { fileName, bytes: await readFile(new URL(`./assets/${fileName}`, import.meta.url)) };
+  return { fileName, bytes: await readSeedAsset(fileName) };
 }
 
 async function uploadFile(context, target, { fileName, bytes }) {

@@ -1,8 +1,8 @@
 // `questions` become the attached PDF. A submission has the images in `pageImages`, or else a PDF of `answers`.
 // `submissions` has one entry per student of the batch, in order. Null, or no entry, means not submitted.
 
-const WAITING = { status: 'submitted' };
-const WAITING_LATE = { status: 'submitted', isLate: true };
+const UNGRADED = { status: 'submitted' };
+const UNGRADED_LATE = { status: 'submitted', isLate: true };
 
 function buildGrades(marksList) {
   return marksList.map((marks) => ({ status: 'graded', marks, feedback: '' }));
@@ -38,7 +38,7 @@ export const DEMO_ASSIGNMENTS = [
       'Find the molarity of 4 g of NaOH in 250 mL of solution.',
     ],
     answers: ['11 / 44 = 0.25 mol', '0.5 mol of methane gives 1 mol of water = 18 g', '0.1 mol / 0.25 L = 0.4 M'],
-    submissions: [null, null, WAITING],
+    submissions: [null, null, UNGRADED],
   },
   {
     id: 'assignment-quadratics',
@@ -71,11 +71,11 @@ export const DEMO_ASSIGNMENTS = [
     ],
     pageImages: ['rotationPage1.png', 'rotationPage2.png'],
     submissions: [
-      WAITING,
-      WAITING,
+      UNGRADED,
+      UNGRADED,
       ...buildGrades([20, 19]),
-      WAITING_LATE,
-      WAITING,
+      UNGRADED_LATE,
+      UNGRADED,
       null,
       ...buildGrades([18, 20, 17, 19, 18, 20, 19, 17, 18, 19]),
     ],
@@ -152,7 +152,13 @@ export const DEMO_ASSIGNMENTS = [
       'Find the focal length of +5 D and -3 D lenses in contact.',
     ],
     pageImages: ['opticsPage.png'],
-    submissions: [WAITING, null, WAITING, WAITING_LATE, ...buildGrades([15, 14, 13, 15, 14, 15, 13, 14, 15, 14, 13])],
+    submissions: [
+      UNGRADED,
+      null,
+      UNGRADED,
+      UNGRADED_LATE,
+      ...buildGrades([15, 14, 13, 15, 14, 15, 13, 14, 15, 14, 13]),
+    ],
   },
   {
     id: 'assignment-electricity',

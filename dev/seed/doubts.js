@@ -1,11 +1,10 @@
-import { readFile } from 'node:fs/promises';
 import { buildAssigneeFields, buildDoubt, buildDoubtReply, getReplyChanges } from '../../functions/domain/doubts.js';
 import { MINUTE_MS } from '../../functions/domain/durations.js';
 import { buildMediaPath } from '../../functions/domain/mediaPaths.js';
 import { flagOverdueDoubts } from '../../functions/features/doubts/status.js';
 import { DEMO_DOUBTS } from './demoDoubts.js';
 import { BATCHES, getPerson } from './demoInstitute.js';
-import { putSeedFile } from './mediaFiles.js';
+import { putSeedFile, readSeedAsset } from './mediaFiles.js';
 import { writeDocuments } from './support.js';
 
 /** Uploads the message's image and returns `{ text, images, createdAt }`. */
@@ -15,7 +14,7 @@ async function prepareMessage(context, doubtId, author, { minutesAgo, text, imag
     return { text, images: [], createdAt };
   }
   const path = buildMediaPath({ authorId: author.id, scope: 'doubt', parentId: doubtId, fileName: image });
-  const bytes = await readFile(new URL(`./assets/${image}`, import.meta.url));
+  const bytes = await readSeedAsset(image);
   await putSeedFile(context, { path, contentType: 'image/png', bytes });
   return { text, images: [path], createdAt };
 }

@@ -1,9 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { splitIntoChunks } from '../../functions/domain/arrays.js';
 import { buildMediaPath } from '../../functions/domain/mediaPaths.js';
 import { QUESTION_DEFAULTS } from '../../functions/domain/testAuthoring.js';
 import { writeTestPaper } from '../../functions/features/exams/authoring/testPaper.js';
-import { buildSeedPdf, putSeedFile } from './mediaFiles.js';
+import { buildSeedPdf, putSeedFile, readSeedAsset } from './mediaFiles.js';
 
 const QUESTIONS_PER_SECTION = 4;
 
@@ -26,7 +25,7 @@ async function attachFigure(context, test, { figureName, ...question }) {
   if (!figureName) {
     return question;
   }
-  const bytes = await readFile(new URL(`assets/${figureName}`, import.meta.url));
+  const bytes = await readSeedAsset(figureName);
   return {
     ...question,
     imageUrl: await putQuestionFile(context, test, { fileName: figureName, contentType: 'image/png', bytes }),

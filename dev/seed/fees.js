@@ -66,14 +66,14 @@ function addEnrolment(ledger, batch, student, enrolledAt) {
   }
 }
 
-function buildPayment(invoice, getRandom) {
-  const method = PAYMENT_METHODS[Math.floor(getRandom() * PAYMENT_METHODS.length)];
-  const reference = method === 'cash' ? null : String(Math.floor(1e11 + getRandom() * 2e11));
+function buildPayment(invoice, generateRandom) {
+  const method = PAYMENT_METHODS[Math.floor(generateRandom() * PAYMENT_METHODS.length)];
+  const reference = method === 'cash' ? null : String(Math.floor(1e11 + generateRandom() * 2e11));
   return { method, amount: invoice.amount, paymentId: reference ?? invoice.id, reference };
 }
 
 function buildLedger(batch, student, now) {
-  const getRandom = createRandomGenerator(`fees:${student.id}`);
+  const generateRandom = createRandomGenerator(`fees:${student.id}`);
   const ledger = createEmptyLedger();
   const enrolledAt = getRelativeInstant(now, batch.startDayOffset - 3, '12:00');
   addEnrolment(ledger, batch, student, enrolledAt);
@@ -83,9 +83,10 @@ function buildLedger(batch, student, now) {
   for (const invoice of dueInvoices.slice(0, dueInvoices.length - (UNPAID_INSTALMENT_COUNTS[student.id] ?? 0))) {
     const latestTimeMs = Math.min(Date.parse(`${invoice.dueDate}T11:00Z`), now.getTime());
     const maxLeadDayCount = invoice.instalmentNumber === 2 ? 35 : 8;
-    const leadTimeMs = Math.floor(getRandom() * maxLeadDayCount) * DAY_MS + Math.floor(getRandom() * 6 * HOUR_MS);
+    const leadTimeMs =
+      Math.floor(generateRandom() * maxLeadDayCount) * DAY_MS + Math.floor(generateRandom() * 6 * HOUR_MS);
     const paidAt = invoice.instalmentNumber === 1 ? enrolledAt : new Date(latestTimeMs - leadTimeMs);
-    allocatePayment(ledger, [invoice], buildPayment(invoice, getRandom), paidAt);
+    allocatePayment(ledger, [invoice], buildPayment(invoice, generateRandom), paidAt);
   }
   return ledger;
 }

@@ -42,7 +42,6 @@ export async function seedEmulators(environment, { isEmpty = false } = {}) {
   const context = {
     ...connectAdminSdk(environment),
     ...createFakeServerServices(environment),
-    standInUrl: `http://127.0.0.1:${environment.ports.standIns}`,
     now: new Date(),
   };
 

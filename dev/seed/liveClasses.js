@@ -18,18 +18,18 @@ function listTimetableSlots(batchId, now) {
 
   return Object.entries(weekdaysByTeacherId)
     .flatMap(([teacherId, weekdays]) => {
-      const starts = expandRecurrence({
+      const startTimes = expandRecurrence({
         ...period,
         weekdays,
         localTime,
         timeZone: DEFAULT_INSTITUTE_SETTINGS.timeZone,
       });
-      return starts.map((startAt, classIndex) => ({
+      return startTimes.map((startAt, classIndex) => ({
         batchId,
         teacherId,
         startAt,
         seriesId: `series-${batchId}-${teacherId}`,
-        title: getClassTitle(teacherId, classIndex, starts.length),
+        title: getClassTitle(teacherId, classIndex, startTimes.length),
       }));
     })
     .filter(({ startAt }) => Math.abs(startAt - now) > 2 * HOUR_MS)
@@ -38,10 +38,10 @@ function listTimetableSlots(batchId, now) {
 
 function buildAttendanceRecord(session, student, studentIndex) {
   const id = joinIds(session.id, student.id);
-  const drawRandom = createRandomGenerator(id);
+  const generateRandom = createRandomGenerator(id);
   const attendanceRate = 0.92 - (studentIndex % 5) * 0.03;
-  const joinedAt = new Date(session.startAt.getTime() + drawRandom() * 6 * MINUTE_MS);
-  const lastSeenAt = new Date(session.endAt - drawRandom() ** 4 * 40 * MINUTE_MS);
+  const joinedAt = new Date(session.startAt.getTime() + generateRandom() * 6 * MINUTE_MS);
+  const lastSeenAt = new Date(session.endAt - generateRandom() ** 4 * 40 * MINUTE_MS);
   const participant = { joinedAt, connectedAt: joinedAt, lastSeenAt, isConnected: false, earlierVisitsMs: 0 };
 
   return {
@@ -52,7 +52,7 @@ function buildAttendanceRecord(session, student, studentIndex) {
     batchId: session.batchId,
     studentId: student.id,
     studentName: student.name,
-    ...summarizeAttendance(drawRandom() < attendanceRate ? participant : undefined, session),
+    ...summarizeAttendance(generateRandom() < attendanceRate ? participant : undefined, session),
   };
 }
 

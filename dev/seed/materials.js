@@ -1,9 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { extname } from 'node:path';
 import { buildMediaPath, parseMediaPath } from '../../functions/domain/mediaPaths.js';
 import { TEACHERS } from './demoInstitute.js';
 import { MATERIAL_CONTENT } from './materialContent.js';
-import { buildSeedPdf, putSeedFile } from './mediaFiles.js';
+import { buildSeedPdf, putSeedFile, readSeedAsset } from './mediaFiles.js';
 import { getRelativeInstant, writeDocuments } from './support.js';
 
 async function storeContent(context, { slug, title, pages, assetName, text }, { authorId, batchId }) {
@@ -13,9 +12,7 @@ async function storeContent(context, { slug, title, pages, assetName, text }, { 
   const fileName = slug + (pages ? '.pdf' : extname(assetName));
   const path = buildMediaPath({ authorId, scope: 'material', parentId: batchId, fileName });
   const { kind, contentType } = parseMediaPath(path);
-  const bytes = await (pages
-    ? buildSeedPdf({ title, pages })
-    : readFile(new URL(`./assets/${assetName}`, import.meta.url)));
+  const bytes = await (pages ? buildSeedPdf({ title, pages }) : readSeedAsset(assetName));
   await putSeedFile(context, { path, contentType, bytes });
   return { kind, text: '', mediaUrl: path, size: bytes.length };
 }

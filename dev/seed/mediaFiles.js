@@ -1,8 +1,13 @@
+import { readFile } from 'node:fs/promises';
 import { PageSizes, PDFDocument, rgb, StandardFonts } from 'pdf-lib';
 
 const [PAGE_WIDTH, PAGE_HEIGHT] = PageSizes.A4;
 const MARGIN = 56;
 const RULE_COLOR = rgb(1, 0.82, 0.12);
+
+export function readSeedAsset(fileName) {
+  return readFile(`dev/seed/assets/${fileName}`);
+}
 
 /** Stores `bytes` at `path`, replacing any earlier file. */
 export async function putSeedFile({ mediaStore }, { path, contentType, bytes }) {

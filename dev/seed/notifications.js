@@ -11,16 +11,16 @@ import { listDocuments, writeInBatches } from '../../functions/runtime/documents
 
 const EVENTS_PER_SOURCE = 3;
 const EVENT_SOURCES = [
-  { collectionName: 'announcements', timeField: 'createdAt', notify: notifyOnAnnouncement },
-  { collectionName: 'materials', timeField: 'createdAt', notify: notifyOnMaterial },
-  { collectionName: 'assignments', timeField: 'createdAt', notify: notifyOnAssignment },
-  { collectionName: 'recordings', timeField: 'recordedAt', notify: notifyOnRecording },
-  { collectionName: 'tests', timeField: 'publishedAt', notify: notifyOnTest },
-  { collectionName: 'testResults', timeField: 'endAt', notify: notifyOnTestResult },
+  { collectionName: 'announcements', timeField: 'createdAt', handleEvent: notifyOnAnnouncement },
+  { collectionName: 'materials', timeField: 'createdAt', handleEvent: notifyOnMaterial },
+  { collectionName: 'assignments', timeField: 'createdAt', handleEvent: notifyOnAssignment },
+  { collectionName: 'recordings', timeField: 'recordedAt', handleEvent: notifyOnRecording },
+  { collectionName: 'tests', timeField: 'publishedAt', handleEvent: notifyOnTest },
+  { collectionName: 'testResults', timeField: 'endAt', handleEvent: notifyOnTestResult },
   {
     collectionName: 'doubts',
     timeField: 'flaggedAt',
-    notify: notifyOnDoubt,
+    handleEvent: notifyOnDoubt,
     before: { status: 'open', flaggedAt: null },
   },
 ];
@@ -28,11 +28,11 @@ const EVENT_SOURCES = [
 /** Runs the notification triggers for the latest seeded documents, at the time of each event. */
 export async function seedNotifications(context) {
   const { db, now } = context;
-  for (const { collectionName, timeField, notify, before = null } of EVENT_SOURCES) {
+  for (const { collectionName, timeField, handleEvent, before = null } of EVENT_SOURCES) {
     const documents = await listDocuments(
       db.collection(collectionName).where(timeField, '<=', now).orderBy(timeField, 'desc').limit(EVENTS_PER_SOURCE),
     );
-    await Promise.all(documents.map((after) => notify({ ...context, now: after[timeField] }, { before, after })));
+    await Promise.all(documents.map((after) => handleEvent({ ...context, now: after[timeField] }, { before, after })));
   }
 
   const { docs: feedItems } = await db.collectionGroup('notifications').get();

@@ -24,20 +24,20 @@ window.PageList = class PageList {
     this.rotation = 0;
   }
 
-  async showPages({ pageNumber, rotation }) {
+  async showPages(initialView) {
     const observer = new IntersectionObserver((entries) => this.handleIntersections(entries), {
       root: this.scroller,
       rootMargin: '50% 0px',
     });
-    for (let number = 1; number <= this.pdf.numPages; number += 1) {
+    for (let pageNumber = 1; pageNumber <= this.pdf.numPages; pageNumber += 1) {
       const element = document.createElement('div');
       element.className = 'page';
-      element.dataset.pageNumber = number;
+      element.dataset.pageNumber = pageNumber;
       this.list.append(element);
-      this.pages.push({ number, element, isNearViewport: false, renderRequest: null });
+      this.pages.push({ pageNumber, element, isNearViewport: false, renderRequest: null });
     }
-    this.pageNumber = pageNumber;
-    await this.setRotation(rotation);
+    this.pageNumber = initialView.pageNumber;
+    await this.setRotation(initialView.rotation);
     this.pages.forEach(({ element }) => observer.observe(element));
     this.addListeners();
   }
@@ -103,7 +103,7 @@ window.PageList = class PageList {
     // The reference line moves down the viewport with the scroll position, so that it reaches the first and last pages.
     const referenceOffset = scrollTop + (clientHeight * scrollTop) / Math.max(1, scrollHeight - clientHeight);
     const page = this.pages.find(({ element }) => element.offsetTop + element.offsetHeight * 0.75 > referenceOffset);
-    const pageNumber = page ? page.number : this.pages.length;
+    const pageNumber = page ? page.pageNumber : this.pages.length;
     if (pageNumber !== this.pageNumber) {
       this.pageNumber = pageNumber;
       this.reportView();
@@ -164,7 +164,7 @@ window.PageList = class PageList {
     const request = {};
     page.renderRequest = request;
     try {
-      page.pdfPage = await this.pdf.getPage(page.number);
+      page.pdfPage = await this.pdf.getPage(page.pageNumber);
       if (page.renderRequest !== request) {
         return;
       }
@@ -185,7 +185,7 @@ window.PageList = class PageList {
     } catch (error) {
       // A damaged page stays blank, and the other pages remain readable.
       if (error.name !== 'RenderingCancelledException') {
-        console.warn(`Rendering page ${page.number} failed: ${error.message}`);
+        console.warn(`Rendering page ${page.pageNumber} failed: ${error.message}`);
       }
     }
   }

@@ -13,13 +13,14 @@ import { handleRecordingHook } from '../../functions/features/recordings/hook.js
 import { getDocument, listDocuments } from '../../functions/runtime/documents.js';
 import { db } from '../support/functions.js';
 import { browser, createStreamedClass, createMediaContext, mediaMtx } from '../support/liveVideo/liveClass.js';
-import { listenOnLoopback, waitUntil } from '../support/liveVideo/loopback.js';
 import { findFirstSoundSec } from '../support/liveVideo/mediaAnalysis.js';
+import { listenOnLoopback } from '../support/loopbackServer.js';
 import { HOOK_SECRET } from '../support/recordingFactories.js';
 import { startSeaweedFs } from '../support/seaweedFs.js';
+import { waitUntil } from '../support/waitUntil.js';
 
-const seaweedFs = await startSeaweedFs({ firstPort: 24200 });
-after(() => seaweedFs.stop());
+const seaweedFs = await startSeaweedFs();
+after(() => seaweedFs.stopServer());
 const s3MediaStore = connectS3MediaStore(seaweedFs.settings);
 
 /** Runs the hook as its timer would, one minute after the class. */
@@ -31,7 +32,7 @@ async function runHook({ mediaStore = s3MediaStore, nowMs = Date.now() + MINUTE_
     }),
   );
   const settings = { hookUrl: endpoint.url, secret: HOOK_SECRET, recordingsDirectory: mediaMtx.recordingsDirectory };
-  return processQueue(settings, nowMs).finally(endpoint.stop);
+  return processQueue(settings, nowMs).finally(endpoint.stopServer);
 }
 
 function listRoomSegments({ session }) {

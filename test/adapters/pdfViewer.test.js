@@ -88,10 +88,16 @@ async function buildProtectedPdf() {
   return Buffer.from(await pdf.save({ useObjectStreams: false }));
 }
 
-test('draws the text of a page, parsing it in a worker', async () => {
+test('draws the text of a page', async () => {
   await openPdf(longPdf);
 
   assert.ok((await countDarkPixels(1)) > 200);
+});
+
+test('parses the file in a worker', async () => {
+  await openPdf(longPdf);
+  await getCanvas(1).waitFor();
+
   assert.equal(page.workers().length, 1);
 });
 
@@ -108,7 +114,7 @@ test('renders only the pages in view of a 300-page file', async () => {
   assert.deepEqual(await listRenderedPageNumbers(), [149, 150, 151, 152]);
 });
 
-test('opens at the remembered page', async () => {
+test('opens at the requested pageNumber', async () => {
   await openPdf(longPdf, 280);
   await getCanvas(280).waitFor();
 
@@ -120,7 +126,7 @@ test('opens at the remembered page', async () => {
   });
 });
 
-test('releases the pages that a jump leaves behind', async () => {
+test('releases the pages that are out of view after goToPage', async () => {
   await openPdf(longPdf);
   await getCanvas(1).waitFor();
 
@@ -153,7 +159,7 @@ test('redraws a page at a higher resolution after a pinch', async () => {
   assert.equal((await waitForMessage('view')).view.canZoomOut, true);
 });
 
-test('turns the pages', async () => {
+test('rotates the pages', async () => {
   await openPdf(longPdf);
   const uprightCanvas = await getCanvas(1).elementHandle();
 

@@ -1,19 +1,14 @@
-import { Buffer } from 'node:buffer';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { ENVIRONMENTS } from '../../dev/environments.js';
-import { createFakeMediaStore } from '../../dev/fakes/server/fakeMediaStore.js';
-import { putSeedFile } from '../../dev/seed/mediaFiles.js';
 import { getCacheStorage } from '../../src/services/storage.js';
 import { closeApp, db, renderApp } from '../support/app/renderApp.js';
 import { chooseOutcome, openDrawerLink, tapControl, typeText, waitForTextRemoval } from '../support/app/userActions.js';
 import { createBatchWithMembers } from '../support/factories.js';
 import { createMaterial, generateMediaPath } from '../support/materialFactories.js';
-
-const mediaStore = createFakeMediaStore({ standInUrl: `http://127.0.0.1:${ENVIRONMENTS.test.ports.standIns}` });
+import { storeFile } from '../support/storedFiles.js';
 
 async function storePdf({ teacher, batch }, content) {
   const path = generateMediaPath(teacher, 'material', batch.id, 'pdf');
-  await putSeedFile({ mediaStore }, { path, contentType: 'application/pdf', bytes: Buffer.from(content) });
+  await storeFile(path, content);
   return path;
 }
 
@@ -42,7 +37,7 @@ async function openPdfAsStudent() {
 async function openVideoAsStudent() {
   const members = await createBatchWithMembers(db);
   const path = generateMediaPath(members.teacher, 'material', members.batch.id, 'mp4');
-  await putSeedFile({ mediaStore }, { path, contentType: 'video/mp4', bytes: Buffer.from('video') });
+  await storeFile(path, 'video');
   const material = await createMaterial(db, members, { kind: 'video', mediaUrl: path });
   await openMaterialTab(members.student, members.batch);
   await tapControl(material.title);

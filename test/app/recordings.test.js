@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
-import { ENVIRONMENTS } from '../../dev/environments.js';
 import { closeApp, db, renderApp } from '../support/app/renderApp.js';
 import { chooseOutcome, openDrawerLink, tapControl, typeText } from '../support/app/userActions.js';
 import { createBatchWithMembers } from '../support/factories.js';
 import { createClassRecording, createPlaybackPosition, createRecording } from '../support/recordingFactories.js';
+import { storeFile } from '../support/storedFiles.js';
 
 async function openRecordingsTab(user, batch) {
   await renderApp({ user });
@@ -14,14 +14,10 @@ async function openRecordingsTab(user, batch) {
   await tapControl('Recordings');
 }
 
-async function arrangeRecording() {
+async function createStoredRecording() {
   const { teacher, batch, student } = await createBatchWithMembers(db);
   const recording = await createRecording(db, { batch, teacher });
-  await fetch(`http://127.0.0.1:${ENVIRONMENTS.test.ports.standIns}/media/${recording.mediaUrl}`, {
-    method: 'PUT',
-    headers: { 'content-type': 'video/mp4' },
-    body: 'video',
-  });
+  await storeFile(recording.mediaUrl, 'video');
   return { teacher, batch, student, recording };
 }
 
@@ -56,7 +52,7 @@ test('a class recording shows Processing, then its duration', async () => {
 });
 
 test('the skip buttons move 10 s and stop at the start', async () => {
-  const player = await openRecording(await arrangeRecording());
+  const player = await openRecording(await createStoredRecording());
   await playUntil(player, 4);
 
   await tapControl('Back 10 seconds');
@@ -66,7 +62,7 @@ test('the skip buttons move 10 s and stop at the start', async () => {
 });
 
 test('a chosen speed also applies the next time', async () => {
-  const fixture = await arrangeRecording();
+  const fixture = await createStoredRecording();
   await openRecording(fixture);
   await tapControl(/^Playback speed/);
   await tapControl('2×');
@@ -79,7 +75,7 @@ test('a chosen speed also applies the next time', async () => {
 });
 
 test('full screen is landscape until it is closed', async () => {
-  await openRecording(await arrangeRecording());
+  await openRecording(await createStoredRecording());
 
   await tapControl('Full screen');
   expect(lockAsync).toHaveBeenLastCalledWith(OrientationLock.LANDSCAPE);
@@ -89,7 +85,7 @@ test('full screen is landscape until it is closed', async () => {
 });
 
 test('a position that was reached offline follows the student to another phone', async () => {
-  const fixture = await arrangeRecording();
+  const fixture = await createStoredRecording();
   const player = await openRecording(fixture);
   await chooseOutcome('network', 'offline');
   await playUntil(player, 75);
@@ -104,7 +100,7 @@ test('a position that was reached offline follows the student to another phone',
 });
 
 test('a recording that plays to its end is marked Watched', async () => {
-  const player = await openRecording(await arrangeRecording());
+  const player = await openRecording(await createStoredRecording());
 
   await act(async () => player.emit('playToEnd'));
   await tapControl('Back');
@@ -113,7 +109,7 @@ test('a recording that plays to its end is marked Watched', async () => {
 });
 
 test('Try again continues a failed stream from the same position', async () => {
-  const player = await openRecording(await arrangeRecording());
+  const player = await openRecording(await createStoredRecording());
   await playUntil(player, 50);
   await act(async () => player.emit('statusChange', { status: 'error' }));
 
@@ -123,7 +119,7 @@ test('Try again continues a failed stream from the same position', async () => {
 });
 
 test('a downloaded recording plays from the phone after an offline restart', async () => {
-  const fixture = await arrangeRecording();
+  const fixture = await createStoredRecording();
   await createPlaybackPosition(db, { user: fixture.student, recording: fixture.recording, positionSec: 45 });
   await openRecording(fixture);
   await tapControl('Download');
@@ -138,7 +134,7 @@ test('a downloaded recording plays from the phone after an offline restart', asy
 });
 
 test('a doubt from the player names the recording and the moment', async () => {
-  const fixture = await arrangeRecording();
+  const fixture = await createStoredRecording();
   await playUntil(await openRecording(fixture), 75);
 
   await tapControl('Ask a doubt');
@@ -176,7 +172,7 @@ test('a teacher processes a failed recording again', async () => {
 });
 
 test('a teacher deletes a recording', async () => {
-  const { teacher, batch, recording } = await arrangeRecording();
+  const { teacher, batch, recording } = await createStoredRecording();
   await openRecordingsTab(teacher, batch);
 
   await tapControl(`Manage ${recording.title}`);

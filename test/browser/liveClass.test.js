@@ -43,13 +43,13 @@ async function createClass() {
   return { batch, attendees: [teacher, ...students.slice(0, 2)] };
 }
 
-test('a teacher and two students hold a class', async (context) => {
+test('a teacher and two students hold a class', async (testContext) => {
   const { batch, attendees } = await createClass();
   const previews = await Promise.all(attendees.map(({ id }) => openPreview(browser, { userId: id })));
   const pages = previews.map(({ page }) => page);
   const [teacherPage, ashaPage, bilalPage] = pages;
 
-  await context.test('students wait until the teacher starts', async () => {
+  await testContext.test('students wait until the teacher starts', async () => {
     for (const page of [ashaPage, bilalPage]) {
       await tapControl(page, 'Join');
       await waitForText(page, 'You’re in the waiting room');
@@ -61,7 +61,7 @@ test('a teacher and two students hold a class', async (context) => {
     await waitForText(teacherPage, '2 attending');
   });
 
-  await context.test('raised hands queue in order', async () => {
+  await testContext.test('raised hands queue in order', async () => {
     await tapControl(teacherPage, /^Hands/, 'tab');
     await tapControl(ashaPage, 'Raise hand');
     await waitForText(teacherPage, 'Asha Jain');
@@ -70,7 +70,7 @@ test('a teacher and two students hold a class', async (context) => {
     await waitForText(bilalPage, 'You are 2nd in line');
   });
 
-  await context.test('Allow unmutes one student, whom the others hear', async () => {
+  await testContext.test('Allow unmutes one student, whom the others hear', async () => {
     await tapControl(teacherPage, 'Allow Asha Jain');
 
     await waitForText(ashaPage, 'Your mic is on');
@@ -79,7 +79,7 @@ test('a teacher and two students hold a class', async (context) => {
     assert.deepEqual(await Promise.all([ashaPage, bilalPage].map(isSendingAudio)), [true, false]);
   });
 
-  await context.test('allowing the next student mutes the previous one', async () => {
+  await testContext.test('allowing the next student mutes the previous one', async () => {
     await tapControl(teacherPage, 'Allow Bilal Khan');
 
     await waitForText(bilalPage, 'Your mic is on');
@@ -87,14 +87,14 @@ test('a teacher and two students hold a class', async (context) => {
     assert.deepEqual(await Promise.all([ashaPage, bilalPage].map(isSendingAudio)), [false, true]);
   });
 
-  await context.test('a speaker who is done is muted', async () => {
+  await testContext.test('a speaker who is done is muted', async () => {
     await tapControl(bilalPage, 'I’m done');
 
     await waitForText(teacherPage, 'No hands are raised');
     await bilalPage.waitForFunction(() => !window.marigold.services.liveRoom.isSendingAudio());
   });
 
-  await context.test('the teacher pins a message', async () => {
+  await testContext.test('the teacher pins a message', async () => {
     await tapControl(teacherPage, 'Chat', 'tab');
     await sendMessage(ashaPage, 'Is torque a vector?');
     await tapControl(teacherPage, /Is torque a vector/);
@@ -103,7 +103,7 @@ test('a teacher and two students hold a class', async (context) => {
     await waitForText(bilalPage, 'Pinned: Is torque a vector?');
   });
 
-  await context.test('the teacher removes a message', async () => {
+  await testContext.test('the teacher removes a message', async () => {
     await sendMessage(bilalPage, 'Cricket at five');
     await waitForText(ashaPage, 'Cricket at five');
     await tapControl(teacherPage, /Cricket at five/);
@@ -112,13 +112,13 @@ test('a teacher and two students hold a class', async (context) => {
     await waitForText(ashaPage, 'Cricket at five', 'hidden');
   });
 
-  await context.test('the teacher turns chat off', async () => {
+  await testContext.test('the teacher turns chat off', async () => {
     await tapControl(teacherPage, 'Turn chat off');
 
     await waitForText(ashaPage, 'The teacher has turned chat off.');
   });
 
-  await context.test('a poll collects votes and reveals the answer', async () => {
+  await testContext.test('a poll collects votes and reveals the answer', async () => {
     await tapControl(teacherPage, 'Poll', 'tab');
     await tapControl(teacherPage, 'Ask A–D');
     await tapControl(ashaPage, 'Option B', 'radio');
@@ -131,7 +131,7 @@ test('a teacher and two students hold a class', async (context) => {
     await waitForText(bilalPage, /^The answer is B/);
   });
 
-  await context.test("students see Reconnecting while the teacher's stream is down, then the video", async () => {
+  await testContext.test("students see Reconnecting while the teacher's stream is down, then the video", async () => {
     await setPageOutcome(teacherPage, 'liveRoom', 'unreachable');
     await waitForText(ashaPage, 'Reconnecting…');
     await waitForText(teacherPage, 'We can’t reach the class');
@@ -140,7 +140,7 @@ test('a teacher and two students hold a class', async (context) => {
     await Promise.all([ashaPage, bilalPage].map(waitForVideo));
   });
 
-  await context.test('a student who loses the network reconnects', async () => {
+  await testContext.test('a student who loses the network reconnects', async () => {
     await setPageOutcome(ashaPage, 'network', 'offline');
     await waitForText(ashaPage, 'Reconnecting…');
     await setPageOutcome(ashaPage, 'network', 'online');
@@ -148,7 +148,7 @@ test('a teacher and two students hold a class', async (context) => {
     await waitForVideo(ashaPage);
   });
 
-  await context.test('a removed student leaves the class', async () => {
+  await testContext.test('a removed student leaves the class', async () => {
     await tapControl(teacherPage, 'Students', 'tab');
     await tapControl(teacherPage, 'Remove Bilal Khan');
     await tapControl(teacherPage, 'Yes, remove');
@@ -157,7 +157,7 @@ test('a teacher and two students hold a class', async (context) => {
     await waitForSubscriptionCount(bilalPage, 0);
   });
 
-  await context.test('a readmitted student returns', async () => {
+  await testContext.test('a readmitted student returns', async () => {
     await tapControl(teacherPage, 'Removed · 1', 'radio');
     await tapControl(teacherPage, 'Let back in');
 
@@ -165,14 +165,14 @@ test('a teacher and two students hold a class', async (context) => {
     await waitForText(teacherPage, 'Present · 2');
   });
 
-  await context.test('ending the class returns everyone to the batch', async () => {
+  await testContext.test('ending the class returns everyone to the batch', async () => {
     await tapControl(teacherPage, 'End class');
     await tapControl(teacherPage, 'End for everyone');
 
     await Promise.all(pages.map((page) => page.waitForURL(new RegExp(`/batches/${batch.id}`))));
   });
 
-  await context.test('the teacher sees who was absent', async () => {
+  await testContext.test('the teacher sees who was absent', async () => {
     await tapControl(teacherPage, '2 of 3 present');
     await tapControl(teacherPage, 'Absent · 1', 'radio');
 

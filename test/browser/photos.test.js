@@ -94,12 +94,12 @@ test('a photo with EXIF orientation 6 and GPS tags becomes an upright JPEG witho
   assert.ok(!bytes.includes('Exif') && !bytes.includes(GPS_MARKER));
 });
 
-test('a 12-megapixel page stays above 130 dpi and under 500 KB', async (context) => {
+test('a 12-megapixel page stays above 130 dpi and under 500 KB', async (testContext) => {
   await attachCameraPhoto();
 
   const { bytes, width, height } = await readAttachedPhoto();
 
-  context.diagnostic(`${cameraPhoto.length} bytes became ${bytes.length} bytes at ${width}×${height}`);
+  testContext.diagnostic(`${cameraPhoto.length} bytes became ${bytes.length} bytes at ${width}×${height}`);
   assert.ok(bytes.length < 500_000 && height >= 1600);
 });
 

@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { ENVIRONMENTS } from '../../dev/environments.js';
 import { buildSubmission } from '../../functions/domain/assignments.js';
 import { DAY_MS } from '../../functions/domain/durations.js';
 import { joinIds } from '../../functions/domain/ids.js';
 import { buildMediaPath } from '../../functions/domain/mediaPaths.js';
 import { createDocument, generateTestId, makeUnique } from './factories.js';
+import { storeFile } from './storedFiles.js';
 
 export function createAssignment(db, { batch, teacher, dueAt = new Date(Date.now() + DAY_MS), ...fields }) {
   return createDocument(db, 'assignments', {
@@ -27,11 +27,7 @@ export function createAssignment(db, { batch, teacher, dueAt = new Date(Date.now
 export async function uploadSubmissionPage({ assignment, student }) {
   const fileName = `${generateTestId()}.png`;
   const path = buildMediaPath({ authorId: student.id, scope: 'submission', parentId: assignment.id, fileName });
-  await fetch(`http://127.0.0.1:${ENVIRONMENTS.test.ports.standIns}/media/${path}`, {
-    method: 'PUT',
-    headers: { 'content-type': 'image/png' },
-    body: readFileSync('dev/seed/assets/rollingSphere.png'),
-  });
+  await storeFile(path, readFileSync('dev/seed/assets/rollingSphere.png'));
   return path;
 }
 

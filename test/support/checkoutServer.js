@@ -1,6 +1,5 @@
 // A checkout that follows docs/checkout.md. It signs with node:crypto, so it shares no code with the adapter.
 import { createHmac } from 'node:crypto';
-import { once } from 'node:events';
 import express from 'express';
 
 function encodeSegment(value) {
@@ -28,14 +27,6 @@ export function buildResultToken(claims, resultKey, algorithm = 'HS256') {
 export function postResult(webhookUrl, result) {
   const headers = { 'content-type': 'application/json' };
   return fetch(webhookUrl, { method: 'POST', headers, body: JSON.stringify({ result }) });
-}
-
-/** Serves `app` on a free loopback port until the test of `testContext` ends. Resolves to its origin. */
-export async function serveApp(testContext, app) {
-  const server = app.listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  testContext.after(() => server.close());
-  return `http://127.0.0.1:${server.address().port}`;
 }
 
 /** `GET /pay` ends every valid order with `status`, posts the result to `webhookUrl` if given, and redirects. */

@@ -4,38 +4,36 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { AwsClient } from 'aws4fetch';
 import { findExecutable } from '../../dev/scripts/prerequisites.js';
+import { waitUntil } from './waitUntil.js';
 
-const START_TIMEOUT_MS = 90_000;
-const POLL_INTERVAL_MS = 250;
+// SeaweedFS uses four consecutive ports, and each of them plus 10000 for gRPC. All stay below the ephemeral range.
+const FIRST_PORT = 21100;
+const REQUEST_TIMEOUT_MS = 20_000;
 
-async function waitUntilWritable({ endpoint, bucket, ...credentials }) {
+function waitUntilWritable({ endpoint, bucket, ...credentials }) {
   const client = new AwsClient({ ...credentials, service: 's3', retries: 0 });
-  const signal = AbortSignal.timeout(START_TIMEOUT_MS);
   const sendPut = (path, body) =>
-    client.fetch(`${endpoint}/${path}`, { method: 'PUT', body, signal }).catch(() => null);
+    client
+      .fetch(`${endpoint}/${path}`, { method: 'PUT', body, signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) })
+      .catch(() => null);
 
-  while (!signal.aborted) {
+  return waitUntil(`SeaweedFS at ${endpoint} to accept a write`, async () => {
     await sendPut(bucket);
-    if ((await sendPut(`${bucket}/readiness-check`, 'ready'))?.ok) {
-      return;
-    }
-    await sleep(POLL_INTERVAL_MS);
-  }
-  throw new Error(`SeaweedFS at ${endpoint} accepted no write within ${START_TIMEOUT_MS} ms`);
+    return (await sendPut(`${bucket}/readiness-check`, 'ready'))?.ok;
+  });
 }
 
 /**
- * Starts SeaweedFS from PATH on loopback, with one bucket. It uses the four ports from `firstPort`, and the same
- * ports plus 10000 for gRPC. Resolves to `{ settings, stop }`, where `settings` suits `connectS3MediaStore`.
+ * Starts SeaweedFS from PATH on loopback, with one bucket.
+ * Resolves to `{ settings, stopServer }`, where `settings` is the argument of `connectS3MediaStore`.
  */
-export async function startSeaweedFs({ firstPort = 21100 } = {}) {
+export async function startSeaweedFs() {
   const executablePath = findExecutable(['weed'], 'SeaweedFS (conda-forge package seaweedfs)');
   const dataDirectory = await mkdtemp(join(tmpdir(), 'marigold-seaweedfs-'));
   const settings = {
-    endpoint: `http://127.0.0.1:${firstPort}`,
+    endpoint: `http://127.0.0.1:${FIRST_PORT}`,
     bucket: 'marigold',
     region: 'us-east-1',
     accessKeyId: 'marigold-test',
@@ -47,11 +45,11 @@ export async function startSeaweedFs({ firstPort = 21100 } = {}) {
     '-ip=127.0.0.1',
     '-ip.bind=127.0.0.1',
     '-s3',
-    `-s3.port=${firstPort}`,
+    `-s3.port=${FIRST_PORT}`,
     '-s3.port.iceberg=0',
-    `-master.port=${firstPort + 1}`,
-    `-volume.port=${firstPort + 2}`,
-    `-filer.port=${firstPort + 3}`,
+    `-master.port=${FIRST_PORT + 1}`,
+    `-volume.port=${FIRST_PORT + 2}`,
+    `-filer.port=${FIRST_PORT + 3}`,
     '-master.telemetry=false',
     '-master.peers=none',
     '-master.volumeSizeLimitMB=64',
@@ -65,7 +63,7 @@ export async function startSeaweedFs({ firstPort = 21100 } = {}) {
   const serverProcess = spawn(executablePath, args, { cwd: dataDirectory, env, stdio: 'ignore' });
   const exitPromise = once(serverProcess, 'exit');
 
-  async function stop() {
+  async function stopServer() {
     serverProcess.kill('SIGKILL');
     await exitPromise;
     await rm(dataDirectory, { recursive: true, force: true });
@@ -74,8 +72,8 @@ export async function startSeaweedFs({ firstPort = 21100 } = {}) {
   try {
     await waitUntilWritable(settings);
   } catch (error) {
-    await stop();
+    await stopServer();
     throw error;
   }
-  return { settings, stop };
+  return { settings, stopServer };
 }

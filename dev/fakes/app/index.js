@@ -1,3 +1,4 @@
+import { getStandInUrl } from '../../environments.js';
 import { createEmulatorBackend } from './emulatorBackend.js';
 import { createFakeGoogleSignIn } from './fakeGoogleSignIn.js';
 import { createFakeMediaStore } from './fakeMediaStore.js';
@@ -15,7 +16,7 @@ export function createDevServices({
   appName,
 }) {
   const backend = createEmulatorBackend({ host, ports, projectId, authPersistence, appName });
-  const standInUrl = `http://${host}:${ports.standIns}`;
+  const standInUrl = getStandInUrl({ ports }, host);
 
   return {
     ...deviceServices,

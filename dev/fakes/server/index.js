@@ -1,3 +1,4 @@
+import { getStandInUrl } from '../../environments.js';
 import { createFakeMediaStore } from './fakeMediaStore.js';
 import { createFakeMediaServer } from './fakeMediaServer.js';
 import { createFakeRecorder } from './fakeRecorder.js';
@@ -6,8 +7,8 @@ import { createFakePushSender } from './fakePushSender.js';
 import { createFakeSmsSender } from './fakeSmsSender.js';
 
 /** Returns the stand-ins for the services that `functions/configureProduction.js` creates. */
-export function createFakeServerServices({ ports }) {
-  const standInUrl = `http://127.0.0.1:${ports.standIns}`;
+export function createFakeServerServices(environment) {
+  const standInUrl = getStandInUrl(environment);
   return {
     otpSettings: {
       secret: 'development-otp-secret',
@@ -15,9 +16,9 @@ export function createFakeServerServices({ ports }) {
       hourlySendLimits: { phone: 20, ipAddress: 10_000, total: 10_000 },
     },
     mediaStore: createFakeMediaStore({ standInUrl }),
-    mediaServer: createFakeMediaServer({ standInUrl }),
-    recorder: createFakeRecorder({ standInUrl }),
-    checkout: createFakeCheckout({ standInUrl }),
+    mediaServer: createFakeMediaServer(),
+    recorder: createFakeRecorder(),
+    checkout: createFakeCheckout(),
     pushSender: createFakePushSender({ standInUrl }),
     smsSender: createFakeSmsSender({ standInUrl }),
   };

@@ -1,6 +1,5 @@
 // Runs on the demo institute, so a feature that seeds a new copy of a name fails here until the removal covers it.
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import { test } from 'node:test';
 import express from 'express';
 import { createFakeMediaStore } from '../../../dev/fakes/server/fakeMediaStore.js';
@@ -15,17 +14,16 @@ import { processDeletionRequests } from '../../../functions/features/privacy/rem
 import { countDocuments, getDocument } from '../../../functions/runtime/documents.js';
 import { createUser } from '../../support/factories.js';
 import { auth, createContext, db } from '../../support/functions.js';
+import { listenOnLoopback } from '../../support/loopbackServer.js';
 
-const MEDIA_STORE_PORT = 28050;
 const REMOVED_USER_IDS = ['student-ananya', 'parent-lakshmi', 'teacher-ravi', 'admin-nisha'];
 const COURSE_COLLECTIONS = ['materials', 'recordings', 'assignments', 'tests', 'liveSessions', 'announcements'];
 
 /** The seed's paths are fixed, so this test needs a store that no other test writes to. */
 async function startMediaStore(testContext) {
-  const server = express().use('/media', createMediaRouter()).listen(MEDIA_STORE_PORT, '127.0.0.1');
-  await once(server, 'listening');
-  testContext.after(() => server.close().closeAllConnections());
-  return createFakeMediaStore({ standInUrl: `http://127.0.0.1:${MEDIA_STORE_PORT}` });
+  const { url, stopServer } = await listenOnLoopback(express().use('/media', createMediaRouter()));
+  testContext.after(stopServer);
+  return createFakeMediaStore({ standInUrl: url });
 }
 
 /** Returns `[{ path, text }]` for every document below `parent`, those of a deleted parent included. */

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
-import { ENVIRONMENTS } from '../../../dev/environments.js';
+import { ENVIRONMENTS, getStandInUrl } from '../../../dev/environments.js';
 import { createEmulatorBackend } from '../../../dev/fakes/app/emulatorBackend.js';
 import { signInAsTestUser } from '../../../dev/fakes/app/testLogins.js';
 import { db, renderApp } from './renderApp.js';
@@ -41,7 +41,7 @@ export async function callFromOtherPhone(user, functionName, input) {
   const host = '127.0.0.1';
   const backend = createEmulatorBackend({ host, ports, authPersistence: inMemoryPersistence, appName: randomUUID() });
   try {
-    await signInAsTestUser({ backend, standInUrl: `http://${host}:${ports.standIns}` }, user.id);
+    await signInAsTestUser({ backend, standInUrl: getStandInUrl({ ports }) }, user.id);
     await backend.callFunction(functionName, input);
   } finally {
     await deleteApp(backend.app);

@@ -1,5 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
-import { ENVIRONMENTS } from '../../../dev/environments.js';
+import { ENVIRONMENTS, getStandInUrl } from '../../../dev/environments.js';
 import { requestJson } from '../../../dev/requestJson.js';
 import { closeApp, db, renderApp } from './renderApp.js';
 
@@ -13,6 +13,6 @@ export async function registerDevice(user) {
 
 /** Returns the titles of the pushes that the stand-in received for `token` since the previous call. */
 export async function fetchPushTitles(token) {
-  const messages = await requestJson(`http://127.0.0.1:${ENVIRONMENTS.test.ports.standIns}/push/${token}`);
+  const messages = await requestJson(`${getStandInUrl(ENVIRONMENTS.test)}/push/${token}`);
   return messages.map(({ title }) => title);
 }

@@ -6,7 +6,8 @@ import { join, resolve } from 'node:path';
 import express from 'express';
 import { findExecutable } from '../../../dev/scripts/prerequisites.js';
 import { createMediaMtxClient } from '../../../functions/adapters/mediaMtxServer.js';
-import { listenOnLoopback, waitUntil } from './loopback.js';
+import { listenOnLoopback } from '../loopbackServer.js';
+import { waitUntil } from '../waitUntil.js';
 
 function buildEnvironment({ firstPort, jwksUrl }) {
   return {
@@ -53,7 +54,7 @@ export async function startMediaMtx({ firstPort }) {
   }
 
   async function stop() {
-    await Promise.all([killProcess(), jwksServer.stop()]);
+    await Promise.all([killProcess(), jwksServer.stopServer()]);
     await rm(directory, { recursive: true, force: true });
   }
 

@@ -2,7 +2,8 @@
 import { resolve } from 'node:path';
 import express from 'express';
 import { launchChromium } from '../../../dev/browser/previewPage.js';
-import { listenOnLoopback, waitUntil } from './loopback.js';
+import { listenOnLoopback } from '../loopbackServer.js';
+import { waitUntil } from '../waitUntil.js';
 
 const CHROMIUM_ARGS = [
   '--use-fake-device-for-media-stream',
@@ -72,6 +73,6 @@ export async function startParticipantBrowser() {
       return createParticipant(page);
     },
     closeParticipants: () => Promise.all(context.pages().map((page) => page.close())),
-    stop: () => Promise.all([browser.close(), pageServer.stop()]),
+    stop: () => Promise.all([browser.close(), pageServer.stopServer()]),
   };
 }

@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const WAIT_TIMEOUT_MS = 60_000;
@@ -15,17 +14,4 @@ export async function waitUntil(description, getResult) {
     await sleep(POLL_INTERVAL_MS);
   }
   throw new Error(`Timed out after ${WAIT_TIMEOUT_MS} ms waiting for ${description}`);
-}
-
-/** Serves an Express application on a free loopback port. Resolves to `{ url, stop }`. */
-export async function listenOnLoopback(application) {
-  const server = application.listen(0, '127.0.0.1');
-  await once(server, 'listening');
-
-  async function stop() {
-    server.close();
-    server.closeAllConnections();
-    await once(server, 'close');
-  }
-  return { url: `http://127.0.0.1:${server.address().port}`, stop };
 }
