@@ -77,7 +77,7 @@ function ImportResult({ preview, progress: { rows, skippedRows } }) {
 
 export function ProgressStep({ preview, rosterImport, onRestart }) {
   const { t } = useTranslation();
-  const { progress, errorMessage, resume } = rosterImport;
+  const { progress, errorMessage, resumeImport } = rosterImport;
   const screenProps = {
     title: t('roster.title'),
     subtitle: useBatch(preview.batchId).data?.name,
@@ -88,7 +88,7 @@ export function ProgressStep({ preview, rosterImport, onRestart }) {
     const resumeFooter = errorMessage && (
       <>
         <Notice tone="danger" message={errorMessage} />
-        <Button label={t('roster.resume')} icon="play" onPress={resume} />
+        <Button label={t('roster.resume')} icon="play" onPress={resumeImport} />
       </>
     );
     return (

@@ -10,7 +10,7 @@ export function RosterImportScreen() {
 
   function restartImport() {
     setPreview(null);
-    rosterImport.reset();
+    rosterImport.resetImport();
   }
 
   if (!preview) {
@@ -21,7 +21,7 @@ export function RosterImportScreen() {
       <PreviewStep
         preview={preview}
         onChangePreview={setPreview}
-        onImport={(rows) => rosterImport.start(preview.batchId, rows)}
+        onImport={(rows) => rosterImport.startImport(preview.batchId, rows)}
       />
     );
   }

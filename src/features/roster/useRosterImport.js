@@ -4,8 +4,8 @@ import { useAction } from '../../hooks/useAction.js';
 import { useRosterActions } from './queries.js';
 
 /**
- * Sends rows to the server one chunk at a time. `progress` is null before `start`, then
- * `{ batchId, rows, sentRowCount, skippedRows }`. After a failure, `resume` repeats the failed chunk.
+ * Sends rows to the server one chunk at a time. `progress` is null before `startImport`, then
+ * `{ batchId, rows, sentRowCount, skippedRows }`. After a failure, `resumeImport` repeats the failed chunk.
  */
 export function useRosterImport() {
   const { importRows } = useRosterActions();
@@ -37,8 +37,8 @@ export function useRosterImport() {
   return {
     progress,
     errorMessage: sendAction.errorMessage,
-    start: (batchId, rows) => sendAction.run({ batchId, rows, sentRowCount: 0, skippedRows: [] }),
-    resume: () => sendAction.run(progress),
-    reset: () => setProgress(null),
+    startImport: (batchId, rows) => sendAction.run({ batchId, rows, sentRowCount: 0, skippedRows: [] }),
+    resumeImport: () => sendAction.run(progress),
+    resetImport: () => setProgress(null),
   };
 }
