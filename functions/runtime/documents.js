@@ -3,6 +3,7 @@ import { splitIntoChunks } from '../domain/arrays.js';
 import { convertTimestamps } from '../domain/timestamps.js';
 
 const WRITE_BATCH_SIZE = 500;
+const DELETION_PAGE_SIZE = 4 * WRITE_BATCH_SIZE;
 
 /** Returns `{ id, ...fields }` with Dates instead of Timestamps, or null for a missing document. */
 export function readSnapshot(snapshot) {
@@ -28,6 +29,10 @@ export async function listDocuments(query, transaction) {
   return snapshot.docs.map(readSnapshot);
 }
 
+export async function listReferences(query) {
+  return (await query.select().get()).docs.map(({ ref }) => ref);
+}
+
 export async function countDocuments(query) {
   return (await query.count().get()).data().count;
 }
@@ -41,4 +46,25 @@ export async function writeInBatches(db, items, addWrite) {
       return writeBatch.commit();
     }),
   );
+}
+
+export function deleteDocuments(db, references) {
+  return writeInBatches(db, references, (writeBatch, reference) => writeBatch.delete(reference));
+}
+
+async function deleteCollection(db, collection) {
+  let references;
+  do {
+    references = await listReferences(collection.limit(DELETION_PAGE_SIZE));
+    await deleteDocuments(db, references);
+  } while (references.length === DELETION_PAGE_SIZE);
+}
+
+/**
+ * Deletes the documents one level below `reference`, which is as deep as any collection is nested.
+ * `recursiveDelete` would send 20 deletions per request and at first only 500 a second.
+ */
+export async function deleteSubcollections(db, reference) {
+  const collections = await reference.listCollections();
+  await Promise.all(collections.map((collection) => deleteCollection(db, collection)));
 }

@@ -36,7 +36,7 @@ export async function recordAttendance(db, session) {
   const { id: sessionId, batchId } = session;
   const sessionReference = getSessionReference(db, sessionId);
   const [enrolments, participants] = await Promise.all([
-    listDocuments(buildActiveEnrolmentsQuery(db, batchId)),
+    listDocuments(buildActiveEnrolmentsQuery(db, batchId).select('studentId', 'studentName')),
     listDocuments(sessionReference.collection('participants')),
   ]);
   const participantsById = new Map(participants.map((participant) => [participant.id, participant]));

@@ -1,4 +1,4 @@
-import { defineCallable, defineJob, defineTrigger } from '../../runtime/defineEndpoint.js';
+import { defineCallable, defineJob, defineTrigger, defineUpdateTrigger } from '../../runtime/defineEndpoint.js';
 import * as jobs from './jobs.js';
 import * as lifecycle from './lifecycle.js';
 import * as mediaAccess from './mediaAccess.js';
@@ -13,6 +13,7 @@ export const cancelClasses = defineCallable(schedule.cancelClasses);
 
 export const startClass = defineCallable(lifecycle.startClass);
 export const endClass = defineCallable(lifecycle.endClass);
+export const finalizeEndedClass = defineUpdateTrigger('liveSessions/{sessionId}', lifecycle.finalizeEndedClass);
 export const getLiveAccess = defineCallable(mediaAccess.getLiveAccess);
 
 export const allowSpeaker = defineCallable(speakers.allowSpeaker);

@@ -1,10 +1,13 @@
 import { PRESENCE_TIMEOUT_MS } from '../../domain/attendance.js';
+import { MINUTE_MS } from '../../domain/durations.js';
 import { hasSessionExpired, wasSessionMissed } from '../../domain/liveClasses.js';
 import { getDocument, listDocuments } from '../../runtime/documents.js';
 import { logError } from '../../runtime/logger.js';
 import { getRequiredService } from '../../runtime/settings.js';
 import { endSession, finalizeSession } from './lifecycle.js';
 import { getSession, getSessionReference } from './sessions.js';
+
+const FINALIZATION_RETRY_DELAY_MS = MINUTE_MS;
 
 /** Calls `processSession(context, session)` for each result of `query`. A failure does not stop the others. */
 async function processSessions(context, query, processSession) {
@@ -70,6 +73,13 @@ async function endSessionIfExpired(context, session) {
   }
 }
 
+/** The delay avoids contending for locks with a `finalizeEndedClass` that is still running. */
+async function retryFinalization(context, session) {
+  if (context.now - session.endedAt >= FINALIZATION_RETRY_DELAY_MS) {
+    await finalizeSession(context, session);
+  }
+}
+
 function markSessionMissed({ db, now }, { id }) {
   return db.runTransaction(async (transaction) => {
     if (wasSessionMissed(await getSession(db, id, transaction), now)) {
@@ -83,7 +93,7 @@ export async function endExpiredLiveSessions(context) {
   const sessions = context.db.collection('liveSessions');
   const missedQuery = sessions.where('status', '==', 'scheduled').where('endAt', '<=', context.now);
 
-  await processSessions(context, sessions.where('needsFinalization', '==', true), finalizeSession);
+  await processSessions(context, sessions.where('needsFinalization', '==', true), retryFinalization);
   await processSessions(context, sessions.where('status', '==', 'live'), endSessionIfExpired);
   await processSessions(context, missedQuery, markSessionMissed);
 }

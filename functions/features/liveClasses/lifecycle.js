@@ -1,5 +1,6 @@
 import { HttpsError } from 'firebase-functions/v2/https';
 import { canEnterSession, getChatIntervalSec } from '../../domain/liveClasses.js';
+import { deleteSubcollections, getDocument } from '../../runtime/documents.js';
 import { parseInput } from '../../runtime/input.js';
 import { logError } from '../../runtime/logger.js';
 import { getRequiredService } from '../../runtime/settings.js';
@@ -47,9 +48,7 @@ async function closeMedia(context, session) {
 
 async function closeRoomDocuments({ db }, session) {
   await recordAttendance(db, session);
-  for (const collection of await getSessionReference(db, session.id).listCollections()) {
-    await db.recursiveDelete(collection);
-  }
+  await deleteSubcollections(db, getSessionReference(db, session.id));
 }
 
 /** Completes an ended session. After a failure `needsFinalization` stays set, and `endExpiredLiveSessions` retries. */
@@ -63,32 +62,37 @@ export async function finalizeSession(context, session) {
   await getSessionReference(context.db, session.id).update({ needsFinalization: false });
 }
 
-/** Ends a live session. Attendance counts up to `taughtUntil`. */
-export async function endSession(context, sessionId, taughtUntil) {
-  const { db, now } = context;
-  const changes = {
-    status: 'ended',
-    endedAt: now,
-    taughtUntil,
-    speaker: null,
-    poll: null,
-    pinnedMessage: null,
-    removedStudentIds: [],
-    needsFinalization: true,
-  };
+/** The work of an ending grows with the batch, so it runs in this trigger and the teacher does not wait for it. */
+export async function finalizeEndedClass(context, { before, after }) {
+  if (before.needsFinalization || !after.needsFinalization) {
+    return;
+  }
+  // A repeated event must not record a student who has enrolled since the first one.
+  const session = await getDocument(context.db, 'liveSessions', after.id);
+  if (session?.needsFinalization) {
+    await finalizeSession(context, session);
+  }
+}
 
-  const endedSession = await db.runTransaction(async (transaction) => {
+/** Ends a live session, which triggers `finalizeEndedClass`. Attendance counts up to `taughtUntil`. */
+export function endSession({ db, now }, sessionId, taughtUntil) {
+  return db.runTransaction(async (transaction) => {
     const session = await getSession(db, sessionId, transaction);
     if (session.status === 'ended') {
-      return null;
+      return;
     }
     assertSessionStatus(session, 'live');
-    transaction.update(getSessionReference(db, sessionId), changes);
-    return { ...session, ...changes };
+    transaction.update(getSessionReference(db, sessionId), {
+      status: 'ended',
+      endedAt: now,
+      taughtUntil,
+      speaker: null,
+      poll: null,
+      pinnedMessage: null,
+      removedStudentIds: [],
+      needsFinalization: true,
+    });
   });
-  if (endedSession) {
-    await finalizeSession(context, endedSession);
-  }
 }
 
 export async function endClass(context, input) {

@@ -4,6 +4,7 @@ import { handleChatMessage } from '../../../functions/features/chat/messages.js'
 import { rankTest } from '../../../functions/features/exams/rankTests.js';
 import { correctAnswerKey } from '../../../functions/features/exams/testReport.js';
 import { confirmUpiClaim, submitUpiClaim } from '../../../functions/features/fees/upiClaims.js';
+import { endClass, finalizeEndedClass } from '../../../functions/features/liveClasses/lifecycle.js';
 import { notifyOnTestResult } from '../../../functions/features/notifications/events/exams.js';
 import { notifyOnAnnouncement } from '../../../functions/features/notifications/events/institute.js';
 import { sendNotification } from '../../../functions/features/notifications/sendNotification.js';
@@ -18,6 +19,7 @@ import { testInterruption } from '../../support/faults/interruption.js';
 import { generateUpiReference } from '../../support/feeFactories.js';
 import { callAs, createPendingEnrolment } from '../../support/feeFixture.js';
 import { db } from '../../support/functions.js';
+import { createClassMessage, createLiveClass, createParticipant } from '../../support/liveClassFactories.js';
 import { createAnnouncement, createChannel, createLinkedFamily } from '../../support/parentFactories.js';
 
 const PAST_DATE = new Date('2026-01-10T10:00:00Z');
@@ -62,6 +64,16 @@ testInterruption('confirmUpiClaim with a competing claim', async (context) => {
   const [{ admin, invoiceId }] = enrolments;
   return () =>
     confirmUpiClaim({ ...context, caller: admin }, { reviewId: `${invoiceId}_${reference}`, amount: 500_000 });
+});
+
+testInterruption('finalizeEndedClass', async (context) => {
+  const fixture = await createLiveClass(db);
+  await createParticipant(db, fixture);
+  await createClassMessage(db, fixture);
+  await endClass({ ...context, caller: fixture.teacher }, { sessionId: fixture.session.id });
+  const after = await getDocument(db, 'liveSessions', fixture.session.id);
+  const recorder = { handleQueuedRecording: async () => {} };
+  return () => finalizeEndedClass({ ...context, recorder }, { before: fixture.session, after });
 });
 
 testInterruption('correctAnswerKey', async (context) => {

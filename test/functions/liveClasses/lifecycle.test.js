@@ -3,9 +3,10 @@ import { test } from 'node:test';
 import { MINUTE_MS } from '../../../functions/domain/durations.js';
 import { joinIds } from '../../../functions/domain/ids.js';
 import { endExpiredLiveSessions, expireStaleParticipants } from '../../../functions/features/liveClasses/jobs.js';
-import { endClass, startClass } from '../../../functions/features/liveClasses/lifecycle.js';
+import { endClass, finalizeEndedClass, startClass } from '../../../functions/features/liveClasses/lifecycle.js';
 import { getSession } from '../../../functions/features/liveClasses/sessions.js';
 import { getDocument } from '../../../functions/runtime/documents.js';
+import { endAndFinalizeClass, runWithFinalization } from '../../support/classEnding.js';
 import { createEnrolledStudent } from '../../support/factories.js';
 import { assertRejectsWithReason, createContext, db } from '../../support/functions.js';
 import {
@@ -65,13 +66,32 @@ test('a class cannot start without a media server', async () => {
   await assertRejectsWithReason(startPromise, 'service-unavailable');
 });
 
+test('endClass leaves the work per student to the trigger', async () => {
+  const fixture = await createAttendedClass();
+
+  await runAtMinute(endClass, fixture, 60);
+
+  assert.equal(await getStatus(fixture), 'ended');
+  assert.equal(await getAttendance(fixture), null);
+});
+
+test('a repeated ending event does not record a student who enrolled afterwards', async () => {
+  const fixture = await createAttendedClass();
+  const event = await runAtMinute(endAndFinalizeClass, fixture, 60);
+  const student = await createEnrolledStudent(db, fixture.batch);
+
+  await finalizeEndedClass(createContext(), event);
+
+  assert.equal(await getAttendance({ ...fixture, student }), null);
+});
+
 test('attendance minutes accumulate across rejoins', async () => {
   const fixture = await createLiveClass(db);
   const { startAt } = fixture.session;
   const secondVisit = { connectedAt: addMinutes(startAt, 40), lastSeenAt: addMinutes(startAt, 59) };
   await createParticipant(db, fixture, { earlierVisitsMs: 15 * MINUTE_MS, ...secondVisit });
 
-  await runAtMinute(endClass, fixture, 60);
+  await runAtMinute(endAndFinalizeClass, fixture, 60);
 
   assert.equal((await getAttendance(fixture)).minutes, 35);
 });
@@ -80,7 +100,7 @@ test('attendance stops counting when the app is killed', async () => {
   const fixture = await createAttendedClass({ studentSeenMinute: 20 });
   await runAtMinute(expireStaleParticipants, fixture, 23);
 
-  await runAtMinute(endClass, fixture, 60);
+  await runAtMinute(endAndFinalizeClass, fixture, 60);
 
   assert.equal((await getAttendance(fixture)).minutes, 20);
 });
@@ -88,7 +108,7 @@ test('attendance stops counting when the app is killed', async () => {
 test('a student who never joined is recorded as absent', async () => {
   const fixture = await createLiveClass(db);
 
-  await runAtMinute(endClass, fixture, 60);
+  await runAtMinute(endAndFinalizeClass, fixture, 60);
 
   const { joinedAt, minutes, isPresent } = await getAttendance(fixture);
   assert.deepEqual({ joinedAt, minutes, isPresent }, { joinedAt: null, minutes: 0, isPresent: false });
@@ -99,7 +119,7 @@ test("the session's totals count active students only", async () => {
   await createEnrolledStudent(db, fixture.batch);
   await createEnrolledStudent(db, fixture.batch, { status: 'suspended' });
 
-  await runAtMinute(endClass, fixture, 60);
+  await runAtMinute(endAndFinalizeClass, fixture, 60);
 
   const { presentCount, studentCount } = await getSession(db, fixture.session.id);
   assert.deepEqual({ presentCount, studentCount }, { presentCount: 1, studentCount: 2 });
@@ -109,7 +129,7 @@ test("ending a class deletes the room's chat and presence", async () => {
   const fixture = await createAttendedClass();
   await createClassMessage(db, fixture);
 
-  await runAtMinute(endClass, fixture, 60);
+  await runAtMinute(endAndFinalizeClass, fixture, 60);
 
   assert.deepEqual(await db.doc(`liveSessions/${fixture.session.id}`).listCollections(), []);
 });
@@ -117,15 +137,15 @@ test("ending a class deletes the room's chat and presence", async () => {
 test('ending a class twice creates one recording', async () => {
   const fixture = await createAttendedClass();
 
-  await runAtMinute(endClass, fixture, 60);
-  await runAtMinute(endClass, fixture, 61);
+  await runAtMinute(endAndFinalizeClass, fixture, 60);
+  await runAtMinute(endAndFinalizeClass, fixture, 61);
 
   assert.equal((await db.collection('recordings').get()).size, 1);
 });
 
 async function endClassDuringMediaOutage(fixture) {
   const mediaServer = { closeRoom: () => Promise.reject(new Error('The media server is unavailable')) };
-  await runAtMinute(endClass, fixture, 60, { mediaServer });
+  await runAtMinute(endAndFinalizeClass, fixture, 60, { mediaServer });
 }
 
 test('the job completes an ending that the media server interrupted', async () => {
@@ -136,6 +156,15 @@ test('the job completes an ending that the media server interrupted', async () =
   await runAtMinute(endExpiredLiveSessions, fixture, 61);
 
   assert.equal((await getSession(db, fixture.session.id)).needsFinalization, false);
+});
+
+test('the job leaves a class that has just ended to the trigger', async () => {
+  const fixture = await createAttendedClass();
+  await runAtMinute(endClass, fixture, 60);
+
+  await runAtMinute(endExpiredLiveSessions, fixture, 60.5);
+
+  assert.equal(await getAttendance(fixture), null);
 });
 
 test('an ending that the job completes counts attendance once', async () => {
@@ -166,7 +195,9 @@ for (const [description, teacherSeenMinute, minute, expectedStatus] of [
 test("attendance of an abandoned class stops at the teacher's last heartbeat", async () => {
   const fixture = await createAttendedClass({ teacherSeenMinute: 45, studentSeenMinute: 70 });
 
-  await runAtMinute(endExpiredLiveSessions, fixture, 70);
+  await runWithFinalization(createContext(), fixture.session.id, () =>
+    runAtMinute(endExpiredLiveSessions, fixture, 70),
+  );
 
   assert.equal((await getAttendance(fixture)).minutes, 45);
 });

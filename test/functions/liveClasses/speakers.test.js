@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { expireStaleParticipants } from '../../../functions/features/liveClasses/jobs.js';
-import { endClass } from '../../../functions/features/liveClasses/lifecycle.js';
+import { endAndFinalizeClass } from '../../support/classEnding.js';
 import { getLiveAccess } from '../../../functions/features/liveClasses/mediaAccess.js';
 import { readmitClassStudent, removeClassStudent } from '../../../functions/features/liveClasses/moderation.js';
 import { getSession } from '../../../functions/features/liveClasses/sessions.js';
@@ -194,7 +194,7 @@ for (const [description, createCaller, reason] of [
 test('ending the class disconnects a student and refuses a new token', async () => {
   const room = await createRoomWithSpeaker();
 
-  await endClass(room.context, room.input);
+  await endAndFinalizeClass(room.context, room.input);
 
   assert.equal(room.context.mediaServer.isConnected(room.access), false);
   await assertRejectsWithReason(requestAccess(room, room.student), 'class-not-live');

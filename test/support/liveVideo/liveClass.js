@@ -2,10 +2,10 @@
 import { after, afterEach } from 'node:test';
 import { createHookRecorder } from '../../../functions/adapters/hookRecorder.js';
 import { getSpeakerStream } from '../../../functions/domain/liveClasses.js';
-import { endClass } from '../../../functions/features/liveClasses/lifecycle.js';
 import { getLiveAccess } from '../../../functions/features/liveClasses/mediaAccess.js';
 import { allowSpeaker } from '../../../functions/features/liveClasses/speakers.js';
 import { getDocument } from '../../../functions/runtime/documents.js';
+import { endAndFinalizeClass } from '../classEnding.js';
 import { createContext, db } from '../functions.js';
 import { createHandRaise, createLiveClass } from '../liveClassFactories.js';
 import { HOOK_SECRET } from '../recordingFactories.js';
@@ -60,6 +60,6 @@ export async function createStreamedClass() {
     publishAs,
     watchAs,
     allowStudent,
-    endClass: () => callAsTeacher(endClass),
+    endClass: () => callAsTeacher(endAndFinalizeClass),
   };
 }
