@@ -1,20 +1,17 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
+import { sumValues } from '../../domain/arrays.js';
 import { addLocalDays } from '../../domain/calendar.js';
 import { listDueInvoices, summarizeInvoices } from '../../domain/fees.js';
 import { joinIds } from '../../domain/ids.js';
-import { listDocuments } from '../../runtime/documents.js';
-import { buildActiveEnrolmentsQuery } from '../courses/enrolmentQueries.js';
+import { addAuditEntry } from '../../runtime/auditLog.js';
 import {
   activatePendingEnrolment,
   allocatePayment,
   buildEnrolment,
   buildInvoice,
-  createEmptyLedger,
   findEnrolment,
   listBatchInvoices,
-  updateQueryFields,
 } from './ledger.js';
-import { updateLedger } from './ledgerStore.js';
+import { updateLedgers } from './ledgerStore.js';
 
 const BALANCE_NOTICE_DAY_COUNT = 14;
 
@@ -54,68 +51,39 @@ function hasJoinedBatch(enrolments, batchId) {
   );
 }
 
-/** Commits with the enrolment, so that the audit entry of a resumed import includes the earlier rows. */
-function addUnauditedImport(db, writer, { batch, paidAmount }) {
-  writer.create(db.collection('unauditedImports').doc(), { batchId: batch.id, paidAmount });
-}
-
-/** One atomic commit without locks. If a concurrent import created the enrolment first, nothing is written. */
-async function createFirstEnrolment({ db, now }, row) {
-  const ledger = createEmptyLedger();
-  addImportedEnrolment(ledger, row, now);
-  updateQueryFields(ledger);
-
-  const writeBatch = db.batch();
-  ledger.enrolments.forEach(({ id, ...fields }) => writeBatch.create(db.doc(`enrolments/${id}`), fields));
-  ledger.invoices.forEach(({ id, ...fields }) => writeBatch.create(db.doc(`invoices/${id}`), fields));
-  addUnauditedImport(db, writeBatch, row);
-  try {
-    await writeBatch.commit();
-    return true;
-  } catch (error) {
-    if (error.code === GrpcStatus.ALREADY_EXISTS) {
-      return false;
-    }
-    throw error;
-  }
+function auditImportedRows(transaction, context, batch, rows) {
+  const amount = sumValues(rows.map(({ paidAmount }) => paidAmount));
+  const details = { count: rows.length, amount, currency: batch.currency };
+  addAuditEntry(transaction, context, { category: 'money', action: 'studentsImported', target: batch, details });
 }
 
 /**
- * Gives `student` an active enrolment, a paid invoice for `paidAmount` and a due invoice for the rest of the fee.
- * Resolves to false, without a write, for a student who is active or suspended in `batch` or was transferred from it.
- * The paid invoice has no receipt number, so concurrent rows share no counter. Call `refreshStudentCount` afterwards.
+ * Gives each `{ student, paidAmount }` of `rows` an active enrolment, a paid invoice for `paidAmount` and a due invoice
+ * for the rest of the fee, and writes one audit entry. The paid invoice has no receipt number.
+ * It skips a student who is active or suspended in `batch` or was transferred from it.
+ * It reads, so call it before the other writes of `transaction`.
  */
-export async function enrolImportedStudent({ db, now }, { batch, student, paidAmount }) {
-  const row = { batch, student, paidAmount: paidAmount ?? 0 };
-  // A profile that the import has just created has no enrolment.
-  const enrolments = student.isNew
-    ? []
-    : await listDocuments(db.collection('enrolments').where('studentId', '==', student.id));
-  if (enrolments.length === 0) {
-    return createFirstEnrolment({ db, now }, row);
-  }
-  if (hasJoinedBatch(enrolments, batch.id)) {
-    return false;
-  }
+export function enrolImportedStudents(context, transaction, batch, rows) {
+  const { db, now } = context;
+  // A profile that `transaction` creates has no ledger to read.
+  const studentIds = rows.filter(({ student }) => !student.isNew).map(({ student }) => student.id);
 
-  return updateLedger(db, student.id, (ledger, transaction) => {
-    if (hasJoinedBatch(ledger.enrolments, batch.id)) {
-      return false;
+  return updateLedgers(db, transaction, studentIds, (getLedger) => {
+    const importedRows = [];
+    for (const row of rows) {
+      const ledger = getLedger(row.student.id);
+      if (hasJoinedBatch(ledger.enrolments, batch.id)) {
+        continue;
+      }
+      if (findEnrolment(ledger, batch.id)) {
+        completePendingEnrolment(ledger, { ...row, batch }, now);
+      } else {
+        addImportedEnrolment(ledger, { ...row, batch }, now);
+      }
+      importedRows.push(row);
     }
-    if (findEnrolment(ledger, batch.id)) {
-      completePendingEnrolment(ledger, row, now);
-    } else {
-      addImportedEnrolment(ledger, row, now);
+    if (importedRows.length > 0) {
+      auditImportedRows(transaction, context, batch, importedRows);
     }
-    addUnauditedImport(db, transaction, row);
-    return true;
-  });
-}
-
-/** Sets `studentCount` to the number of active enrolments. */
-export function refreshStudentCount(db, batchId) {
-  return db.runTransaction(async (transaction) => {
-    const snapshot = await transaction.get(buildActiveEnrolmentsQuery(db, batchId).count());
-    transaction.update(db.doc(`batches/${batchId}`), { studentCount: snapshot.data().count });
   });
 }

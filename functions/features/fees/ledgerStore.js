@@ -1,18 +1,21 @@
 import { isDeepStrictEqual } from 'node:util';
 import { FieldValue } from 'firebase-admin/firestore';
+import { splitIntoChunks } from '../../domain/arrays.js';
+import { MAX_IN_FILTER_VALUE_COUNT } from '../../domain/queryLimits.js';
 import { listDocuments } from '../../runtime/documents.js';
-import { createEmptyLedger, findEnrolment, updateQueryFields } from './ledger.js';
+import { updateQueryFields } from './ledger.js';
 
-async function readLedger(db, studentId, transaction) {
-  const [enrolments, invoices] = await Promise.all([
-    listDocuments(db.collection('enrolments').where('studentId', '==', studentId), transaction),
-    listDocuments(db.collection('invoices').where('studentId', '==', studentId), transaction),
-  ]);
-  return { enrolments, invoices };
+async function listStudentDocuments(collection, studentIds, transaction) {
+  const pages = await Promise.all(
+    splitIntoChunks(studentIds, MAX_IN_FILTER_VALUE_COUNT).map((idChunk) =>
+      listDocuments(collection.where('studentId', 'in', idChunk), transaction),
+    ),
+  );
+  return pages.flat();
 }
 
-function copyDocuments(documents) {
-  return documents.map((fields) => ({ ...fields }));
+function copyStudentDocuments(documents, studentId) {
+  return documents.filter((fields) => fields.studentId === studentId).map((fields) => ({ ...fields }));
 }
 
 function writeChangedDocuments(transaction, collection, storedDocuments, documents) {
@@ -29,14 +32,14 @@ function writeChangedDocuments(transaction, collection, storedDocuments, documen
   }
 }
 
-function countActiveEnrolments(ledger, batchId) {
-  return findEnrolment(ledger, batchId)?.status === 'active' ? 1 : 0;
+function countActiveEnrolments(enrolments, batchId) {
+  return enrolments.filter((enrolment) => enrolment.batchId === batchId && enrolment.status === 'active').length;
 }
 
-function writeStudentCounts(db, transaction, storedLedger, ledger) {
-  const batchIds = new Set([...storedLedger.enrolments, ...ledger.enrolments].map(({ batchId }) => batchId));
+function writeStudentCounts(db, transaction, storedEnrolments, enrolments) {
+  const batchIds = new Set([...storedEnrolments, ...enrolments].map(({ batchId }) => batchId));
   for (const batchId of batchIds) {
-    const countChange = countActiveEnrolments(ledger, batchId) - countActiveEnrolments(storedLedger, batchId);
+    const countChange = countActiveEnrolments(enrolments, batchId) - countActiveEnrolments(storedEnrolments, batchId);
     if (countChange !== 0) {
       transaction.update(db.doc(`batches/${batchId}`), { studentCount: FieldValue.increment(countChange) });
     }
@@ -44,23 +47,44 @@ function writeStudentCounts(db, transaction, storedLedger, ledger) {
 }
 
 /**
- * Reads a student's ledger, calls `update(ledger, transaction)`, and commits what it changed together with
- * `batches.studentCount`. Resolves to the result of `update`. A null `studentId` has an empty ledger.
+ * Reads the ledgers of `studentIds`, calls `update(getLedger)`, and writes what it changed together with
+ * `batches.studentCount`. Resolves to the result of `update`. The ledger of any other student starts empty.
  */
+export async function updateLedgers(db, transaction, studentIds, update) {
+  const distinctIds = [...new Set(studentIds)];
+  const [storedEnrolments, storedInvoices] = await Promise.all([
+    listStudentDocuments(db.collection('enrolments'), distinctIds, transaction),
+    listStudentDocuments(db.collection('invoices'), distinctIds, transaction),
+  ]);
+
+  const ledgersByStudentId = new Map();
+  function getLedger(studentId) {
+    if (!ledgersByStudentId.has(studentId)) {
+      ledgersByStudentId.set(studentId, {
+        enrolments: copyStudentDocuments(storedEnrolments, studentId),
+        invoices: copyStudentDocuments(storedInvoices, studentId),
+      });
+    }
+    return ledgersByStudentId.get(studentId);
+  }
+
+  const result = await update(getLedger);
+
+  const ledgers = [...ledgersByStudentId.values()];
+  ledgers.forEach((ledger) => updateQueryFields(ledger));
+  const enrolments = ledgers.flatMap((ledger) => ledger.enrolments);
+  const invoices = ledgers.flatMap((ledger) => ledger.invoices);
+  writeChangedDocuments(transaction, db.collection('enrolments'), storedEnrolments, enrolments);
+  writeChangedDocuments(transaction, db.collection('invoices'), storedInvoices, invoices);
+  writeStudentCounts(db, transaction, storedEnrolments, enrolments);
+  return result;
+}
+
+/** Runs `update(ledger, transaction)` for one student in a new transaction. A null `studentId` has an empty ledger. */
 export function updateLedger(db, studentId, update) {
-  return db.runTransaction(async (transaction) => {
-    const storedLedger = studentId ? await readLedger(db, studentId, transaction) : createEmptyLedger();
-    const ledger = {
-      enrolments: copyDocuments(storedLedger.enrolments),
-      invoices: copyDocuments(storedLedger.invoices),
-    };
-
-    const result = await update(ledger, transaction);
-    updateQueryFields(ledger);
-
-    writeChangedDocuments(transaction, db.collection('enrolments'), storedLedger.enrolments, ledger.enrolments);
-    writeChangedDocuments(transaction, db.collection('invoices'), storedLedger.invoices, ledger.invoices);
-    writeStudentCounts(db, transaction, storedLedger, ledger);
-    return result;
-  });
+  return db.runTransaction((transaction) =>
+    updateLedgers(db, transaction, studentId ? [studentId] : [], (getLedger) =>
+      update(getLedger(studentId), transaction),
+    ),
+  );
 }

@@ -8,7 +8,7 @@ import { parseInput } from '../../runtime/input.js';
 import { assertCountryAllowed } from '../accounts/otpChallenges.js';
 import { assertPhoneAccepts, isSamePerson } from '../accounts/sharedPhones.js';
 import { assertVisible, listUsersByPhone } from '../accounts/userQueries.js';
-import { enrolStudents } from './enrolStudents.js';
+import { enrolImportedStudents } from '../fees/importedEnrolment.js';
 
 function findOrCreateProfile(context, person) {
   const { db, now } = context;
@@ -49,7 +49,9 @@ export async function addPerson(context, input) {
 
   const profile = await findOrCreateProfile(context, person);
   if (batch) {
-    await enrolStudents(context, batch, [{ student: profile, paidAmount }]);
+    await context.db.runTransaction((transaction) =>
+      enrolImportedStudents(context, transaction, batch, [{ student: profile, paidAmount }]),
+    );
   }
   return { userId: profile.id };
 }

@@ -5,9 +5,9 @@ import { rosterChunkSchema } from '../../domain/roster.js';
 import { assertRole } from '../../runtime/authorization.js';
 import { getDocument, getRequiredDocument } from '../../runtime/documents.js';
 import { parseInput } from '../../runtime/input.js';
+import { enrolImportedStudents } from '../fees/importedEnrolment.js';
 import { buildParentLink } from '../parents/parentLinks.js';
 import { createDirectory, listRelatedProfiles } from './directory.js';
-import { enrolStudents } from './enrolStudents.js';
 import { listRowPeople, planRow } from './planning.js';
 
 /** Returns the people of `rows`, and the near matches that the admin chose for them. */
@@ -42,7 +42,7 @@ function writeProfiles({ db, now }, transaction, plans) {
   }
 }
 
-/** Matches `rows` again and writes their profiles and parent links atomically. Returns one plan per row. */
+/** Matches `rows` again and writes their profiles, links and enrolments atomically. Returns one plan per row. */
 function importPeople(context, { batch, rows }) {
   const { db, now, otpSettings } = context;
 
@@ -55,7 +55,11 @@ function importPeople(context, { batch, rows }) {
     };
     const plans = rows.map((row) => ({ row, ...planRow(row, options) }));
     const linkRequirements = await Promise.all(plans.map((plan) => isParentLinkNeeded(db, plan, transaction)));
+    const studentRows = plans
+      .filter(({ student }) => student)
+      .map(({ student, row }) => ({ student, paidAmount: row.paidAmount }));
 
+    await enrolImportedStudents(context, transaction, batch, studentRows);
     writeProfiles(context, transaction, plans);
     for (const { parent, student } of plans.filter((_, planIndex) => linkRequirements[planIndex])) {
       transaction.set(
@@ -69,7 +73,7 @@ function importPeople(context, { batch, rows }) {
 }
 
 /**
- * Imports one chunk of previewed rows. Every step is idempotent, so a repeated call completes an interrupted one.
+ * Imports one chunk of previewed rows. A repeated call changes nothing.
  * Returns `{ skippedRows }`: the rows that stopped being importable after the preview.
  */
 export async function importRosterRows(context, input) {
@@ -79,11 +83,6 @@ export async function importRosterRows(context, input) {
   const batch = await getRequiredDocument(db, 'batches', batchId);
 
   const plans = await importPeople(context, { batch, rows });
-  const entries = plans
-    .filter(({ student }) => student)
-    .map(({ student, row }) => ({ student, paidAmount: row.paidAmount }));
-  await enrolStudents(context, batch, entries);
-
   const skippedRows = plans
     .filter(({ student }) => !student)
     .map(({ row, error }) => ({ rowNumber: row.rowNumber, name: row.name, reason: 'match-changed', ...error }));

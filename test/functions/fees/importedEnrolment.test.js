@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { transferEnrolment } from '../../../functions/features/fees/enrolments.js';
-import { enrolImportedStudent, refreshStudentCount } from '../../../functions/features/fees/importedEnrolment.js';
+import { enrolImportedStudents } from '../../../functions/features/fees/importedEnrolment.js';
 import { createBatch, createEnrolledStudent, createUser } from '../../support/factories.js';
 import {
   callAs,
@@ -22,8 +22,12 @@ async function createRow(paidAmount = 200_000) {
   return { batch: await createBatch(db), student: await createUser(db, 'student'), paidAmount };
 }
 
-function importRow(row) {
-  return enrolImportedStudent(createContext(), row);
+function importRows(batch, rows) {
+  return db.runTransaction((transaction) => enrolImportedStudents(createContext(), transaction, batch, rows));
+}
+
+function importRow({ batch, ...row }) {
+  return importRows(batch, [row]);
 }
 
 for (const [paidAmount, expectedStates] of [
@@ -45,7 +49,8 @@ test('a repeated import adds no amount', async () => {
   const row = await createRow();
   await importRow(row);
 
-  assert.equal(await importRow(row), false);
+  await importRow(row);
+
   assert.deepEqual(await listInvoiceStates(row), PART_PAID_STATES);
 });
 
@@ -108,12 +113,21 @@ test('a student who owes two batches has one invoice with isOldestDue', async ()
   assert.equal((await listInvoices(row)).filter(({ isOldestDue }) => isOldestDue).length, 1);
 });
 
-test('refreshStudentCount counts active enrolments only', async () => {
+test('a student who is in two rows is enrolled once', async () => {
   const row = await createRow();
-  await importRow(row);
-  await createEnrolledStudent(db, row.batch, { status: 'suspended' });
 
-  await refreshStudentCount(db, row.batch.id);
+  await importRows(row.batch, [row, row]);
 
-  assert.equal(await getStudentCount(row), 1);
+  assert.deepEqual(await listInvoiceStates(row), PART_PAID_STATES);
+});
+
+test('a repeated import of more students than one query matches counts each once', async () => {
+  const batch = await createBatch(db);
+  const students = await Promise.all(Array.from({ length: 31 }, () => createUser(db, 'student')));
+  const rows = students.map((student) => ({ student, paidAmount: 0 }));
+  await importRows(batch, rows);
+
+  await importRows(batch, rows);
+
+  assert.equal(await getStudentCount({ batch }), 31);
 });
