@@ -6,7 +6,8 @@ import { writeInBatches } from '../../runtime/documents.js';
 import { SCORE_FIELD_NAMES, selectScoreFields } from './attemptFields.js';
 
 const UNRANKED_FIELDS = { rank: null, percentile: null, participantCount: null };
-const GRADED_FIELD_NAMES = [...SCORE_FIELD_NAMES, ...Object.keys(UNRANKED_FIELDS), 'sections', 'needsRanking'];
+const RANK_FIELD_NAMES = [...Object.keys(UNRANKED_FIELDS), 'needsRanking'];
+const GRADED_FIELD_NAMES = [...RANK_FIELD_NAMES, ...SCORE_FIELD_NAMES, 'sections'];
 
 /** Submits each attempt that has no submission from its draft. A concurrent submission makes the write fail. */
 export async function submitAbandonedAttempts(db, answerKey) {
@@ -39,36 +40,53 @@ function getChangedFields(storedFields, gradedFields) {
   return Object.fromEntries(changedNames.map((name) => [name, gradedFields[name]]));
 }
 
+function rescoreAttempt(attempt, questions, areSolutionsReleased) {
+  const result = scoreAttempt(questions, attempt.answers);
+  return { ...attempt, ...result, sections: areSolutionsReleased ? result.sections : null };
+}
+
+/** Returns `attempts` with their rank fields, which are null for an attempt without `isRanked`. */
+export function assignRanks(attempts) {
+  const rankedAttempts = attempts.filter(({ isRanked }) => isRanked);
+  const rankings = rankScores(rankedAttempts.map(({ score }) => score));
+  const fieldsByAttempt = new Map(
+    rankedAttempts.map((attempt, index) => [attempt, { ...rankings[index], participantCount: rankedAttempts.length }]),
+  );
+  return attempts.map((attempt) => ({
+    ...attempt,
+    ...(fieldsByAttempt.get(attempt) ?? UNRANKED_FIELDS),
+    needsRanking: false,
+  }));
+}
+
 /**
- * Scores every submitted attempt with the current key, ranks those that count, and writes the fields that changed.
- * Returns the ranked attempts, each with its `outcomes`.
+ * Ranks the submitted attempts, writes the fields that changed, and returns those attempts.
+ * Answers are most of an attempt's size, so they are downloaded and scored again only after a key correction,
+ * and for the section totals once the solutions are released. The attempts then have `answers` and `outcomes`.
  */
 export async function gradeAttempts(db, answerKey, { areSolutionsReleased }) {
-  const { docs: snapshots } = await db
+  const isKeyCorrected = answerKey.version > 1;
+  const needsRescoring = isKeyCorrected || areSolutionsReleased;
+  const fieldNames = needsRescoring ? ['answers', ...GRADED_FIELD_NAMES] : ['score', ...RANK_FIELD_NAMES];
+  const { docs } = await db
     .collection('attempts')
     .where('testId', '==', answerKey.id)
-    .select('studentId', 'submittedAt', 'answers', 'isRanked', ...GRADED_FIELD_NAMES)
+    .select('studentId', 'submittedAt', 'isRanked', ...fieldNames)
     .get();
 
-  const entries = snapshots
-    .filter((snapshot) => snapshot.get('submittedAt'))
-    .map((snapshot) => {
-      const stored = snapshot.data();
-      const result = scoreAttempt(answerKey.questions, stored.answers);
-      const sections = areSolutionsReleased ? result.sections : null;
-      return { snapshot, stored, graded: { ...stored, ...result, ...UNRANKED_FIELDS, sections, needsRanking: false } };
-    });
+  const snapshots = docs.filter((snapshot) => snapshot.get('submittedAt'));
+  const storedAttempts = snapshots.map((snapshot) => snapshot.data());
+  const attempts = assignRanks(
+    needsRescoring
+      ? storedAttempts.map((attempt) => rescoreAttempt(attempt, answerKey.questions, areSolutionsReleased))
+      : storedAttempts,
+  );
 
-  const rankedAttempts = entries.map(({ graded }) => graded).filter(({ isRanked }) => isRanked);
-  rankScores(rankedAttempts.map(({ score }) => score)).forEach((ranking, attemptIndex) => {
-    Object.assign(rankedAttempts[attemptIndex], ranking, { participantCount: rankedAttempts.length });
-  });
-
-  const updates = entries
-    .map(({ snapshot, stored, graded }) => ({ snapshot, fields: getChangedFields(stored, graded) }))
+  const updates = snapshots
+    .map((snapshot, index) => ({ snapshot, fields: getChangedFields(storedAttempts[index], attempts[index]) }))
     .filter(({ fields }) => Object.keys(fields).length > 0);
   await writeInBatches(db, updates, (writeBatch, { snapshot, fields }) =>
     writeBatch.update(snapshot.ref, fields, { lastUpdateTime: snapshot.updateTime }),
   );
-  return rankedAttempts;
+  return attempts;
 }

@@ -24,22 +24,23 @@ async function publishRanking(context, testSnapshot) {
   if (areSolutionsReleased) {
     await submitAbandonedAttempts(db, answerKey);
   }
-  const rankedAttempts = await gradeAttempts(db, answerKey, { areSolutionsReleased });
+  const attempts = await gradeAttempts(db, answerKey, { areSolutionsReleased });
+  const rankedAttempts = attempts.filter(({ isRanked }) => isRanked);
   const testResult = await buildTestResult(context, { test, answerKey, rankedAttempts });
-
   const [{ writeTime }] = await db
     .batch()
     .update(testSnapshot.ref, { rankedAt: now }, { lastUpdateTime })
     .set(db.doc(`testResults/${test.id}`), testResult)
-    .set(
-      db.doc(`answerKeys/${test.id}/statistics/questions`),
-      buildQuestionStatistics(answerKey.questions, rankedAttempts),
-    )
     .commit();
-  await updatePerformance(context, { testId: test.id });
 
+  await updatePerformance(context, { test, answerKey, testResult, attempts, areSolutionsReleased });
+  const statistics = await buildQuestionStatistics(db, answerKey, rankedAttempts);
   const rankDueAt = areSolutionsReleased ? null : answerKey.solutionsReleaseAt;
-  await testSnapshot.ref.update({ rankDueAt }, { lastUpdateTime: writeTime });
+  await db
+    .batch()
+    .update(testSnapshot.ref, { rankDueAt }, { lastUpdateTime: writeTime })
+    .set(db.doc(`answerKeys/${test.id}/statistics/questions`), statistics)
+    .commit();
 }
 
 /**

@@ -1,26 +1,8 @@
-import { getLeaderboardName } from '../../domain/leaderboardName.js';
 import { buildHistogram } from '../../domain/ranking.js';
-import { parseOptionIndexes, sumMarks } from '../../domain/scoring.js';
-import { readSnapshot } from '../../runtime/documents.js';
+import { parseOptionIndexes, scoreQuestion, sumMarks } from '../../domain/scoring.js';
+import { buildTopEntries } from '../performance/leaderboards.js';
 
-const TOP_ENTRY_COUNT = 50;
 const MAX_OPTION_COUNT = 26;
-
-async function buildTopEntries(db, rankedAttempts) {
-  const topAttempts = rankedAttempts.toSorted((first, second) => first.rank - second.rank).slice(0, TOP_ENTRY_COUNT);
-  if (topAttempts.length === 0) {
-    return [];
-  }
-  const userSnapshots = await db.getAll(...topAttempts.map(({ studentId }) => db.doc(`users/${studentId}`)), {
-    fieldMask: ['name', 'isNameHidden', 'deletionRequestedAt'],
-  });
-  return topAttempts.map(({ studentId, score, rank }, entryIndex) => ({
-    studentId,
-    displayName: getLeaderboardName(readSnapshot(userSnapshots[entryIndex])),
-    score,
-    rank,
-  }));
-}
 
 /** Returns the `testResults` document. Students read it before the solutions, so it has no per-question data. */
 export async function buildTestResult({ db, now }, { test, answerKey, rankedAttempts }) {
@@ -54,20 +36,32 @@ function countOptions(countsByAnswer) {
   return optionCounts;
 }
 
-function countResponses({ id, type }, rankedAttempts) {
-  const outcomeCounts = { correct: 0, partial: 0, wrong: 0, skipped: 0 };
+function countResponses(question, rankedAttempts) {
   const countsByAnswer = new Map();
-  for (const { answers, outcomes } of rankedAttempts) {
-    outcomeCounts[outcomes[id]] += 1;
-    countsByAnswer.set(answers[id], (countsByAnswer.get(answers[id]) ?? 0) + 1);
+  for (const { answers } of rankedAttempts) {
+    countsByAnswer.set(answers[question.id], (countsByAnswer.get(answers[question.id]) ?? 0) + 1);
   }
-  return { outcomeCounts, optionCounts: type === 'numeric' ? {} : countOptions(countsByAnswer) };
+  const outcomeCounts = { correct: 0, partial: 0, wrong: 0, skipped: 0 };
+  for (const [answer, count] of countsByAnswer) {
+    outcomeCounts[scoreQuestion(question, answer).outcome] += count;
+  }
+  return { outcomeCounts, optionCounts: question.type === 'numeric' ? {} : countOptions(countsByAnswer) };
 }
 
-/** Returns `{ participantCount, questions: { [questionId]: { outcomeCounts, optionCounts } } }`. */
-export function buildQuestionStatistics(questions, rankedAttempts) {
+async function listRankedAnswers(db, testId) {
+  const query = db.collection('attempts').where('testId', '==', testId).where('isRanked', '==', true);
+  return (await query.select('answers').get()).docs.map((snapshot) => snapshot.data());
+}
+
+/**
+ * Resolves to `{ participantCount, questions: { [questionId]: { outcomeCounts, optionCounts } } }`.
+ * It downloads the answers if `rankedAttempts` was read without them.
+ */
+export async function buildQuestionStatistics(db, { id: testId, questions }, rankedAttempts) {
+  const hasAnswers = rankedAttempts.every(({ answers }) => answers);
+  const attempts = hasAnswers ? rankedAttempts : await listRankedAnswers(db, testId);
   return {
-    participantCount: rankedAttempts.length,
-    questions: Object.fromEntries(questions.map((question) => [question.id, countResponses(question, rankedAttempts)])),
+    participantCount: attempts.length,
+    questions: Object.fromEntries(questions.map((question) => [question.id, countResponses(question, attempts)])),
   };
 }

@@ -1,32 +1,50 @@
 import { getLeaderboardName } from '../../domain/leaderboardName.js';
 import { rankScores } from '../../domain/ranking.js';
 import { sumMarks } from '../../domain/scoring.js';
-import { getDocument, listDocuments, writeInBatches } from '../../runtime/documents.js';
+import { getDocument, listDocuments, readSnapshot, writeInBatches } from '../../runtime/documents.js';
 
 const OVERALL_TEST_COUNT = 30;
 const TOP_ENTRY_COUNT = 50;
 
-/** Returns `[{ summary, score, rank }]`, best first, for the students with a ranked attempt in `testResults`. */
+/** Returns `[{ studentId, score, rank }]` for the students with a ranked attempt in `testResults`. */
 function rankSummaries(summaries, testResults) {
   const standings = summaries.flatMap((summary) => {
     const results = testResults.map(({ id }) => summary.results?.[id]).filter((result) => result?.rank);
-    return results.length > 0 ? { summary, score: sumMarks(results.map(({ score }) => score)) } : [];
+    return results.length > 0
+      ? { studentId: summary.studentId, score: sumMarks(results.map(({ score }) => score)) }
+      : [];
   });
   const rankings = rankScores(standings.map(({ score }) => score));
-  return standings
-    .map((standing, index) => ({ ...standing, rank: rankings[index].rank }))
-    .sort((first, second) => first.rank - second.rank);
+  return standings.map((standing, index) => ({ ...standing, rank: rankings[index].rank }));
 }
 
 function writeOverallRanks(db, summaries, standings) {
-  const standingsById = new Map(standings.map((standing) => [standing.summary.id, standing]));
-  const changes = summaries.flatMap(({ id, overallRank = null, overallScore = null }) => {
-    const { rank = null, score = null } = standingsById.get(id) ?? {};
+  const standingsByStudentId = new Map(standings.map((standing) => [standing.studentId, standing]));
+  const changes = summaries.flatMap(({ id, studentId, overallRank = null, overallScore = null }) => {
+    const { rank = null, score = null } = standingsByStudentId.get(studentId) ?? {};
     return rank === overallRank && score === overallScore ? [] : { id, overallRank: rank, overallScore: score };
   });
   return writeInBatches(db, changes, (writeBatch, { id, ...fields }) =>
     writeBatch.update(db.doc(`studentSummaries/${id}`), fields),
   );
+}
+
+/** Resolves to the best 50 of `standings` (`{ studentId, score, rank }`), each with its `displayName`. */
+export async function buildTopEntries(db, standings, transaction) {
+  const topStandings = standings.toSorted((first, second) => first.rank - second.rank).slice(0, TOP_ENTRY_COUNT);
+  if (topStandings.length === 0) {
+    return [];
+  }
+  const userReferences = topStandings.map(({ studentId }) => db.doc(`users/${studentId}`));
+  const userSnapshots = await (transaction ?? db).getAll(...userReferences, {
+    fieldMask: ['name', 'isNameHidden', 'deletionRequestedAt'],
+  });
+  return topStandings.map(({ studentId, score, rank }, entryIndex) => ({
+    studentId,
+    displayName: getLeaderboardName(readSnapshot(userSnapshots[entryIndex])),
+    score,
+    rank,
+  }));
 }
 
 /** Ranks a batch by total marks over its latest tests. A missed or unranked attempt adds nothing. */
@@ -40,12 +58,7 @@ export async function updateLeaderboard({ db, now }, batchId, summaries) {
 
   // The names are read in the transaction, so that this write cannot restore a name that was hidden meanwhile.
   await db.runTransaction(async (transaction) => {
-    const topEntries = await Promise.all(
-      standings.slice(0, TOP_ENTRY_COUNT).map(async ({ summary: { studentId }, score, rank }) => {
-        const user = await getDocument(db, 'users', studentId, transaction);
-        return { studentId, displayName: getLeaderboardName(user), score, rank };
-      }),
-    );
+    const topEntries = await buildTopEntries(db, standings, transaction);
     transaction.set(db.doc(`leaderboards/${batchId}`), {
       batchId,
       tests: testResults.map(({ id, testTitle }) => ({ id, title: testTitle })),

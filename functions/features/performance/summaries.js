@@ -1,8 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { joinIds } from '../../domain/ids.js';
 import { getTopicName, listResults, mergeTopicCounts } from '../../domain/performance.js';
-import { scoreAttempt } from '../../domain/scoring.js';
-import { getDocument, listDocuments, writeInBatches } from '../../runtime/documents.js';
+import { listDocuments, writeInBatches } from '../../runtime/documents.js';
 import { updateLeaderboard } from './leaderboards.js';
 
 // A summary is downloaded whole, so it keeps a bounded history.
@@ -10,8 +9,7 @@ const MAX_RESULT_COUNT = 50;
 const MAX_RESULTS_WITH_TOPICS = 10;
 
 /** Returns `[{ id, topic, outcome }]`. A bonus question says nothing about the student, so it is omitted. */
-function listQuestionOutcomes(answerKey, attempt) {
-  const { outcomes } = scoreAttempt(answerKey.questions, attempt.answers);
+function listQuestionOutcomes(answerKey, { outcomes }) {
   return answerKey.questions
     .filter(({ isBonus }) => !isBonus)
     .map((question) => ({ id: question.id, topic: getTopicName(question), outcome: outcomes[question.id] }));
@@ -71,29 +69,16 @@ function writeReviewCards(db, { test, answerKey }, gradedAttempts) {
 
 /**
  * Copies a ranked test into the student summaries and the batch leaderboard. Idempotent.
- * Topic counts and review cards reveal the key, so they are written only from `solutionsReleaseAt` on.
+ * `attempts` is the result of `gradeAttempts`. Topic counts and review cards reveal the key, so they are written
+ * only with `areSolutionsReleased`.
  */
-export async function updatePerformance(context, { testId }) {
-  const { db, now } = context;
-  const [test, testResult, answerKey] = await Promise.all(
-    ['tests', 'testResults', 'answerKeys'].map((collectionName) => getDocument(db, collectionName, testId)),
-  );
-  if (!testResult) {
-    return;
-  }
-
-  const { batchId } = test;
-  const areSolutionsReleased = now >= test.solutionsReleaseAt;
-  const attemptsQuery = db
-    .collection('attempts')
-    .where('testId', '==', testId)
-    .select('studentId', 'submittedAt', 'answers', 'score', 'rank');
-  const gradedAttempts = (await listDocuments(attemptsQuery))
-    .filter(({ submittedAt }) => submittedAt)
-    .map((attempt) => ({
-      attempt,
-      questionOutcomes: areSolutionsReleased ? listQuestionOutcomes(answerKey, attempt) : [],
-    }));
+export async function updatePerformance(context, { test, answerKey, testResult, attempts, areSolutionsReleased }) {
+  const { db } = context;
+  const { id: testId, batchId } = test;
+  const gradedAttempts = attempts.map((attempt) => ({
+    attempt,
+    questionOutcomes: areSolutionsReleased ? listQuestionOutcomes(answerKey, attempt) : [],
+  }));
 
   await writeInBatches(db, gradedAttempts, (writeBatch, gradedAttempt) => {
     const { studentId } = gradedAttempt.attempt;

@@ -13,6 +13,7 @@ import {
   addStartedStudent,
   addSubmittedStudent,
   createTestFixture,
+  END_MINUTE,
   getAttempt,
   getTime,
   RELEASE_MINUTE,
@@ -49,6 +50,14 @@ test('recomputes scores and ranks when the key changes from B to C', async () =>
 
   assert.deepEqual(await getScoreAndRank(fixture.chooserOfC), { score: 4, rank: 1 });
   assert.deepEqual(await getScoreAndRank(fixture.chooserOfB), { score: -1, rank: 2 });
+});
+
+test('recomputes a score when the key changes before the solutions are released', async () => {
+  const chooserOfC = await addSubmittedStudent(await createTestFixture(), { q1: '2' });
+
+  await callAsTeacher(correctAnswerKey, chooserOfC, KEY_C, END_MINUTE);
+
+  assert.deepEqual(await getScoreAndRank(chooserOfC), { score: 4, rank: 1 });
 });
 
 test('recomputes both leaderboards when the key changes', async () => {

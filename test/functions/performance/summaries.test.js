@@ -8,7 +8,6 @@ import { rankTest } from '../../../functions/features/exams/rankTests.js';
 import { correctAnswerKey } from '../../../functions/features/exams/testReport.js';
 import { propagateLeaderboardName } from '../../../functions/features/performance/leaderboards.js';
 import { getReviewQuestions } from '../../../functions/features/performance/reviewQuestions.js';
-import { updatePerformance } from '../../../functions/features/performance/summaries.js';
 import { getDocument } from '../../../functions/runtime/documents.js';
 import { buildQuestions, createSubmittedAttempt } from '../../support/examFactories.js';
 import {
@@ -106,7 +105,7 @@ test('a repeated update changes nothing and keeps the fields of other writers', 
   await db.doc(`studentSummaries/${joinIds(fixture.batch.id, fixture.student.id)}`).update({ heldClassCount: 9 });
   const expectedSummary = await getSummary(fixture);
 
-  await updatePerformance(createContext(), fixture);
+  await rankTest(createContext(), fixture.testId);
 
   assert.deepEqual(await getSummary(fixture), expectedSummary);
 });
