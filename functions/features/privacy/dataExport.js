@@ -15,9 +15,10 @@ async function collectRecords(db, userId) {
     ...EXPORTED_RECORDS.map((record) => [record.collectionName, buildRecordsQuery(db, record, userId)]),
   ];
 
+  const results = await Promise.all(sources.map(async ([name, query]) => [name, await listDocuments(query)]));
+
   const records = {};
-  for (const [collectionName, query] of sources) {
-    const documents = await listDocuments(query);
+  for (const [collectionName, documents] of results) {
     if (documents.length > 0) {
       records[collectionName] = [...(records[collectionName] ?? []), ...documents];
     }

@@ -1,7 +1,13 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { splitIntoChunks } from '../../domain/arrays.js';
 import { REMOVED_USER_NAME } from '../../domain/deletion.js';
-import { listDocuments, writeInBatches } from '../../runtime/documents.js';
+import {
+  deleteDocuments,
+  deleteSubcollections,
+  listDocuments,
+  listReferences,
+  writeInBatches,
+} from '../../runtime/documents.js';
 import { listUsersByPhone } from '../accounts/userQueries.js';
 import { listRankingPaths } from '../performance/leaderboards.js';
 import { buildRecordsQuery, DELETED_RECORDS, RETAINED_RECORDS } from './userRecords.js';
@@ -9,35 +15,28 @@ import { buildRecordsQuery, DELETED_RECORDS, RETAINED_RECORDS } from './userReco
 const RETAINED_INVOICE_STATUSES = ['paid', 'refunded'];
 const CONCURRENT_DELETION_COUNT = 20;
 
-async function listReferences(query) {
-  return (await query.select().get()).docs.map(({ ref }) => ref);
-}
-
-async function deleteSubcollections(db, reference) {
-  for (const subcollection of await reference.listCollections()) {
-    await db.recursiveDelete(subcollection);
-  }
-}
-
-/** A parent is deleted after its subcollections, because a resumed job finds them only through it. */
-async function deleteQueryResults(db, query) {
-  for (const references of splitIntoChunks(await listReferences(query), CONCURRENT_DELETION_COUNT)) {
-    await Promise.all(references.map((reference) => deleteSubcollections(db, reference)));
-    await writeInBatches(db, references, (writeBatch, reference) => writeBatch.delete(reference));
-  }
+/** Resolves to `[{ reference, record }]` for each document of `userId` that one of `records` describes. */
+async function findRecordDocuments(db, records, userId) {
+  const referenceLists = await Promise.all(
+    records.map((record) => listReferences(buildRecordsQuery(db, record, userId))),
+  );
+  return records.flatMap((record, index) => referenceLists[index].map((reference) => ({ reference, record })));
 }
 
 /** The attempts locate the rankings, so this must run before they are deleted. Other students keep their ranks. */
 export async function removeRankingEntries({ db }, user) {
-  for (const rankingPath of await listRankingPaths(db, user.id)) {
-    await db.runTransaction(async (transaction) => {
-      const ranking = await transaction.get(db.doc(rankingPath));
+  const references = (await listRankingPaths(db, user.id)).map((rankingPath) => db.doc(rankingPath));
+  if (references.length === 0) {
+    return;
+  }
+  await db.runTransaction(async (transaction) => {
+    for (const ranking of await transaction.getAll(...references)) {
       const ownEntry = ranking.get('topEntries')?.find(({ studentId }) => studentId === user.id);
       if (ownEntry) {
         transaction.update(ranking.ref, { topEntries: FieldValue.arrayRemove(ownEntry) });
       }
-    });
-  }
+    }
+  });
 }
 
 /** A class deletes these documents when it ends, so only a running class can have them. */
@@ -62,7 +61,10 @@ export async function removeFromParents({ db }, user) {
 
   // A request for a shared number can be meant for a sibling.
   if ((await listUsersByPhone(db, user.phone)).length === 1) {
-    await deleteQueryResults(db, db.collection('parentLinkRequests').where('phone', '==', user.phone));
+    await deleteDocuments(
+      db,
+      await listReferences(db.collection('parentLinkRequests').where('phone', '==', user.phone)),
+    );
   }
 }
 
@@ -75,17 +77,21 @@ export async function deleteUnpaidInvoices({ db }, user) {
   });
 }
 
+/** A document is deleted after its subcollections, because a resumed job finds them only through it. */
 export async function deleteRecords({ db }, user) {
-  for (const record of DELETED_RECORDS) {
-    await deleteQueryResults(db, buildRecordsQuery(db, record, user.id));
+  const documents = await findRecordDocuments(db, DELETED_RECORDS, user.id);
+  const parentDocuments = documents.filter(({ record }) => record.hasSubcollections);
+
+  for (const chunk of splitIntoChunks(parentDocuments, CONCURRENT_DELETION_COUNT)) {
+    await Promise.all(chunk.map(({ reference }) => deleteSubcollections(db, reference)));
   }
   await deleteSubcollections(db, db.doc(`users/${user.id}`));
-  await db.doc(`parentPins/${user.id}`).delete();
+  await deleteDocuments(db, [...documents.map(({ reference }) => reference), db.doc(`parentPins/${user.id}`)]);
 }
 
 export async function anonymiseRecords({ db }, user) {
-  for (const record of RETAINED_RECORDS) {
-    const references = await listReferences(buildRecordsQuery(db, record, user.id));
-    await writeInBatches(db, references, (writeBatch, reference) => writeBatch.update(reference, record.changes));
-  }
+  const documents = await findRecordDocuments(db, RETAINED_RECORDS, user.id);
+  await writeInBatches(db, documents, (writeBatch, { reference, record }) =>
+    writeBatch.update(reference, record.changes),
+  );
 }

@@ -2,7 +2,7 @@
 import { REMOVED_USER_NAME } from '../../domain/deletion.js';
 import { buildAssigneeFields } from '../../domain/doubts.js';
 
-/** Deleted with their subcollections. `isShared` marks documents with the data of other people, which an export omits. */
+/** Deleted. `isShared` marks documents with the data of other people, which an export omits. */
 export const DELETED_RECORDS = [
   { collectionName: 'enrolments', idField: 'studentId' },
   { collectionName: 'attendance', idField: 'studentId' },
@@ -10,15 +10,15 @@ export const DELETED_RECORDS = [
   { collectionName: 'attemptDrafts', idField: 'studentId' },
   { collectionName: 'submissions', idField: 'studentId' },
   { collectionName: 'studentSummaries', idField: 'studentId' },
-  { collectionName: 'doubts', idField: 'studentId' },
+  { collectionName: 'doubts', idField: 'studentId', hasSubcollections: true },
   { collectionName: 'linkCodes', idField: 'studentId' },
   { collectionName: 'parentLinks', idField: 'studentId' },
   { collectionName: 'parentLinks', idField: 'parentId' },
   { collectionName: 'parentLinkRequests', idField: 'parentId' },
   { collectionName: 'parentLinkRequests', idField: 'studentId', isShared: true },
-  { collectionName: 'chatChannels', idField: 'parentId', isShared: true },
-  { collectionName: 'chatChannels', idField: 'teacherId', isShared: true },
-  { collectionName: 'chatChannels', idField: 'studentId', isShared: true },
+  { collectionName: 'chatChannels', idField: 'parentId', isShared: true, hasSubcollections: true },
+  { collectionName: 'chatChannels', idField: 'teacherId', isShared: true, hasSubcollections: true },
+  { collectionName: 'chatChannels', idField: 'studentId', isShared: true, hasSubcollections: true },
   { collectionName: 'messages', idField: 'authorId', isGroup: true },
   { collectionName: 'notifications', idField: 'subjectId', isGroup: true, isShared: true },
 ];
