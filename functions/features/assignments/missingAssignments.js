@@ -1,10 +1,10 @@
-// Maintains `studentSummaries.missingAssignments`, which maps an assignment id to `{ title, dueAt }`.
+// Maintains `studentSummaries.missingAssignments`, which maps an assignment id to `{ title, dueAt }` for parents,
+// and `enrolments.unsubmittedAssignmentIds`, which the teacher's Not submitted list queries.
 import { FieldValue } from 'firebase-admin/firestore';
 import { splitIntoChunks } from '../../domain/arrays.js';
 import { joinIds } from '../../domain/ids.js';
 import { getDocument, listDocuments, readSnapshot } from '../../runtime/documents.js';
 import { logWarning } from '../../runtime/logger.js';
-import { buildActiveEnrolmentsQuery } from '../courses/enrolmentQueries.js';
 
 const STUDENTS_PER_TRANSACTION = 200;
 
@@ -16,8 +16,15 @@ function setMissingEntry(db, transaction, { id: assignmentId, batchId }, student
   );
 }
 
-export function removeMissingEntry(db, transaction, assignment, studentId) {
+function removeMissingEntry(db, transaction, assignment, studentId) {
   setMissingEntry(db, transaction, assignment, studentId, FieldValue.delete());
+}
+
+export function markAssignmentSubmitted(db, transaction, assignment, studentId) {
+  removeMissingEntry(db, transaction, assignment, studentId);
+  transaction.update(db.doc(`enrolments/${joinIds(assignment.batchId, studentId)}`), {
+    unsubmittedAssignmentIds: FieldValue.arrayRemove(assignment.id),
+  });
 }
 
 /** Resolves to the stored assignment if it is past due, and otherwise to null. */
@@ -27,7 +34,7 @@ async function getOverdueAssignment({ db, now }, assignmentId, transaction) {
 }
 
 /** The transaction prevents an entry for work that is submitted, postponed or deleted concurrently. */
-function addEntriesForStudents(context, assignmentId, studentIds) {
+function addEntriesForEnrolments(context, assignmentId, enrolments) {
   const { db } = context;
   return db.runTransaction(async (transaction) => {
     const assignment = await getOverdueAssignment(context, assignmentId, transaction);
@@ -35,20 +42,25 @@ function addEntriesForStudents(context, assignmentId, studentIds) {
       return;
     }
     const submissions = await transaction.getAll(
-      ...studentIds.map((studentId) => db.doc(`submissions/${joinIds(assignmentId, studentId)}`)),
+      ...enrolments.map(({ studentId }) => db.doc(`submissions/${joinIds(assignmentId, studentId)}`)),
     );
     const entry = { title: assignment.title, dueAt: assignment.dueAt };
-    studentIds
-      .filter((_studentId, studentIndex) => !submissions[studentIndex].exists)
-      .forEach((studentId) => setMissingEntry(db, transaction, assignment, studentId, entry));
+
+    for (const { id, studentId, status } of enrolments.filter((_, index) => !submissions[index].exists)) {
+      // An inactive enrolment is marked too, so that the teacher's list includes it once it is active.
+      transaction.update(db.doc(`enrolments/${id}`), { unsubmittedAssignmentIds: FieldValue.arrayUnion(assignmentId) });
+      if (status === 'active') {
+        setMissingEntry(db, transaction, assignment, studentId, entry);
+      }
+    }
   });
 }
 
 async function addMissingEntries(context, { id: assignmentId, batchId, dueAt }) {
-  const enrolments = await listDocuments(buildActiveEnrolmentsQuery(context.db, batchId));
-  const studentIds = enrolments.filter(({ createdAt }) => createdAt <= dueAt).map(({ studentId }) => studentId);
-  for (const chunk of splitIntoChunks(studentIds, STUDENTS_PER_TRANSACTION)) {
-    await addEntriesForStudents(context, assignmentId, chunk);
+  const enrolments = await listDocuments(context.db.collection('enrolments').where('batchId', '==', batchId));
+  const earlierEnrolments = enrolments.filter(({ createdAt }) => createdAt <= dueAt);
+  for (const chunk of splitIntoChunks(earlierEnrolments, STUDENTS_PER_TRANSACTION)) {
+    await addEntriesForEnrolments(context, assignmentId, chunk);
   }
 }
 

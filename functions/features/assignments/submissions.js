@@ -6,7 +6,7 @@ import { assertActiveStudent } from '../../runtime/authorization.js';
 import { getDocument, getRequiredDocument } from '../../runtime/documents.js';
 import { parseInput } from '../../runtime/input.js';
 import { assertUploadedFiles } from '../media/uploadedFiles.js';
-import { removeMissingEntry } from './missingAssignments.js';
+import { markAssignmentSubmitted } from './missingAssignments.js';
 
 function assertReplaceable(submission, hasSameFiles) {
   if (submission.status === 'graded') {
@@ -47,6 +47,6 @@ export async function submitAssignment(context, input) {
     const version = (storedSubmission?.version ?? 0) + 1;
     const submission = buildSubmission({ assignment, student: caller, files, submittedAt: now, version });
     transaction.set(db.doc(`submissions/${submissionId}`), submission);
-    removeMissingEntry(db, transaction, assignment, caller.id);
+    markAssignmentSubmitted(db, transaction, assignment, caller.id);
   });
 }

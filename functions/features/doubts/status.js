@@ -24,7 +24,10 @@ export async function applyDoubtReplies({ db }, { before, after, params: { doubt
   });
 }
 
-/** Sets `flaggedAt` on each doubt that has been open for more than `DOUBT_OVERDUE_AGE_MS`. */
+/**
+ * Sets `flaggedAt` on each doubt that has been open for more than `DOUBT_OVERDUE_AGE_MS`.
+ * It also copies `batchName`, so that the admin's list reads no batches.
+ */
 export async function flagOverdueDoubts({ db, now }) {
   const overdueDoubts = await db
     .collection('doubts')
@@ -33,10 +36,11 @@ export async function flagOverdueDoubts({ db, now }) {
     .where('openedAt', '<', new Date(now - DOUBT_OVERDUE_AGE_MS))
     .get();
 
-  for (const { ref, updateTime } of overdueDoubts.docs) {
+  for (const doubt of overdueDoubts.docs) {
+    const batch = await getDocument(db, 'batches', doubt.get('batchId'));
     // The precondition fails for a doubt that changed after the query. The next run evaluates it again.
-    await ref
-      .update({ flaggedAt: now }, { lastUpdateTime: updateTime })
-      .catch((error) => logWarning(`Flagging doubt ${ref.id} failed`, error));
+    await doubt.ref
+      .update({ flaggedAt: now, batchName: batch?.name ?? null }, { lastUpdateTime: doubt.updateTime })
+      .catch((error) => logWarning(`Flagging doubt ${doubt.id} failed`, error));
   }
 }

@@ -89,19 +89,17 @@ export function useMyBatches() {
   return isStaff ? staffQuery : studentQuery;
 }
 
-/** The active enrolments of a batch, by student name. */
+/** The active enrolments of a batch that match `filters`, by student name. */
+export function buildBatchStudentsSource(batchId, ...filters) {
+  return {
+    path: 'enrolments',
+    where: [['batchId', '==', batchId], ['status', '==', 'active'], ...filters],
+    orderBy: [['studentName', 'asc']],
+  };
+}
+
 export function useBatchStudents(batchId, pageSize) {
-  return usePagedCollection(
-    batchId && {
-      path: 'enrolments',
-      where: [
-        ['batchId', '==', batchId],
-        ['status', '==', 'active'],
-      ],
-      orderBy: [['studentName', 'asc']],
-    },
-    pageSize,
-  );
+  return usePagedCollection(batchId && buildBatchStudentsSource(batchId), pageSize);
 }
 
 export function useCatalogActions() {

@@ -2,20 +2,17 @@ import { useEffect, useMemo, useState } from 'react';
 import { splitIntoChunks } from '../../../functions/domain/arrays.js';
 import { combineQueries, useCollection } from '../../hooks/queries.js';
 import { useIsOffline } from '../../services/connectivity.js';
-import { useBatchStudents } from './queries.js';
 
-// Most students have a record, and a further page reads the earlier ones again, so the first page is large.
-const STUDENT_PAGE_SIZE = 120;
 const STUDENT_IDS_PER_QUERY = 20;
 const MIN_ROW_COUNT = 10;
 
 /**
- * The active enrolments, by name, whose student has no document in `recordSource`.
- * It pages through the batch until it has a screen of rows.
+ * The enrolments of the paged `enrolmentsQuery` whose student has no document in `recordSource`.
+ * It loads pages until it has a screen of rows.
  */
-export function useStudentsWithoutRecord(batchId, recordSource) {
+export function useStudentsWithoutRecord(enrolmentsQuery, recordSource) {
   const isOffline = useIsOffline();
-  const { hasMore, loadMore, ...enrolments } = useBatchStudents(batchId, STUDENT_PAGE_SIZE);
+  const { hasMore, loadMore, ...enrolments } = enrolmentsQuery;
   const studentIds = enrolments.data?.map(({ studentId }) => studentId);
   const records = useCollection(
     studentIds &&

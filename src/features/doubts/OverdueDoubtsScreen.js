@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryList, Screen } from '../../components/index.js';
 import { useNow } from '../../hooks/useNow.js';
-import { useBatch } from '../courses/queries.js';
 import { AssignTeacherButton } from './AssignTeacherButton.js';
 import { AssignTeacherSheet } from './AssignTeacherSheet.js';
 import { StaffDoubtCard } from './DoubtCard.js';
@@ -10,7 +9,7 @@ import { useOverdueDoubts } from './queries.js';
 
 function OverdueDoubtCard({ doubt, now, onAssign }) {
   return (
-    <StaffDoubtCard doubt={doubt} batchName={useBatch(doubt.batchId).data?.name} now={now}>
+    <StaffDoubtCard doubt={doubt} batchName={doubt.batchName} now={now}>
       <AssignTeacherButton doubt={doubt} onPress={() => onAssign(doubt)} isCompact />
     </StaffDoubtCard>
   );

@@ -36,6 +36,10 @@ async function readMissingAssignments({ batchId }, student) {
   return (await getDocument(db, 'studentSummaries', joinIds(batchId, student.id)))?.missingAssignments ?? {};
 }
 
+async function readUnsubmittedIds({ batchId }, student) {
+  return (await getDocument(db, 'enrolments', joinIds(batchId, student.id))).unsubmittedAssignmentIds;
+}
+
 function deleteAs(caller, assignment) {
   return deleteAssignment(createContext({ caller }), { assignmentId: assignment.id });
 }
@@ -93,6 +97,26 @@ test('a late submission removes only its own missing entry', async () => {
   await submitAssignment(createContext({ caller: student, now: NOW }), { assignmentId: assignment.id, files });
 
   assert.deepEqual(Object.keys(await readMissingAssignments(assignment, student)), [otherAssignment.id]);
+});
+
+test("marks a suspended student's enrolment but records nothing for the parents", async () => {
+  const { assignment, batch, student } = await createFixture();
+  await createEnrolment(db, { batch, student, status: 'suspended' });
+
+  await runJob();
+
+  assert.deepEqual(await readUnsubmittedIds(assignment, student), [assignment.id]);
+  assert.deepEqual(await readMissingAssignments(assignment, student), {});
+});
+
+test('a late submission removes its mark from the enrolment', async () => {
+  const { assignment, student } = await createFixture();
+  const files = [await uploadSubmissionPage({ assignment, student })];
+  await runJob();
+
+  await submitAssignment(createContext({ caller: student, now: NOW }), { assignmentId: assignment.id, files });
+
+  assert.deepEqual(await readUnsubmittedIds(assignment, student), []);
 });
 
 test('postponing dueAt removes the missing entries', async () => {

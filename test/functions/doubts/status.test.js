@@ -121,3 +121,11 @@ for (const [description, doubtFields, runHour, expectedFlaggedAt] of [
     assert.deepEqual((await readDoubt(doubt)).flaggedAt, expectedFlaggedAt);
   });
 }
+
+test('flagOverdueDoubts copies the name of the batch', async () => {
+  const { doubt } = await createFixture();
+
+  await flagOverdueDoubts(createContext({ now: getTime(25) }));
+
+  assert.equal((await readDoubt(doubt)).batchName, (await getDocument(db, 'batches', doubt.batchId)).name);
+});

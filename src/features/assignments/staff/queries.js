@@ -1,7 +1,7 @@
 import { sumValues } from '../../../../functions/domain/arrays.js';
 import { combineQueries, mapQuery, useCollection, usePagedCollection } from '../../../hooks/queries.js';
 import { useAggregates } from '../../../hooks/useAggregates.js';
-import { useMyBatches } from '../../courses/queries.js';
+import { buildBatchStudentsSource, useMyBatches } from '../../courses/queries.js';
 import { useStudentsWithoutRecord } from '../../courses/useStudentsWithoutRecord.js';
 
 const OLDEST_FIRST = [['submittedAt', 'asc']];
@@ -61,7 +61,35 @@ export function useSubmissionCounts(assignment) {
   return mapQuery(query, ([submittedCount, waitingCount]) => ({ submittedCount, waitingCount }));
 }
 
-/** The active enrolments without a submission, by name. */
+function buildLateJoinerSource({ batchId, dueAt }) {
+  return { ...buildBatchStudentsSource(batchId, ['createdAt', '>', dueAt]), orderBy: [['createdAt', 'asc']] };
+}
+
+/**
+ * The active enrolments without a submission. Until `recordMissingAssignments` has marked them, this compares the batch
+ * with the submissions. Afterwards it lists the marked ones, and compares only those that were created after `dueAt`.
+ */
 export function useMissingStudents(assignment) {
-  return useStudentsWithoutRecord(assignment?.batchId, assignment && buildAssignmentSource(assignment));
+  const isMarked = assignment?.missingCheckAt === null;
+  const markedQuery = usePagedCollection(
+    isMarked &&
+      buildBatchStudentsSource(assignment.batchId, ['unsubmittedAssignmentIds', 'array-contains', assignment.id]),
+  );
+  const candidatesQuery = usePagedCollection(
+    assignment && (isMarked ? buildLateJoinerSource(assignment) : buildBatchStudentsSource(assignment.batchId)),
+  );
+  const comparedQuery = useStudentsWithoutRecord(candidatesQuery, assignment && buildAssignmentSource(assignment));
+
+  if (!isMarked) {
+    return comparedQuery;
+  }
+  if (markedQuery.hasMore) {
+    return markedQuery;
+  }
+  // A marked student is also a late joiner after a transfer back, or after `dueAt` is moved earlier.
+  const query = mapQuery(combineQueries({ marked: markedQuery, late: comparedQuery }), ({ marked, late }) => [
+    ...marked,
+    ...late.filter(({ unsubmittedAssignmentIds }) => !unsubmittedAssignmentIds?.includes(assignment.id)),
+  ]);
+  return { ...query, loadMore: comparedQuery.loadMore };
 }

@@ -8,11 +8,13 @@ import { useUser } from '../../../contexts/UserContext.js';
 import { mapQuery, useCollection, useDocument, useDocuments, usePagedCollection } from '../../../hooks/queries.js';
 import { useAggregates } from '../../../hooks/useAggregates.js';
 import { commitWrite, generateId } from '../../../services/backend.js';
-import { useBatch } from '../../courses/queries.js';
+import { useBatch, useBatchStudents } from '../../courses/queries.js';
 import { useStudentsWithoutRecord } from '../../courses/useStudentsWithoutRecord.js';
 
 export const TILE_COUNT = 4;
 
+// Most students are present, and a further page reads the earlier ones again, so the first page is large.
+const ABSENCE_PAGE_SIZE = 120;
 const AUDIENCE_REFRESH_INTERVAL_MS = HEARTBEAT_INTERVAL_MS / 2;
 const VOTE_REFRESH_INTERVAL_MS = 2 * SECOND_MS;
 
@@ -47,7 +49,8 @@ export function useAudience(sessionId) {
 export function useClassRoster({ id: sessionId, batchId, removedStudentIds }, group) {
   const connectedSource = buildConnectedSource(sessionId);
   const present = usePagedCollection({ ...connectedSource, orderBy: [['studentName', 'asc']] });
-  const unconnected = useStudentsWithoutRecord(group === 'absent' && batchId, connectedSource);
+  const enrolments = useBatchStudents(group === 'absent' && batchId, ABSENCE_PAGE_SIZE);
+  const unconnected = useStudentsWithoutRecord(enrolments, connectedSource);
   const removed = useDocuments(removedStudentIds.map((studentId) => `enrolments/${joinIds(batchId, studentId)}`));
   const queries = {
     present,
