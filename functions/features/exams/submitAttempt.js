@@ -70,12 +70,12 @@ function assertCanSubmit(token, { caller, attempt, enrolment }, { testId, batchI
 }
 
 /** Returns the submitted answers. With `changedAtMs`, a newer answer in the draft replaces the phone's. */
-async function mergeDraftAnswers({ db }, attempt, { answers, changedAtMs }) {
+async function mergeDraftAnswers({ db }, attempt, { answers, changedAtMs, phoneId }) {
   const draft = changedAtMs && (await getDocument(db, 'attemptDrafts', attempt.id));
   if (!draft) {
     return answers;
   }
-  const newerEntries = listNewerQuestionIds(draft, changedAtMs).map((id) => [id, draft.answers[id]]);
+  const newerEntries = listNewerQuestionIds(draft, changedAtMs, phoneId).map((id) => [id, draft.answers[id]]);
   return { ...answers, ...Object.fromEntries(newerEntries) };
 }
 
