@@ -14,13 +14,16 @@ function collectInvalidTokens(tokens, errorCodes, invalidTokenCodes) {
   return { invalidTokens: tokens.filter((_token, tokenIndex) => invalidTokenCodes.includes(errorCodes[tokenIndex])) };
 }
 
-/** Implements `PushSender` for at most 500 tokens per call. `apnsClient` is null for an institute without an iOS app. */
+/**
+ * Implements `PushSender` for at most 500 tokens per call. `apnsClient` is null for an institute without an iOS app.
+ * A push replaces a shown one with the same `data.notificationId`.
+ */
 export function createPlatformPushSender({ messaging, apnsClient }) {
   // expo-notifications presents a data message, and exposes `data.body`, a JSON string, as the payload.
   async function sendToAndroid(tokens, { title, body, data }) {
     const { responses } = await messaging.sendEachForMulticast({
       tokens,
-      data: { title, message: body, body: JSON.stringify(data), channelId: 'default' },
+      data: { title, message: body, body: JSON.stringify(data), channelId: 'default', tag: data.notificationId },
       android: { priority: 'high' },
     });
     return collectInvalidTokens(
@@ -35,11 +38,8 @@ export function createPlatformPushSender({ messaging, apnsClient }) {
     if (!apnsClient) {
       throw new Error('Setting APNS_KEY_ID is not set, so iOS devices receive no push');
     }
-    const results = await apnsClient.sendMany(
-      tokens.map(
-        (token) => new Notification(token, { alert: { title, body }, sound: 'default', data: { body: data } }),
-      ),
-    );
+    const options = { alert: { title, body }, sound: 'default', collapseId: data.notificationId, data: { body: data } };
+    const results = await apnsClient.sendMany(tokens.map((token) => new Notification(token, options)));
     return collectInvalidTokens(
       tokens,
       results.map(({ error }) => error?.reason ?? error?.message),

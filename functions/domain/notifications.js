@@ -12,7 +12,7 @@ export const TYPES_BY_CATEGORY = {
     'wardAbsent',
   ],
   coursework: ['newMaterial', 'materialUpdated', 'newAssignment', 'assignmentGraded', 'assignmentReturned'],
-  tests: ['newTest', 'result', 'regrade', 'wardResult', 'wardRegrade'],
+  tests: ['newTest', 'result', 'regrade', 'wardResult', 'wardRegrade', 'lateAttempt'],
   doubts: ['doubtAnswered', 'doubtAssigned', 'doubtOverdue'],
   announcements: ['announcement', 'newCourse', 'newBatch'],
   parents: ['chatMessage', 'linkApproved', 'linkRejected', 'linkRevoked'],
@@ -22,7 +22,7 @@ export const TYPES_BY_CATEGORY = {
 export const CATEGORIES_BY_ROLE = {
   student: ['classes', 'coursework', 'tests', 'doubts', 'announcements', 'fees'],
   parent: ['classes', 'tests', 'parents', 'announcements', 'fees'],
-  teacher: ['classes', 'doubts', 'parents', 'announcements'],
+  teacher: ['classes', 'tests', 'doubts', 'parents', 'announcements'],
   admin: ['doubts', 'announcements'],
 };
 

@@ -3,7 +3,7 @@ import { mock, test } from 'node:test';
 import { ApnsError } from 'apns2';
 import { createPlatformPushSender } from '../../functions/adapters/pushSender.js';
 
-const message = { title: 'Live now', body: 'Tap to join.', data: { href: '/live/1' } };
+const message = { title: 'Live now', body: 'Tap to join.', data: { notificationId: 'item-1', href: '/live/1' } };
 const tokens = ['valid', 'unregistered'];
 
 async function sendToAndroid() {
@@ -28,7 +28,8 @@ async function sendToIos() {
     tokens,
     message,
   });
-  return { ...result, request: sendMany.mock.calls[0].arguments[0][0].buildApnsOptions() };
+  const [notification] = sendMany.mock.calls[0].arguments[0];
+  return { ...result, request: notification.buildApnsOptions(), options: notification.options };
 }
 
 test('puts the Android payload in data.body as JSON', async () => {
@@ -37,6 +38,14 @@ test('puts the Android payload in data.body as JSON', async () => {
 
 test('puts the iOS payload in a top-level body object', async () => {
   assert.deepEqual((await sendToIos()).request.body, message.data);
+});
+
+test('tags an Android push with the notification id', async () => {
+  assert.equal((await sendToAndroid()).request.data.tag, 'item-1');
+});
+
+test('collapses an iOS push by the notification id', async () => {
+  assert.equal((await sendToIos()).options.collapseId, 'item-1');
 });
 
 for (const sendToPlatform of [sendToAndroid, sendToIos]) {

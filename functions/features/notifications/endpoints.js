@@ -19,6 +19,7 @@ export const notifyOnSubmission = defineUpdateTrigger('submissions/{id}', course
 export const notifyOnDoubt = defineUpdateTrigger('doubts/{id}', coursework.notifyOnDoubt);
 export const notifyOnTest = defineTrigger('tests/{id}', exams.notifyOnTest);
 export const notifyOnTestResult = defineTrigger('testResults/{id}', exams.notifyOnTestResult);
+export const notifyOnLateAttempts = defineTrigger('testResults/{id}', exams.notifyOnLateAttempts);
 export const notifyOnInvoice = defineUpdateTrigger('invoices/{id}', fees.notifyOnInvoice);
 export const notifyOnBatch = defineTrigger('batches/{id}', institute.notifyOnBatch);
 export const notifyOnAnnouncement = defineTrigger('announcements/{id}', institute.notifyOnAnnouncement);

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { groupByKey, splitIntoChunks } from '../../domain/arrays.js';
 import { DAY_MS } from '../../domain/durations.js';
 import { getNotificationCategory } from '../../domain/notifications.js';
-import { readSnapshot } from '../../runtime/documents.js';
+import { readSnapshot, writeInBatches } from '../../runtime/documents.js';
 import { logError } from '../../runtime/logger.js';
 import { getInstituteSettings } from '../institute/instituteSettings.js';
 import { renderNotificationText } from './notificationText.js';
@@ -25,7 +25,14 @@ function buildFeedItem({ type, eventKey, values, href, subjectId = null }, { now
   };
 }
 
-/** Creates the missing feed items of `deliveries` (`[{ recipientId, item }]`) and returns those, each with its `user`. */
+function acceptsPush({ item, user }) {
+  return Boolean(user.pushId) && !user.mutedCategories.includes(getNotificationCategory(item.type));
+}
+
+/**
+ * Creates the missing feed items of `deliveries` (`[{ recipientId, item }]`). Returns `[{ item, user, reference }]` for
+ * the items that await a push: the new ones, and those that an earlier run created and did not push.
+ */
 async function recordDeliveries(db, deliveries) {
   const userSnapshots = await db.getAll(...deliveries.map(({ recipientId }) => db.doc(`users/${recipientId}`)), {
     fieldMask: RECIPIENT_FIELDS,
@@ -33,17 +40,25 @@ async function recordDeliveries(db, deliveries) {
   const references = deliveries.map(({ recipientId, item }) => db.doc(`users/${recipientId}/notifications/${item.id}`));
 
   return db.runTransaction(async (transaction) => {
-    const storedItems = await transaction.getAll(...references, { fieldMask: [] });
-    const newDeliveries = deliveries
-      .map(({ item }, index) => ({ item, user: readSnapshot(userSnapshots[index]), storedItem: storedItems[index] }))
-      .filter(({ user, storedItem }) => user && !user.deletionRequestedAt && !storedItem.exists);
+    const storedItems = await transaction.getAll(...references, { fieldMask: ['isPushPending'] });
+    const visibleDeliveries = deliveries
+      .map(({ item }, index) => ({
+        item,
+        user: readSnapshot(userSnapshots[index]),
+        reference: references[index],
+        storedItem: readSnapshot(storedItems[index]),
+      }))
+      .filter(({ user }) => user && !user.deletionRequestedAt);
 
-    newDeliveries.forEach(({ item: { id, ...fields }, storedItem }) => transaction.create(storedItem.ref, fields));
-    return newDeliveries;
+    for (const delivery of visibleDeliveries.filter(({ storedItem }) => !storedItem)) {
+      const { id, ...fields } = delivery.item;
+      transaction.create(delivery.reference, { ...fields, isPushPending: acceptsPush(delivery) });
+    }
+    return visibleDeliveries.filter(({ storedItem }) => !storedItem || storedItem.isPushPending).filter(acceptsPush);
   });
 }
 
-/** Pushes one feed item to recipients who share a platform and a language. Never rejects. */
+/** Pushes one feed item to recipients who share a platform and a language. Resolves to `deliveries`, or [] on failure. */
 async function pushToGroup({ db, pushSender }, deliveries) {
   const [{ item, user }] = deliveries;
   try {
@@ -53,19 +68,18 @@ async function pushToGroup({ db, pushSender }, deliveries) {
       message: { ...item.text[user.language], data: { notificationId: item.id, href: item.href } },
     });
     await Promise.all(invalidTokens.map((token) => detachPushToken(db, token)));
+    return deliveries;
   } catch (error) {
     logError(`Pushing a notification of type ${item.type} to ${user.pushPlatform} failed`, error);
+    return [];
   }
-}
-
-function acceptsPush({ item, user }) {
-  return user.pushId && !user.mutedCategories.includes(getNotificationCategory(item.type));
 }
 
 /**
  * The only path to a user's feed and phone. Each notification is
  * `{ type, eventKey, recipientIds, values, href, subjectId }`, where `subjectId` is the user that the text names.
- * `type` and `eventKey` determine the feed item's id, and only a new feed item is pushed, so a repeated call sends nothing.
+ * `type` and `eventKey` determine the feed item's id, so a repeated call sends only the pushes that are still pending.
+ * A crash can repeat a push, and the phone then replaces the first one, which has the same id.
  */
 export async function sendNotifications(context, notifications) {
   const { db, now } = context;
@@ -76,9 +90,12 @@ export async function sendNotifications(context, notifications) {
   });
 
   for (const chunk of splitIntoChunks(deliveries, DELIVERY_CHUNK_SIZE)) {
-    const pushDeliveries = (await recordDeliveries(db, chunk)).filter(acceptsPush);
+    const pushDeliveries = await recordDeliveries(db, chunk);
     const groups = groupByKey(pushDeliveries, ({ item, user }) => `${item.id}:${user.pushPlatform}:${user.language}`);
-    await Promise.all([...groups.values()].map((group) => pushToGroup(context, group)));
+    const pushedGroups = await Promise.all([...groups.values()].map((group) => pushToGroup(context, group)));
+    await writeInBatches(db, pushedGroups.flat(), (writeBatch, { reference }) =>
+      writeBatch.update(reference, { isPushPending: false }),
+    );
   }
 }
 

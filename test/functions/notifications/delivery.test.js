@@ -35,12 +35,27 @@ async function getPushId(user) {
   return (await getDocument(db, 'users', user.id)).pushId;
 }
 
-test('pushes an event once when its trigger runs twice concurrently', async () => {
+test('pushes nothing when a finished trigger runs again', async () => {
+  const student = await createUser(db, 'student', DEVICE_FIELDS);
+  await notifyUsers([student]);
+
+  assert.deepEqual(await notifyUsers([student]), []);
+});
+
+test('uses one feed item and one notification id when a trigger runs twice concurrently', async () => {
   const student = await createUser(db, 'student', DEVICE_FIELDS);
 
   const pushes = await Promise.all([notifyUsers([student]), notifyUsers([student])]);
 
-  assert.equal(pushes.flat().length, 1);
+  assert.equal(new Set(pushes.flat().map(({ message }) => message.data.notificationId)).size, 1);
+  assert.deepEqual(await listFeedTitles(student), ['Announcement: Mock exam']);
+});
+
+test('sends a failed push when the trigger runs again', async () => {
+  const student = await createUser(db, 'student', DEVICE_FIELDS);
+  await notifyUsers([student], { sendPush: () => Promise.reject(new Error('FCM is unavailable')) });
+
+  assert.equal((await notifyUsers([student])).length, 1);
 });
 
 test('pushes to 2,000 recipients in batches of 500', async () => {

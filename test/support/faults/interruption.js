@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createContext, projectId } from '../functions.js';
+import { listReferences, writeInBatches } from '../../../functions/runtime/documents.js';
+import { createContext, db, projectId } from '../functions.js';
 import { readDatabase, restoreDatabase } from './databaseSnapshot.js';
-import { runUntilCrash } from './processCrash.js';
+import { commitUnlessCrashed, runUntilCrash } from './processCrash.js';
 
 // A UUID or an automatic Firestore id.
 const ID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}|(?<![A-Za-z\d-])[A-Za-z\d]{20}(?![A-Za-z\d-]|":)/g;
@@ -20,15 +21,35 @@ function describeDocuments(documents, initialDocuments) {
     .sort();
 }
 
+/** Adds each push to the Set `shownPushes`. As on a phone, a repeated notification id replaces the earlier push. */
+function createPushRecorder(shownPushes) {
+  async function recordPush({ tokens, message }) {
+    tokens.forEach((token) => shownPushes.add(`push ${token} ${message.data.notificationId}`));
+    return { invalidTokens: [] };
+  }
+  return { sendPush: (push) => commitUnlessCrashed(() => recordPush(push)) };
+}
+
+async function registerPushTokens() {
+  await writeInBatches(db, await listReferences(db.collection('users')), (writeBatch, reference) =>
+    writeBatch.update(reference, { pushId: reference.id, pushPlatform: 'android' }),
+  );
+}
+
 /**
- * Declares a test that crashes a task before each of its commits in turn, runs it again, and compares the whole
- * database with that of one clean run. `arrange(context)` writes the documents and resolves to the task.
+ * Declares a test that crashes a task before each of its commits and pushes in turn, runs it again, and compares the
+ * whole database and the pushes with one clean run. `arrange(context)` writes the documents and resolves to the task.
  */
 export function testInterruption(taskName, arrange) {
   test(`${taskName} has the result of a clean run after a crash at any commit`, async ({ mock }) => {
-    const runTask = await arrange(createContext());
+    const shownPushes = new Set();
+    const runTask = await arrange(createContext({ pushSender: createPushRecorder(shownPushes) }));
+    await registerPushTokens();
     const initialDocuments = await readDatabase(projectId);
-    const readState = async () => describeDocuments(await readDatabase(projectId), initialDocuments);
+    const readState = async () => [
+      ...describeDocuments(await readDatabase(projectId), initialDocuments),
+      ...[...shownPushes].sort(),
+    ];
     await runTask();
     const expectedState = await readState();
     assert.notDeepEqual(expectedState, describeDocuments(initialDocuments, initialDocuments));
@@ -38,6 +59,7 @@ export function testInterruption(taskName, arrange) {
     // The last iteration has no crash, so it checks a repeated complete run.
     for (let commitLimit = 0, hasCrashed = true; hasCrashed; commitLimit += 1) {
       await restoreDatabase(projectId, initialDocuments);
+      shownPushes.clear();
       hasCrashed = await runUntilCrash(runTask, commitLimit);
       await runTask();
 

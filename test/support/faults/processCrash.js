@@ -10,20 +10,25 @@ const COMMIT_METHODS = [
 
 const processStorage = new AsyncLocalStorage();
 
+/** Runs `commit`, which is any effect outside the process, unless the simulated process crashes before it. */
+export function commitUnlessCrashed(commit) {
+  const simulatedProcess = processStorage.getStore();
+  if (!simulatedProcess) {
+    return commit();
+  }
+  const { commits, commitLimit } = simulatedProcess;
+  if (commits.length === commitLimit) {
+    simulatedProcess.hasCrashed = true;
+    return Promise.reject(new Error(`The simulated process crashed after ${commitLimit} commits`));
+  }
+  commits.push(commit());
+  return commits.at(-1);
+}
+
 for (const [prototype, methodName] of COMMIT_METHODS) {
   const originalMethod = prototype[methodName];
-  prototype[methodName] = function commitUnlessCrashed(...args) {
-    const simulatedProcess = processStorage.getStore();
-    if (!simulatedProcess) {
-      return originalMethod.apply(this, args);
-    }
-    const { commits, commitLimit } = simulatedProcess;
-    if (commits.length === commitLimit) {
-      simulatedProcess.hasCrashed = true;
-      return Promise.reject(new Error(`The simulated process crashed after ${commitLimit} commits`));
-    }
-    commits.push(originalMethod.apply(this, args));
-    return commits.at(-1);
+  prototype[methodName] = function interceptCommit(...args) {
+    return commitUnlessCrashed(() => originalMethod.apply(this, args));
   };
 }
 

@@ -1,5 +1,5 @@
 import { groupByKey } from '../../../domain/arrays.js';
-import { listDocuments } from '../../../runtime/documents.js';
+import { getDocument, listDocuments } from '../../../runtime/documents.js';
 import { listApprovedLinks } from '../../parents/parentLinks.js';
 import { notifyBatchStudents } from '../recipients.js';
 import { sendNotifications } from '../sendNotification.js';
@@ -51,4 +51,30 @@ export async function notifyOnTestResult(context, { before, after: result }) {
     },
     ...parentNotifications,
   ]);
+}
+
+/** Every submission after `endAt` starts a ranking, so watching the result avoids a trigger on each attempt's writes. */
+export async function notifyOnLateAttempts(context, { after: result }) {
+  if (!result) {
+    return;
+  }
+  const { db } = context;
+  const query = db.collection('attempts').where('testId', '==', result.id).where('isAwaitingTeacher', '==', true);
+  const attempts = await listDocuments(query.select('batchId', 'studentId', 'studentName'));
+  if (attempts.length === 0) {
+    return;
+  }
+  const batch = await getDocument(db, 'batches', attempts[0].batchId);
+
+  await sendNotifications(
+    context,
+    attempts.map(({ id, studentId, studentName }) => ({
+      type: 'lateAttempt',
+      eventKey: id,
+      recipientIds: batch?.teacherIds ?? [],
+      subjectId: studentId,
+      values: { name: studentName, title: result.testTitle },
+      href: `/test-report/${result.id}`,
+    })),
+  );
 }
