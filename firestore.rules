@@ -498,11 +498,13 @@ service cloud.firestore {
 
       allow get: if isUser(resource.data.studentId);
       allow create, update: if isOwnRunningAttempt(getData('attempts', attemptId))
-        && hasExactFields(['studentId', 'answers', 'changedAtMs', 'updatedAt'])
+        && hasExactFields(['studentId', 'phoneId', 'answers', 'changedAtMs', 'storedChangedAtMs', 'updatedAt'])
         && request.resource.data.studentId == request.auth.uid
         && request.resource.data.updatedAt == request.time
+        && isText(request.resource.data.phoneId, 1, 60)
         && isQuestionMap(request.resource.data.answers)
-        && isQuestionMap(request.resource.data.changedAtMs);
+        && isQuestionMap(request.resource.data.changedAtMs)
+        && isQuestionMap(request.resource.data.storedChangedAtMs);
     }
 
     match /testResults/{testId} {

@@ -83,7 +83,14 @@ async function seedLateSubmission(context, paper, startedAt) {
   await context.db.doc(`attempts/${id}`).set(buildAttemptDocument({ test, student, startedAt }));
   await context.db
     .doc(`attemptDrafts/${id}`)
-    .set({ studentId: student.id, answers: draftAnswers, changedAtMs: {}, updatedAt: startedAt });
+    .set({
+      studentId: student.id,
+      phoneId: 'demo-phone',
+      answers: draftAnswers,
+      changedAtMs: {},
+      storedChangedAtMs: {},
+      updatedAt: startedAt,
+    });
   await submitAttempt(
     { ...context, token: { uid: student.id, role: 'student' }, now: new Date(test.endAt.getTime() + HOUR_MS) },
     { ...LATE_SUBMISSION, batchId: test.batchId, submittedAt, answers, timeSpentSec },

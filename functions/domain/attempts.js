@@ -22,6 +22,7 @@ export const submissionSchema = v.object({
   batchId: idSchema,
   submittedAt: instantSchema,
   answers: createQuestionMapSchema(answerSchema),
+  phoneId: v.nullish(idSchema),
   // Present only if the draft can have answers that the phone lacks.
   changedAtMs: v.nullish(createQuestionMapSchema(v.number())),
   // An implausible duration is clamped, because it must not cause the answers to be rejected.
@@ -91,9 +92,19 @@ export function hasFinalSubmission(attempt) {
   return attempt.submittedAt !== null && !attempt.isFromDraft;
 }
 
-/** Returns the ids of the questions that `draft` changed later than the times in `changedAtMs`. */
-export function listNewerQuestionIds(draft, changedAtMs) {
-  return Object.keys(draft.answers).filter((id) => draft.changedAtMs[id] > (changedAtMs[id] ?? 0));
+/**
+ * Returns the ids of the questions that `draft` changed later than the phone `phoneId`, whose times are `changedAtMs`.
+ *
+ * A change's time always exceeds that of the answer it replaces, so the clock cannot reorder a phone's stored changes.
+ * A restart forgets the changes that the storage refused. For each of those, `draft.storedChangedAtMs` identifies the
+ * answer that the storage kept, and the draft is newer exactly if the phone still has that answer.
+ */
+export function listNewerQuestionIds(draft, changedAtMs, phoneId) {
+  return Object.keys(draft.answers).filter((id) => {
+    const phoneChangedAtMs = changedAtMs[id] ?? 0;
+    const wasRefused = draft.phoneId === phoneId && id in draft.storedChangedAtMs;
+    return wasRefused ? draft.storedChangedAtMs[id] === phoneChangedAtMs : draft.changedAtMs[id] > phoneChangedAtMs;
+  });
 }
 
 /** Returns the entries of `answers` that answer one of `questions`. */

@@ -101,8 +101,10 @@ function getDraftReference(clientDb, student) {
 function writeDraft(clientDb, student, fields) {
   const draft = {
     studentId: student.id,
+    phoneId: 'phone',
     answers: { q1: '1' },
     changedAtMs: { q1: Date.now() },
+    storedChangedAtMs: {},
     updatedAt: serverTimestamp(),
   };
   return setDoc(getDraftReference(clientDb, student), { ...draft, ...fields });
@@ -152,6 +154,7 @@ test('allows a draft with 300 answers', async () => {
   const draftFields = {
     answers: buildQuestionMap(300, '-1234567.12345'),
     changedAtMs: buildQuestionMap(300, Date.now()),
+    storedChangedAtMs: buildQuestionMap(300, Date.now()),
   };
 
   await assertSucceeds(writeOwnDraft({ draftFields }));
@@ -169,6 +172,8 @@ const DENIED_DRAFTS = {
   'with 301 answers': { draftFields: { answers: buildQuestionMap(301, '1') } },
   'with an oversized answer': { draftFields: { answers: { q1: '1'.repeat(12_001) } } },
   'with answers that are not a map': { draftFields: { answers: ['1'] } },
+  'with an oversized phoneId': { draftFields: { phoneId: 'x'.repeat(61) } },
+  'with 301 stored change times': { draftFields: { storedChangedAtMs: buildQuestionMap(301, 0) } },
   'with a score': { draftFields: { score: 12 } },
   'with a client timestamp': { draftFields: { updatedAt: new Date(0) } },
   "with another student's id": { draftFields: { studentId: 'another-student' } },

@@ -92,11 +92,13 @@ export function createSubmittedAttempt(db, { test, student, answers, ...fields }
   });
 }
 
-export function createAttemptDraft(db, { test, student, answers }) {
+export function createAttemptDraft(db, { test, student, answers, storedChangedAtMs = {} }) {
   return createDocument(db, 'attemptDrafts', {
     id: joinIds(test.id, student.id),
     studentId: student.id,
+    phoneId: 'phone',
     answers,
+    storedChangedAtMs,
     changedAtMs: Object.fromEntries(Object.keys(answers).map((questionId) => [questionId, Date.now()])),
     updatedAt: new Date(),
   });

@@ -1,22 +1,32 @@
+import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '../../functions/domain/durations.js';
 import { loadAttemptManager } from '../../src/features/exams/offline/attemptManager.js';
 
 export const TEST_ID = 'exam';
 export const DURATION_MS = 60 * MINUTE_MS;
 
+/** While `phone.isStorageFull` is set, every write fails, as if another app took any space that is freed. */
 export function createMemoryStorage(phone) {
   const texts = new Map();
+  const getUsedLength = () => [...texts.values()].reduce((total, text) => total + text.length, 0);
+  let capacity = Infinity;
+
   return {
+    /** Limits the total length to the current one plus `freeLength`. Removing an entry frees its space. */
+    setFreeLength(freeLength) {
+      capacity = getUsedLength() + freeLength;
+    },
     getItem: async (key) => JSON.parse(texts.get(key) ?? 'null'),
     listEntries: async (keyPrefix = '') =>
       [...texts].filter(([key]) => key.startsWith(keyPrefix)).map(([key, text]) => [key, JSON.parse(text)]),
     removeItem: async (key) => texts.delete(key),
     async setItem(key, value) {
-      if (phone.isStorageFull) {
-        throw new Error(`Writing ${key} failed because isStorageFull is set`);
+      const text = JSON.stringify(value);
+      if (phone.isStorageFull || getUsedLength() + text.length > capacity) {
+        throw new Error(`Writing ${key} failed because the storage is full`);
       }
-      texts.set(key, JSON.stringify(value));
-      phone.writtenLength += texts.get(key).length;
+      texts.set(key, text);
+      phone.writtenLength += text.length;
     },
   };
 }
@@ -91,6 +101,7 @@ export function createSimulatedPhone(server = createSimulatedServer()) {
       phone.manager = await loadAttemptManager({
         studentId: 'student',
         storage,
+        generateId: randomUUID,
         callFunction,
         deviceClock: {
           getWallTimeMs: () => server.timeMs + phone.wallOffsetMs,

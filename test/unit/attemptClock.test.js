@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '../../functions/domain/durations.js';
-import { createSimulatedPhone, DURATION_MS } from '../support/simulatedPhone.js';
+import { createSimulatedPhone, DURATION_MS, TEST_ID } from '../support/simulatedPhone.js';
 
 async function startOfflineTest() {
   return Object.assign(await createSimulatedPhone().startTest(), { isOnline: false });
@@ -91,4 +91,67 @@ test('asks the server before a clock that jumped forwards ends the attempt', asy
   await phone.advanceTime(MINUTE_MS);
 
   assert.equal(getElapsedMinutes(phone), 1);
+});
+
+/** Returns an offline phone that answered q1 and queued its attempt, because its clock jumped while the app was closed. */
+async function expireByClockJump() {
+  const phone = await startOfflineTest();
+  await phone.getSession().setAnswer('q1', '1');
+  phone.wallOffsetMs = 5 * HOUR_MS;
+  await phone.launchApp();
+  await phone.advanceTime(MINUTE_MS);
+  assert.equal(phone.getSubmission().status, 'queued');
+  return phone;
+}
+
+test('resumes an attempt on reconnect when a clock jump ended it offline', async () => {
+  const phone = await expireByClockJump();
+
+  await phone.restoreNetwork();
+
+  assert.equal(phone.server.submission, null);
+  assert.equal(getElapsedMinutes(phone), 1);
+});
+
+test('submits the answers from before and after a resumption, with a restart on each side of it', async () => {
+  const phone = await expireByClockJump();
+  await phone.launchApp();
+  await phone.restoreNetwork();
+  phone.isOnline = false;
+  await phone.launchApp();
+  await phone.getSession().setAnswer('q2', '0');
+
+  await phone.restoreNetwork();
+  await phone.advanceTime(DURATION_MS);
+
+  assert.deepEqual(phone.server.submission.answers, { q1: '1', q2: '0' });
+});
+
+test('uploads an attempt that a clock jump ended once the deadline has passed on the server', async () => {
+  const phone = await expireByClockJump();
+  await phone.advanceTime(DURATION_MS);
+
+  await phone.restoreNetwork();
+
+  assert.deepEqual(phone.server.submission.answers, { q1: '1' });
+});
+
+test('does not submit when the clock jumps forwards while the app runs in the background', async () => {
+  const phone = await createSimulatedPhone().startTest();
+  await phone.manager.setIsInBackground(true);
+
+  phone.wallOffsetMs = 5 * HOUR_MS;
+  await phone.advanceTime(MINUTE_MS);
+
+  assert.equal(phone.server.submission, null);
+});
+
+test('does not resume an attempt that the student submitted offline', async () => {
+  const phone = await startOfflineTest();
+  await phone.launchApp();
+  await phone.manager.submitAttempt(TEST_ID);
+
+  await phone.restoreNetwork();
+
+  assert.equal(phone.getSubmission().status, 'accepted');
 });

@@ -207,6 +207,7 @@ test('delivers the last answer to every question through any sequence of restart
       await phone.advanceTime(elapsedMs);
     }
     await phone.advanceTime(DURATION_MS);
+    phone.losesResponses = false;
     await phone.launchApp();
     await phone.restoreNetwork();
 

@@ -66,6 +66,17 @@ async function submitOffline(page) {
   await clickControl(page, 'Submit now');
 }
 
+async function answerWithFullStorage(page) {
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('The storage is full', 'QuotaExceededError');
+    };
+  });
+  await setPageOutcome(page, 'network', 'offline');
+  await clickControl(page, /3g\/2L/, 'radio');
+  await page.getByText('1 answer isn’t saved').waitFor();
+}
+
 function buildReportScene(name, tabName, buttonName) {
   async function preparePage(page) {
     await clickControl(page, tabName, 'tab');
@@ -103,6 +114,7 @@ export const scenes = [
   buildRunnerScene('runner-palette', { userId: 'student-nikhil', testId: QUESTION_TEST_ID }, openPalette),
   buildRunnerScene('runner-summary', { userId: 'student-pooja', testId: QUESTION_TEST_ID }, openSummary),
   buildRunnerScene('runner-queued', { userId: 'student-harsh', testId: QUESTION_TEST_ID }, submitOffline),
+  buildRunnerScene('runner-unsaved', { userId: 'student-sneha', testId: QUESTION_TEST_ID }, answerWithFullStorage),
   buildRunnerScene('paper', { userId: 'student-myra', testId: PAPER_TEST_ID }, (page) =>
     clickControl(page, 'Question 1, option B', 'radio'),
   ),

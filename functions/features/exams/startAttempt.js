@@ -48,6 +48,7 @@ export async function startAttempt(context, input) {
   ]);
   await assertActiveStudent(db, caller, test.batchId);
   const attempt = storedAttempt ?? (await createAttempt(context, testId));
+  const { answers = {}, changedAtMs = {}, phoneId = null, storedChangedAtMs = {} } = draft ?? {};
 
   return {
     batchId: attempt.batchId,
@@ -56,6 +57,6 @@ export async function startAttempt(context, input) {
     startedAtMs: attempt.startedAt.getTime(),
     deadlineMs: attempt.deadline.getTime(),
     isSubmitted: attempt.submittedAt !== null,
-    draft: { answers: draft?.answers ?? {}, changedAtMs: draft?.changedAtMs ?? {} },
+    draft: { answers, changedAtMs, phoneId, storedChangedAtMs },
   };
 }

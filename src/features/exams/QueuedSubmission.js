@@ -79,10 +79,20 @@ function RejectedSubmission({ submission: { input, rejectionReason }, manager })
   );
 }
 
-function PendingSubmission({ submission: { input, status, failureCount }, manager }) {
+function getPendingTextKeys({ unsavedCount, failureCount }, isOffline) {
+  if (!failureCount && !isOffline) {
+    return { titleKey: 'exams.queue.scoringTitle', messageKey: 'exams.queue.scoringMessage' };
+  }
+  return unsavedCount > 0
+    ? { titleKey: 'exams.queue.unsavedTitle', messageKey: 'exams.runner.unsavedMessage' }
+    : { titleKey: 'exams.queue.queuedTitle', messageKey: 'exams.queue.queuedMessage' };
+}
+
+function PendingSubmission({ submission, manager }) {
   const { t } = useTranslation();
+  const { input, status, unsavedCount, isExpiryUnconfirmed } = submission;
   const isOffline = useIsOffline();
-  const isFirstRequest = !failureCount && !isOffline;
+  const { titleKey, messageKey } = getPendingTextKeys(submission, isOffline);
   const sendAction = {
     label: t(status === 'sending' ? 'exams.queue.sending' : 'exams.queue.sendNow'),
     isLoading: status === 'sending',
@@ -93,16 +103,21 @@ function PendingSubmission({ submission: { input, status, failureCount }, manage
     <ScrollBody>
       <EmptyState
         icon="cloud-upload-outline"
-        title={t(isFirstRequest ? 'exams.queue.scoringTitle' : 'exams.queue.queuedTitle')}
-        message={t(isFirstRequest ? 'exams.queue.scoringMessage' : 'exams.queue.queuedMessage')}
+        title={t(titleKey)}
+        message={t(messageKey)}
         action={isOffline ? { label: t('common.done'), onPress: navigateBack } : sendAction}
       >
-        <Pill
-          tone="success"
-          icon="check"
-          label={t('exams.queue.savedCount', { count: Object.keys(input.answers).length })}
-        />
+        {unsavedCount > 0 ? (
+          <Pill tone="danger" icon="alert-circle" label={t('exams.runner.unsavedCount', { count: unsavedCount })} />
+        ) : (
+          <Pill
+            tone="success"
+            icon="check"
+            label={t('exams.queue.savedCount', { count: Object.keys(input.answers).length })}
+          />
+        )}
       </EmptyState>
+      {isExpiryUnconfirmed ? <Notice icon="clock-alert-outline" message={t('exams.queue.clockHint')} /> : null}
     </ScrollBody>
   );
 }

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { SECOND_MS } from '../../../functions/domain/durations.js';
 import { useBackend } from '../../contexts/ServicesContext.js';
 import { useUser } from '../../contexts/UserContext.js';
+import { generateId } from '../../services/backend.js';
 import { subscribeToReconnect } from '../../services/connectivity.js';
 import { getDurableStorage } from '../../services/storage.js';
 import { UNLOADED_STATE, useLocalAttempts } from './localAttempts.js';
@@ -35,6 +36,7 @@ function useAttemptManagerLoader(studentId) {
           studentId,
           deviceClock,
           storage: getDurableStorage(studentId),
+          generateId: () => generateId(backend.db),
           callFunction: backend.callFunction,
           fetchData: backend.reader.fetchData,
           writeDraft: (testId, draft) => writeAttemptDraft(backend.db, { testId, studentId, draft }),

@@ -52,6 +52,15 @@ test('does not restore a draft answer that the student cleared later', async () 
   assert.deepEqual((await getAttempt(fixture)).answers, {});
 });
 
+test("keeps a phone's change with an earlier time than the answer that its storage refused before", async () => {
+  const fixture = await createStartedFixture();
+  const { phoneId } = await createAttemptDraft(db, { ...fixture, answers: { q1: '0' }, storedChangedAtMs: { q1: 0 } });
+
+  await submitAnswers(fixture, { q1: '1' }, { phoneId, changedAtMs: { q1: 1 } });
+
+  assert.deepEqual((await getAttempt(fixture)).answers, { q1: '1' });
+});
+
 test('returns the stored score to each of several concurrent submissions', async () => {
   const fixture = await createStartedFixture();
 

@@ -11,36 +11,42 @@ import { createExamPhone } from './examPhone.js';
 import { createFaultyNetwork, ignoreExpectedError, retryUntilAnswered } from './faultyNetwork.js';
 import { createRandom } from './random.js';
 
-const STEP_COUNT = 24;
-const QUESTIONS = buildQuestions(5, { type: 'numeric', options: [] });
+const STEP_COUNT = 30;
+const QUESTIONS = buildQuestions(3, { type: 'numeric', options: [] });
 const WAIT_DURATIONS_MS = [SECOND_MS, 25 * SECOND_MS, 25 * SECOND_MS, 8 * MINUTE_MS];
 const CLOCK_JUMPS_MS = [-5 * HOUR_MS, -30 * MINUTE_MS, -MINUTE_MS, MINUTE_MS, 5 * MINUTE_MS, 5 * HOUR_MS];
 
-/** Resolves to a Map from question id to the answer that the server must have once the test is ranked. */
+/**
+ * Resolves to `{ changes, wasSubmittedByStudent }`. `changes` is `[{ questionId, answer, isMemoryOnly, wasErased }]`
+ * in the order in which the student made them.
+ */
 async function takeTest({ context, handlers, test, student, random }) {
   const network = createFaultyNetwork(random);
   const phone = createExamPhone({ context, handlers, network, test, student });
-  const expectedAnswers = new Map();
-  let answerCount = 0;
+  const changes = [];
+  let launchChangeIndex = 0;
 
   async function answerQuestion() {
     const session = phone.getSession();
     if (session?.getRemainingMs() > 0) {
       const questionIndex = random.drawIndex(QUESTIONS.length);
       const questionId = QUESTIONS[questionIndex].id;
-      answerCount += 1;
-      const answer = random.drawBoolean(0.1) ? '' : String(answerCount);
+      const answer = random.drawBoolean(0.1) ? '' : String(changes.length);
+      const { failedRequestCount } = phone;
 
       await session.showQuestion(questionId, questionIndex);
       await session.setAnswer(questionId, answer);
-      expectedAnswers.set(questionId, answer);
-      phone.recordChange(questionId);
+      const isMemoryOnly = phone.isStorageFull && phone.failedRequestCount > failedRequestCount;
+      changes.push({ questionId, answer, isMemoryOnly, wasErased: false });
     }
   }
 
   async function restartApp() {
-    // No design can keep an answer that neither the storage nor the network accepted before the process ended.
-    (await phone.listMemoryOnlyQuestionIds()).forEach((questionId) => expectedAnswers.delete(questionId));
+    // No design can keep an answer that both the storage and the network refused, but the app must have said so.
+    for (const change of changes.slice(launchChangeIndex)) {
+      change.wasErased = change.isMemoryOnly && phone.getUnsavedCount() > 0;
+    }
+    launchChangeIndex = changes.length;
     await phone.launchApp();
     if (!phone.getSession()) {
       await phone.manager.startAttempt(test.id).catch(ignoreExpectedError);
@@ -52,19 +58,24 @@ async function takeTest({ context, handlers, test, student, random }) {
   const toggleConnection = () => network.toggleConnection() && phone.manager.handleReconnect();
   const moveClock = () => Object.assign(phone, { wallOffsetMs: phone.wallOffsetMs + random.drawItem(CLOCK_JUMPS_MS) });
   const toggleStorage = () => Object.assign(phone, { isStorageFull: !phone.isStorageFull });
+  const takeFreeSpace = () => phone.storage.setFreeLength(0);
   const steps = [
-    ...Array(4).fill(answerQuestion),
+    ...Array(5).fill(answerQuestion),
     ...Array(2).fill(waitInForeground),
+    ...Array(2).fill(restartApp),
     waitInBackground,
-    restartApp,
     toggleConnection,
     network.deliverDelayedRequest,
-    // docs/fault-tests.md explains why a run has only one of these two.
-    random.drawItem([moveClock, toggleStorage]),
+    moveClock,
+    toggleStorage,
   ];
 
+  phone.isStorageFull = random.drawBoolean(0.2);
   await phone.launchApp();
   await retryUntilAnswered(() => phone.manager.startAttempt(test.id));
+  if (!phone.isStorageFull) {
+    random.drawItem([takeFreeSpace, toggleStorage, moveClock])();
+  }
   for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
     await random.drawItem(steps)();
   }
@@ -72,13 +83,26 @@ async function takeTest({ context, handlers, test, student, random }) {
   if (random.drawBoolean(0.3)) {
     await restartApp();
   }
-  await (random.drawBoolean(0.5) ? phone.manager.submitAttempt(test.id) : phone.advanceTime(HOUR_MS));
+  const wasSubmittedByStudent = random.drawBoolean(0.5) && phone.getSession()?.getRemainingMs() > 0;
+  await (wasSubmittedByStudent ? phone.manager.submitAttempt(test.id) : phone.advanceTime(HOUR_MS));
   if (random.drawBoolean(0.3)) {
     await restartApp();
   }
   await network.repairNetwork();
   await phone.advanceTime(HOUR_MS);
-  return expectedAnswers;
+  return { changes, wasSubmittedByStudent };
+}
+
+/** The ranked answer must be the last change that was not erased, or a later one. */
+function isAnswerLost(questionId, changes, rankedAnswer = '') {
+  const history = [{ answer: '' }, ...changes.filter((change) => change.questionId === questionId)];
+  const acceptedChanges = history.slice(history.findLastIndex(({ wasErased }) => !wasErased));
+  return !acceptedChanges.some(({ answer }) => answer === rankedAnswer);
+}
+
+function countLostAnswers(attempt, { changes, wasSubmittedByStudent }) {
+  const wasSubmittedEarly = !wasSubmittedByStudent && !attempt.isFromDraft && attempt.receivedAt < attempt.deadline;
+  return QUESTIONS.filter(({ id }) => wasSubmittedEarly || isAnswerLost(id, changes, attempt.answers[id])).length;
 }
 
 /** Takes one test per seed and resolves to `[{ seed, lostAnswerCount }]`. `handlerOverrides` replaces handlers by name. */
@@ -91,16 +115,14 @@ export async function runAnswerFaults(context, seeds, handlerOverrides = {}) {
   const runs = [];
   for (const seed of seeds) {
     const student = await createEnrolledStudent(db, batch);
-    const expectedAnswers = await takeTest({ context, handlers, test, student, random: createRandom(seed) });
-    runs.push({ seed, student, expectedAnswers });
+    runs.push({ seed, student, ...(await takeTest({ context, handlers, test, student, random: createRandom(seed) })) });
   }
   await rankTest({ ...context, now: test.solutionsReleaseAt }, test.id);
 
   return Promise.all(
-    runs.map(async ({ seed, student, expectedAnswers }) => {
-      const { answers } = await getDocument(db, 'attempts', joinIds(test.id, student.id));
-      const lostAnswers = [...expectedAnswers].filter(([questionId, answer]) => (answers[questionId] ?? '') !== answer);
-      return { seed, lostAnswerCount: lostAnswers.length };
+    runs.map(async (run) => {
+      const attempt = await getDocument(db, 'attempts', joinIds(test.id, run.student.id));
+      return { seed: run.seed, lostAnswerCount: countLostAnswers(attempt, run) };
     }),
   );
 }

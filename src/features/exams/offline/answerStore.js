@@ -1,6 +1,7 @@
 import { listNewerQuestionIds } from '../../../../functions/domain/attempts.js';
 import { SECOND_MS } from '../../../../functions/domain/durations.js';
 import { isAnswered } from '../../../../functions/domain/scoring.js';
+import { writeWithReservedSpace } from './reservedSpace.js';
 
 const EMPTY_RESPONSE = { answer: '', changedAtMs: 0, isVisited: false, isMarked: false, timeSpentMs: 0 };
 
@@ -8,16 +9,31 @@ const EMPTY_RESPONSE = { answer: '', changedAtMs: 0, isVisited: false, isMarked:
  * Loads the responses of one attempt. Each question has its own storage entry, so the cost of a change does not
  * depend on the number of questions. A response whose write fails stays in memory until `retryFailedWrites` stores it.
  */
-export async function loadAnswerStore({ storage, testId }) {
+export async function loadAnswerStore({ storage, testId, phoneId }) {
   const keyPrefix = `attemptData:${testId}:response:`;
   const storedEntries = await storage.listEntries(keyPrefix);
   const responses = new Map(storedEntries.map(([key, response]) => [key.slice(keyPrefix.length), response]));
-  const unsavedQuestionIds = new Set();
+  const storedResponses = new Map(responses);
+  const refusedQuestionIds = new Set();
   const listeners = new Set();
+  let serverDraft = { answers: {}, changedAtMs: {} };
   let answeredCount = storedEntries.filter(([, { answer }]) => isAnswered(answer)).length;
 
   function getResponse(questionId) {
     return responses.get(questionId) ?? EMPTY_RESPONSE;
+  }
+
+  function getStoredChangeTime(questionId) {
+    return storedResponses.get(questionId)?.changedAtMs ?? 0;
+  }
+
+  function isAnswerStored(questionId) {
+    return getResponse(questionId).changedAtMs === getStoredChangeTime(questionId);
+  }
+
+  function isAnswerUploaded(questionId) {
+    const { answer, changedAtMs } = getResponse(questionId);
+    return serverDraft.answers[questionId] === answer && serverDraft.changedAtMs[questionId] === changedAtMs;
   }
 
   function notifyListeners() {
@@ -26,11 +42,20 @@ export async function loadAnswerStore({ storage, testId }) {
 
   async function writeResponse(questionId) {
     try {
-      await storage.setItem(keyPrefix + questionId, getResponse(questionId));
-      unsavedQuestionIds.delete(questionId);
+      await writeWithReservedSpace(storage, testId, async () => {
+        const response = getResponse(questionId);
+        await storage.setItem(keyPrefix + questionId, response);
+        storedResponses.set(questionId, response);
+      });
+      refusedQuestionIds.delete(questionId);
     } catch {
-      unsavedQuestionIds.add(questionId);
+      refusedQuestionIds.add(questionId);
     }
+    notifyListeners();
+  }
+
+  function setServerDraft(draft) {
+    serverDraft = draft;
     notifyListeners();
   }
 
@@ -52,9 +77,12 @@ export async function loadAnswerStore({ storage, testId }) {
   /** A cleared answer is included, so that it also replaces an older answer on another phone. */
   function getDraft() {
     const isChanged = ({ changedAtMs }) => changedAtMs > 0;
+    const unstoredIds = [...responses.keys()].filter((id) => !isAnswerStored(id));
     return {
+      phoneId,
       answers: mapResponses(isChanged, ({ answer }) => answer),
       changedAtMs: mapResponses(isChanged, ({ changedAtMs }) => changedAtMs),
+      storedChangedAtMs: Object.fromEntries(unstoredIds.map((id) => [id, getStoredChangeTime(id)])),
     };
   }
 
@@ -62,9 +90,22 @@ export async function loadAnswerStore({ storage, testId }) {
     getDraft,
     getResponse,
     updateResponse,
+    setServerDraft,
     getAnsweredCount: () => answeredCount,
-    hasFailedWrites: () => unsavedQuestionIds.size > 0,
-    retryFailedWrites: () => Promise.all([...unsavedQuestionIds].map(writeResponse)),
+    hasFailedWrites: () => refusedQuestionIds.size > 0,
+
+    /** The number of answers that exist only in memory: the storage refused them and the server's draft lacks them. */
+    getUnsavedCount: () => [...refusedQuestionIds].filter((id) => !isAnswerStored(id) && !isAnswerUploaded(id)).length,
+
+    /** Stops at the first write that fails again. */
+    async retryFailedWrites() {
+      for (const questionId of [...refusedQuestionIds]) {
+        await writeResponse(questionId);
+        if (refusedQuestionIds.has(questionId)) {
+          return;
+        }
+      }
+    },
 
     subscribe(listener) {
       listeners.add(listener);
@@ -72,8 +113,10 @@ export async function loadAnswerStore({ storage, testId }) {
     },
 
     /** Adopts each answer of the server's draft that is newer than this phone's. */
-    mergeDraft({ answers, changedAtMs }) {
-      const newerIds = listNewerQuestionIds({ answers, changedAtMs }, getDraft().changedAtMs);
+    mergeDraft(draft) {
+      const { answers, changedAtMs } = draft;
+      const newerIds = listNewerQuestionIds(draft, getDraft().changedAtMs, phoneId);
+      setServerDraft(draft);
       return Promise.all(
         newerIds.map((id) =>
           updateResponse(id, { answer: answers[id], changedAtMs: changedAtMs[id], isVisited: true }),

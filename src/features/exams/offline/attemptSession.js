@@ -1,8 +1,8 @@
-import { SECOND_MS } from '../../../../functions/domain/durations.js';
+import { MINUTE_MS, SECOND_MS } from '../../../../functions/domain/durations.js';
 import { loadAnswerStore } from './answerStore.js';
 import { createAttemptClock } from './attemptClock.js';
 import { createDraftSync } from './draftSync.js';
-import { removeStoredFormulas } from './paperStore.js';
+import { writeWithReservedSpace } from './reservedSpace.js';
 
 export const ATTEMPT_KEY_PREFIX = 'attempt:';
 
@@ -10,7 +10,7 @@ const CHECKPOINT_INTERVAL_MS = 5 * SECOND_MS;
 const PULL_TIMEOUT_MS = 10 * SECOND_MS;
 
 /**
- * Loads an attempt in progress. `record` is `{ testId, batchId, testTitle, startedAtMs, deadlineMs, questionIndex,
+ * Loads an attempt. `record` is `{ testId, batchId, testTitle, phoneId, startedAtMs, deadlineMs, questionIndex,
  * checkpoint }`. `serverState` is a `startAttempt` response that has just arrived, and is absent after a restart.
  */
 export async function loadAttemptSession(
@@ -18,9 +18,9 @@ export async function loadAttemptSession(
   record,
   serverState,
 ) {
-  const { testId, batchId, testTitle, startedAtMs, deadlineMs } = record;
+  const { testId, batchId, testTitle, phoneId, startedAtMs, deadlineMs } = record;
   const clock = createAttemptClock({ deviceClock, checkpoint: record.checkpoint });
-  const answerStore = await loadAnswerStore({ storage, testId });
+  const answerStore = await loadAnswerStore({ storage, testId, phoneId });
   let { questionIndex } = record;
   let visibleQuestionId = null;
   let timedUntilMs = deviceClock.getMonotonicTimeMs();
@@ -40,12 +40,20 @@ export async function loadAttemptSession(
     }
   }
 
+  async function pushDraft() {
+    if (getRemainingMs() > 0) {
+      const draft = answerStore.getDraft();
+      await writeDraft(testId, draft);
+      answerStore.setServerDraft(draft);
+    }
+  }
+
   const draftSync = createDraftSync({
     deviceClock,
     isInitiallyCurrent: Boolean(serverState),
     pullState: async () =>
       applyServerState(await callFunction('startAttempt', { testId, studentId }, { timeoutMs: PULL_TIMEOUT_MS })),
-    pushDraft: () => getRemainingMs() > 0 && writeDraft(testId, answerStore.getDraft()),
+    pushDraft,
   });
 
   function recordTimeSpent() {
@@ -63,24 +71,24 @@ export async function loadAttemptSession(
     }
     recordTimeSpent();
     try {
-      if (answerStore.hasFailedWrites()) {
-        await removeStoredFormulas(storage, testId);
-        await answerStore.retryFailedWrites();
-      }
-      await storage.setItem(ATTEMPT_KEY_PREFIX + testId, {
-        ...record,
-        questionIndex,
-        checkpoint: clock.getCheckpoint(),
-      });
+      await writeWithReservedSpace(storage, testId, () =>
+        storage.setItem(ATTEMPT_KEY_PREFIX + testId, { ...record, questionIndex, checkpoint: clock.getCheckpoint() }),
+      );
     } catch {
       // The attempt continues in memory and in the server's draft, and the next checkpoint retries.
     }
+    await answerStore.retryFailedWrites();
   }
 
   async function updateResponse(questionId, changes) {
     if (getRemainingMs() > 0) {
       await answerStore.updateResponse(questionId, { ...changes, isVisited: true });
     }
+  }
+
+  /** Until the next pull, the clock can be wrong and the draft can have answers that this phone lacks. */
+  function isOutOfSync() {
+    return isInBackground || draftSync.isPullNeeded();
   }
 
   function resynchronizeAttempt() {
@@ -104,11 +112,14 @@ export async function loadAttemptSession(
     getQuestionIndex: () => questionIndex,
     setIsMarked: (questionId, isMarked) => updateResponse(questionId, { isMarked }),
 
-    setAnswer(questionId, answer) {
+    async setAnswer(questionId, answer) {
       draftSync.requestPush();
       // A resynchronization can move the clock back, and a change must still be newer than the one that it replaces.
       const changedAtMs = Math.max(clock.getServerTimeMs(), answerStore.getResponse(questionId).changedAtMs + 1);
-      return updateResponse(questionId, { answer, changedAtMs });
+      await updateResponse(questionId, { answer, changedAtMs });
+      if (answerStore.hasFailedWrites()) {
+        await draftSync.pushNow();
+      }
     },
 
     /** Stores the resume position, and counts time towards `questionId` until the next call or `hideQuestion`. */
@@ -128,39 +139,54 @@ export async function loadAttemptSession(
       clock.setIsInBackground(value);
       const checkpointPromise = saveCheckpoint();
       isInBackground = value;
-      await Promise.all([checkpointPromise, value ? draftSync.runNow() : resynchronizeAttempt()]);
+      if (!isClosed) {
+        await Promise.all([checkpointPromise, value ? draftSync.runNow() : resynchronizeAttempt()]);
+      }
     },
 
     async runPeriodicWork() {
       if (deviceClock.getMonotonicTimeMs() - timedUntilMs >= CHECKPOINT_INTERVAL_MS) {
         await saveCheckpoint();
       }
-      await draftSync.runIfDue(getRemainingMs());
+      // A submission that equals the draft is ranked however late it arrives, so the last changes are urgent too.
+      await draftSync.runIfDue({ isUrgent: getRemainingMs() <= MINUTE_MS || answerStore.getUnsavedCount() > 0 });
     },
 
     /** A wall clock that jumped forwards can fake an expiry, so the server confirms it when it is reachable. */
     async confirmExpiry() {
-      if (getRemainingMs() === 0 && draftSync.isPullNeeded()) {
-        await draftSync.runNow();
+      if (getRemainingMs() === 0 && isOutOfSync()) {
+        await Promise.all([saveCheckpoint(), resynchronizeAttempt()]);
       }
       return getRemainingMs() === 0;
     },
 
-    /** Stops accepting answers and returns the input of `submitAttempt`. After a timeout it is stamped with the deadline. */
+    /**
+     * Stops accepting answers and returns `{ input, isExpiryUnconfirmed }`. `input` is for `submitAttempt`, and after a
+     * timeout it is stamped with the deadline.
+     */
     closeAttempt() {
       recordTimeSpent();
+      const isExpiryUnconfirmed = getRemainingMs() === 0 && isOutOfSync();
       isClosed = true;
       const submittedAt = new Date(Math.min(deadlineMs, Math.max(startedAtMs, clock.getServerTimeMs())));
-      // Until the next pull, the draft can have answers from another phone, or answers that a full storage refused.
-      const needsDraftMerge = isInBackground || draftSync.isPullNeeded();
-      return {
+      const input = {
         testId,
         batchId,
         studentId,
+        phoneId,
         submittedAt: submittedAt.toISOString(),
         ...answerStore.getSubmissionFields(),
-        changedAtMs: needsDraftMerge ? answerStore.getDraft().changedAtMs : null,
+        changedAtMs: isOutOfSync() ? answerStore.getDraft().changedAtMs : null,
       };
+      return { input, isExpiryUnconfirmed };
+    },
+
+    async reopenAttempt(currentServerState) {
+      isClosed = false;
+      timedUntilMs = deviceClock.getMonotonicTimeMs();
+      draftSync.requestPush();
+      await applyServerState(currentServerState);
+      await saveCheckpoint();
     },
   };
 }

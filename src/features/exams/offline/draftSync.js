@@ -1,8 +1,7 @@
-import { MINUTE_MS, SECOND_MS } from '../../../../functions/domain/durations.js';
+import { SECOND_MS } from '../../../../functions/domain/durations.js';
 
 const UPLOAD_INTERVAL_MS = 20 * SECOND_MS;
-// A submission that equals the draft is ranked however late it arrives, so the last changes are uploaded sooner.
-const FINAL_MINUTE_UPLOAD_INTERVAL_MS = 3 * SECOND_MS;
+const URGENT_UPLOAD_INTERVAL_MS = 3 * SECOND_MS;
 
 /**
  * Keeps one attempt in step with the server. `pullState()` reads the server's time and draft, and `pushDraft()`
@@ -50,8 +49,14 @@ export function createDraftSync({ deviceClock, pullState, pushDraft, isInitially
     requestPush() {
       needsPush = true;
     },
-    async runIfDue(remainingMs) {
-      const intervalMs = remainingMs > MINUTE_MS ? UPLOAD_INTERVAL_MS : FINAL_MINUTE_UPLOAD_INTERVAL_MS;
+    /** Unlike `runNow`, it does not settle for a run that began before the latest change. */
+    async pushNow() {
+      await pendingRun;
+      needsPush = true;
+      await runNow();
+    },
+    async runIfDue({ isUrgent }) {
+      const intervalMs = isUrgent ? URGENT_UPLOAD_INTERVAL_MS : UPLOAD_INTERVAL_MS;
       if ((pendingPullCount > 0 || needsPush) && deviceClock.getMonotonicTimeMs() - lastRunAtMs >= intervalMs) {
         await runNow();
       }

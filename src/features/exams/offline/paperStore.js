@@ -8,9 +8,11 @@ function getFormulaKeyPrefix(testId) {
   return `attemptData:${testId}:formulas:`;
 }
 
+/** Resolves to the number of removed entries. */
 export async function removeEntries(storage, keyPrefix) {
   const entries = await storage.listEntries(keyPrefix);
   await Promise.all(entries.map(([key]) => storage.removeItem(key)));
+  return entries.length;
 }
 
 /** Frees space for answers. The open runner keeps its formulas in memory. */

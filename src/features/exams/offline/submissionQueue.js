@@ -1,4 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '../../../../functions/domain/durations.js';
+import { writeWithReservedSpace } from './reservedSpace.js';
 
 const KEY_PREFIX = 'submission:';
 const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;
@@ -7,11 +8,13 @@ const MAX_RETRY_DELAY_MS = MINUTE_MS;
 const REJECTION_REASONS = ['outside-window', 'attempt-not-started', 'not-enrolled', 'invalid-input'];
 
 /**
- * Loads the submissions that the server has not accepted. An entry is `{ input, testTitle, status, rejectionReason,
- * result }`, and `status` is 'queued', 'sending', 'rejected' or 'accepted'. An entry leaves storage only after the
- * server accepts it or the student discards it, and after `removeAttemptData(testId)` has finished.
+ * Loads the submissions that the server has not accepted. An entry is `{ input, testTitle, isExpiryUnconfirmed, status,
+ * rejectionReason, result }`, and `status` is 'queued', 'sending', 'rejected' or 'accepted'. An accepted entry leaves
+ * storage after `removeAttemptData(testId)` has finished. An entry with `isExpiryUnconfirmed` timed out by the phone's
+ * clock alone, and is uploaded only if `resumeIfRunning(testId)` resolves to false.
  */
-export async function loadSubmissionQueue({ storage, deviceClock, callFunction, removeAttemptData, onChange }) {
+export async function loadSubmissionQueue(dependencies) {
+  const { storage, deviceClock, callFunction, removeAttemptData, resumeIfRunning, onChange } = dependencies;
   const storedEntries = await storage.listEntries(KEY_PREFIX);
   let entries = Object.fromEntries(storedEntries.map(([, entry]) => [entry.input.testId, entry]));
 
@@ -21,10 +24,11 @@ export async function loadSubmissionQueue({ storage, deviceClock, callFunction, 
   }
 
   async function storeEntry(testId) {
-    const { input, testTitle, rejectionReason } = entries[testId];
+    const { input, testTitle, isExpiryUnconfirmed, rejectionReason } = entries[testId];
     const status = rejectionReason ? 'rejected' : 'queued';
+    const entry = { input, testTitle, isExpiryUnconfirmed, status, rejectionReason };
     // With full storage the entry is sent from memory, and the attempt's own entries still hold the answers.
-    await storage.setItem(KEY_PREFIX + testId, { input, testTitle, status, rejectionReason }).catch(() => {});
+    await writeWithReservedSpace(storage, testId, () => storage.setItem(KEY_PREFIX + testId, entry)).catch(() => {});
   }
 
   async function removeStoredEntry(testId) {
@@ -50,6 +54,9 @@ export async function loadSubmissionQueue({ storage, deviceClock, callFunction, 
     }
     updateEntry(testId, { status: 'sending', rejectionReason: null });
     try {
+      if (entries[testId].isExpiryUnconfirmed && (await resumeIfRunning(testId))) {
+        return;
+      }
       const result = await callFunction('submitAttempt', entries[testId].input);
       updateEntry(testId, { status: 'accepted', result });
     } catch (error) {
@@ -71,16 +78,13 @@ export async function loadSubmissionQueue({ storage, deviceClock, callFunction, 
     sendAllEntries: () => sendQueuedEntries(() => true),
     sendDueEntries: () => sendQueuedEntries(({ retryAtMs = 0 }) => retryAtMs <= deviceClock.getMonotonicTimeMs()),
 
-    /** The first submission of a test is final. */
-    async addEntry({ input, testTitle }) {
-      if (!entries[input.testId]) {
-        updateEntry(input.testId, { input, testTitle, status: 'queued', rejectionReason: null });
-        await storeEntry(input.testId);
-      }
+    async addEntry(entry) {
+      updateEntry(entry.input.testId, { ...entry, status: 'queued', rejectionReason: null });
+      await storeEntry(entry.input.testId);
     },
 
-    async discardEntry(testId) {
-      await removeStoredEntry(testId);
+    async removeEntry(testId) {
+      await storage.removeItem(KEY_PREFIX + testId);
       entries = Object.fromEntries(Object.entries(entries).filter(([entryId]) => entryId !== testId));
       onChange();
     },

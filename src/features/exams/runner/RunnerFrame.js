@@ -8,6 +8,7 @@ import { Timer } from './Timer.js';
 const SAVE_STATUSES = {
   saved: { icon: 'check-circle', color: 'success', textKey: 'exams.runner.saved' },
   offline: { icon: 'cloud-off-outline', color: 'warning', textKey: 'exams.runner.savedOffline' },
+  uploaded: { icon: 'cloud-check-outline', color: 'warning', textKey: 'exams.runner.savedOnline' },
   failed: { icon: 'alert-circle', color: 'danger', textKey: 'exams.runner.notSaved' },
 };
 
@@ -15,7 +16,9 @@ function SaveStatus({ session }) {
   const { t } = useTranslation();
   const savedStatus = useIsOffline() ? SAVE_STATUSES.offline : SAVE_STATUSES.saved;
   const hasFailedWrites = useAnswerStore(session, (store) => store.hasFailedWrites());
-  const { icon, color, textKey } = hasFailedWrites ? SAVE_STATUSES.failed : savedStatus;
+  const hasUnsavedAnswers = useAnswerStore(session, (store) => store.getUnsavedCount() > 0);
+  const fullStorageStatus = hasUnsavedAnswers ? SAVE_STATUSES.failed : SAVE_STATUSES.uploaded;
+  const { icon, color, textKey } = hasFailedWrites ? fullStorageStatus : savedStatus;
 
   return (
     <>

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listTestFilePaths } from '../../../../functions/domain/testAuthoring.js';
 import { Notice } from '../../../components/index.js';
-import { subscribeToReconnect } from '../../../services/connectivity.js';
+import { subscribeToReconnect, useIsOffline } from '../../../services/connectivity.js';
 import { useSavedFiles } from '../../media/index.js';
 import { useAnswerStore } from './responses.js';
 
@@ -36,8 +36,21 @@ export function PaperFilesNotice({ paper }) {
   );
 }
 
+/** While online, an answer is unsaved only during its upload, which the header shows without moving the options. */
 export function StorageNotice({ session }) {
   const { t } = useTranslation();
   const hasFailedWrites = useAnswerStore(session, (store) => store.hasFailedWrites());
-  return hasFailedWrites ? <Notice tone="danger" message={t('exams.runner.storageFull')} /> : null;
+  const unsavedCount = useAnswerStore(session, (store) => store.getUnsavedCount());
+  const isOffline = useIsOffline();
+
+  if (isOffline && unsavedCount > 0) {
+    return (
+      <Notice
+        tone="danger"
+        title={t('exams.runner.unsavedCount', { count: unsavedCount })}
+        message={t('exams.runner.unsavedMessage')}
+      />
+    );
+  }
+  return hasFailedWrites ? <Notice tone="warning" message={t('exams.runner.storageFull')} /> : null;
 }
