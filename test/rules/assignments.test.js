@@ -1,20 +1,9 @@
 import { test } from 'node:test';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  query,
-  serverTimestamp,
-  setDoc,
-  updateDoc,
-  where,
-} from 'firebase/firestore';
+import { deleteDoc, doc, getDoc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
 import { createAssignment } from '../support/assignmentFactories.js';
 import { createBatch, createBatchWithMembers } from '../support/factories.js';
-import { db, getClientDb, testAccess } from '../support/rules.js';
+import { db, getClientDb, listWhere, testAccess } from '../support/rules.js';
 import { testServerOwnedDocument } from '../support/serverOwnedRules.js';
 
 const ASSIGNMENT_PATH = 'assignments/assignment';
@@ -47,10 +36,6 @@ function editAssignment(clientDb, changes) {
   return updateDoc(doc(clientDb, ASSIGNMENT_PATH), { title: 'Sheet 2', updatedAt: serverTimestamp(), ...changes });
 }
 
-function listByField(clientDb, collectionName, field, value) {
-  return getDocs(query(collection(clientDb, collectionName), where(field, '==', value)));
-}
-
 testAccess('reading an assignment', {
   allowed: BATCH_READERS,
   arrange: arrangeAssignment,
@@ -58,7 +43,7 @@ testAccess('reading an assignment', {
 });
 testAccess("listing a batch's assignments", {
   allowed: BATCH_READERS,
-  request: (clientDb, { batch }) => listByField(clientDb, 'assignments', 'batchId', batch.id),
+  request: (clientDb, { batch }) => listWhere(clientDb, 'assignments', { batchId: batch.id }),
 });
 testAccess('creating an assignment', { allowed: ['teacher'], request: writeAssignment });
 testAccess('editing an assignment', {
@@ -132,9 +117,9 @@ testAccess('reading a submission that does not exist yet', {
 });
 testAccess("listing a student's submissions", {
   allowed: FAMILY_AND_ADMIN,
-  request: (clientDb, { student }) => listByField(clientDb, 'submissions', 'studentId', student.id),
+  request: (clientDb, { student }) => listWhere(clientDb, 'submissions', { studentId: student.id }),
 });
 testAccess("listing a batch's submissions", {
   allowed: ['teacher', 'admin'],
-  request: (clientDb, { batch }) => listByField(clientDb, 'submissions', 'batchId', batch.id),
+  request: (clientDb, { batch }) => listWhere(clientDb, 'submissions', { batchId: batch.id }),
 });

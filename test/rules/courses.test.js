@@ -1,5 +1,5 @@
-import { collection, doc, getDoc, getDocs, query, setDoc, where } from 'firebase/firestore';
-import { ACTIVE_PERSONAS, testAccess } from '../support/rules.js';
+import { doc, getDoc, setDoc } from 'firebase/firestore';
+import { ACTIVE_PERSONAS, listWhere, testAccess } from '../support/rules.js';
 import { testServerOwnedDocument } from '../support/serverOwnedRules.js';
 
 testServerOwnedDocument('the institute settings', {
@@ -30,14 +30,12 @@ testServerOwnedDocument('an enrolment', {
 
 testAccess("listing a student's enrolments", {
   allowed: ['student', 'suspendedStudent', 'linkedParent', 'admin'],
-  request: (clientDb, { student }) =>
-    getDocs(query(collection(clientDb, 'enrolments'), where('studentId', '==', student.id))),
+  request: (clientDb, { student }) => listWhere(clientDb, 'enrolments', { studentId: student.id }),
 });
 
 testAccess("listing a batch's enrolments", {
   allowed: ['teacher', 'admin'],
-  request: (clientDb, { batch }) =>
-    getDocs(query(collection(clientDb, 'enrolments'), where('batchId', '==', batch.id))),
+  request: (clientDb, { batch }) => listWhere(clientDb, 'enrolments', { batchId: batch.id }),
 });
 
 testAccess("reading a student's missing enrolment", {

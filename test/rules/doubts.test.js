@@ -1,21 +1,10 @@
 import { test } from 'node:test';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  query,
-  serverTimestamp,
-  setDoc,
-  updateDoc,
-  where,
-} from 'firebase/firestore';
+import { collection, deleteDoc, doc, getDoc, getDocs, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
 import { buildDoubt, buildDoubtReply } from '../../functions/domain/doubts.js';
 import { createDoubt, createDoubtReply } from '../support/doubtFactories.js';
 import { createBatchWithMembers } from '../support/factories.js';
-import { db, getClientDb, testAccess } from '../support/rules.js';
+import { db, getClientDb, listWhere, testAccess } from '../support/rules.js';
 
 const DOUBT_PATH = 'doubts/doubt';
 const READERS = ['student', 'suspendedStudent', 'teacher', 'admin'];
@@ -53,12 +42,11 @@ testAccess('reading a doubt', {
 });
 testAccess("listing a student's doubts", {
   allowed: ['student', 'suspendedStudent', 'admin'],
-  request: (clientDb, { student }) =>
-    getDocs(query(collection(clientDb, 'doubts'), where('studentId', '==', student.id))),
+  request: (clientDb, { student }) => listWhere(clientDb, 'doubts', { studentId: student.id }),
 });
 testAccess("listing a batch's doubts", {
   allowed: ['teacher', 'admin'],
-  request: (clientDb, { batch }) => getDocs(query(collection(clientDb, 'doubts'), where('batchId', '==', batch.id))),
+  request: (clientDb, { batch }) => listWhere(clientDb, 'doubts', { batchId: batch.id }),
 });
 testAccess("creating the student's doubt", { allowed: ['student'], request: writeDoubt });
 testAccess('closing a doubt', { allowed: ['student', 'suspendedStudent'], arrange: arrangeDoubt, request: closeDoubt });

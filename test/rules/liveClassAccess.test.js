@@ -1,4 +1,4 @@
-import { collection, deleteDoc, getDoc, getDocs, query, where } from 'firebase/firestore';
+import { collection, getDoc, getDocs } from 'firebase/firestore';
 import { createSession } from '../support/liveClassFactories.js';
 import {
   getRoomReference,
@@ -9,7 +9,7 @@ import {
   writePublisher,
   writeVote,
 } from '../support/liveClassWrites.js';
-import { db, testAccess } from '../support/rules.js';
+import { db, listWhere, testAccess } from '../support/rules.js';
 import { testServerOwnedDocument } from '../support/serverOwnedRules.js';
 
 const BATCH_READERS = ['student', 'otherStudent', 'teacher', 'admin'];
@@ -37,8 +37,7 @@ testServerOwnedDocument('an attendance record', {
 
 testAccess("listing a student's attendance in every batch", {
   allowed: ['student', 'suspendedStudent', 'linkedParent', 'admin'],
-  request: (clientDb, { student }) =>
-    getDocs(query(collection(clientDb, 'attendance'), where('studentId', '==', student.id))),
+  request: (clientDb, { student }) => listWhere(clientDb, 'attendance', { studentId: student.id }),
 });
 
 for (const [collectionName, allowed] of [
@@ -73,15 +72,4 @@ testAccess("sending the teacher's message", {
   allowed: ['teacher'],
   arrange: arrangeLiveClass,
   request: (clientDb, { session, teacher }) => writeMessage(clientDb, { session, author: teacher }),
-});
-
-testAccess('deleting any document of a class', {
-  allowed: [],
-  arrange: arrangeLiveClass,
-  request(clientDb, { session, student }) {
-    const deletions = [...SHARED_COLLECTIONS, 'votes', 'chatCooldowns'].map((collectionName) =>
-      deleteDoc(getRoomReference(clientDb, session, collectionName, student.id)),
-    );
-    return Promise.any(deletions).catch(({ errors }) => Promise.reject(errors[0]));
-  },
 });

@@ -1,4 +1,4 @@
-import { updateDoc } from 'firebase/firestore';
+import { deleteDoc, updateDoc } from 'firebase/firestore';
 import {
   createClassMessage,
   createHandRaise,
@@ -15,7 +15,7 @@ import {
   writePublisher,
   writeVote,
 } from '../support/liveClassWrites.js';
-import { db, testAccess } from '../support/rules.js';
+import { db, testAccess, waitForAnyWrite } from '../support/rules.js';
 
 async function arrange({ batch, teacher, student }) {
   const session = await createSession(db, { batch, teacher, status: 'live', startedAt: new Date(), poll: OPEN_POLL });
@@ -39,4 +39,24 @@ testAccess("updating the student's message", {
   arrange,
   request: (clientDb, { session, message }) =>
     updateDoc(getRoomReference(clientDb, session, 'messages', message.id), { text: 'Edited' }),
+});
+
+testAccess('deleting any document of a class', {
+  allowed: [],
+  arrange,
+  request(clientDb, { session, student, teacher, message }) {
+    const documentIdsByCollection = {
+      participants: student.id,
+      handRaises: student.id,
+      votes: student.id,
+      chatCooldowns: student.id,
+      publishers: teacher.id,
+      messages: message.id,
+    };
+    return waitForAnyWrite(
+      Object.entries(documentIdsByCollection).map(([collectionName, documentId]) =>
+        deleteDoc(getRoomReference(clientDb, session, collectionName, documentId)),
+      ),
+    );
+  },
 });

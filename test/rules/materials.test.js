@@ -1,21 +1,10 @@
 import { test } from 'node:test';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  query,
-  serverTimestamp,
-  setDoc,
-  updateDoc,
-  where,
-} from 'firebase/firestore';
+import { collection, deleteDoc, doc, getDoc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
 import { MAX_FILE_BYTES, MAX_VIDEO_BYTES } from '../../functions/domain/mediaPaths.js';
 import { createBatchWithMembers, createUser } from '../support/factories.js';
 import { buildMaterial, createMaterial, generateMediaPath } from '../support/materialFactories.js';
-import { db, getClientDb, testAccess } from '../support/rules.js';
+import { db, getClientDb, listWhere, testAccess } from '../support/rules.js';
 
 const READERS = ['student', 'otherStudent', 'teacher', 'admin'];
 
@@ -44,7 +33,7 @@ testAccess('reading a material', {
 
 testAccess("listing a batch's material", {
   allowed: READERS,
-  request: (clientDb, { batch }) => getDocs(query(collection(clientDb, 'materials'), where('batchId', '==', batch.id))),
+  request: (clientDb, { batch }) => listWhere(clientDb, 'materials', { batchId: batch.id }),
 });
 
 testAccess('creating a material', {

@@ -1,20 +1,9 @@
 import { test } from 'node:test';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import {
-  addDoc,
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  query,
-  serverTimestamp,
-  updateDoc,
-  where,
-} from 'firebase/firestore';
+import { addDoc, collection, deleteDoc, doc, getDoc, getDocs, serverTimestamp, updateDoc } from 'firebase/firestore';
 import { createDocument, createUser } from '../support/factories.js';
 import { createChannel, createLinkedFamily } from '../support/parentFactories.js';
-import { db, getClientDb, testAccess } from '../support/rules.js';
+import { db, getClientDb, listWhere, testAccess } from '../support/rules.js';
 import { testServerOwnedDocument } from '../support/serverOwnedRules.js';
 
 // The documents below belong to a parent who is none of the personas.
@@ -55,9 +44,7 @@ for (const collectionName of ['parentLinks', 'parentLinkRequests']) {
   test(`allows a parent listing their own ${collectionName}`, async () => {
     const parent = await createUser(db, 'parent');
 
-    await assertSucceeds(
-      getDocs(query(collection(getClientDb(parent), collectionName), where('parentId', '==', parent.id))),
-    );
+    await assertSucceeds(listWhere(getClientDb(parent), collectionName, { parentId: parent.id }));
   });
 
   test(`denies a parent approving their own document in ${collectionName}`, async () => {

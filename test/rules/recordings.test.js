@@ -1,10 +1,10 @@
 import { test } from 'node:test';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { collection, deleteDoc, doc, getDocs, query, serverTimestamp, setDoc, where } from 'firebase/firestore';
+import { collection, deleteDoc, doc, getDocs, serverTimestamp, setDoc } from 'firebase/firestore';
 import { HOUR_MS } from '../../functions/domain/durations.js';
 import { createBatchWithMembers } from '../support/factories.js';
 import { createPlaybackPosition, createRecording } from '../support/recordingFactories.js';
-import { db, getClientDb, testAccess } from '../support/rules.js';
+import { db, getClientDb, listWhere, testAccess } from '../support/rules.js';
 import { testServerOwnedDocument } from '../support/serverOwnedRules.js';
 
 const BATCH_READERS = ['student', 'otherStudent', 'teacher', 'admin'];
@@ -51,8 +51,7 @@ testServerOwnedDocument('a recording', {
 
 testAccess("listing a batch's recordings", {
   allowed: BATCH_READERS,
-  request: (clientDb, { batch }) =>
-    getDocs(query(collection(clientDb, 'recordings'), where('batchId', '==', batch.id))),
+  request: (clientDb, { batch }) => listWhere(clientDb, 'recordings', { batchId: batch.id }),
 });
 
 testAccess("listing a student's playback positions", {

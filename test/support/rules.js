@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { after, test } from 'node:test';
 import { assertFails, assertSucceeds, initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { setLogLevel } from 'firebase/firestore';
+import { collection, getDocs, query, setLogLevel, where } from 'firebase/firestore';
 import { ENVIRONMENTS } from '../../dev/environments.js';
 import { createBatchWithMembers, createEnrolledStudent, createParentLink, createUser } from './factories.js';
 import { db, projectId } from './functions.js';
@@ -25,6 +25,17 @@ export function getClientDb(user, extraClaims = {}) {
     ? testEnvironment.authenticatedContext(user.id, { role: user.role, ...extraClaims })
     : testEnvironment.unauthenticatedContext();
   return context.firestore();
+}
+
+/** Lists the documents of `collectionPath` whose fields equal those of `filters`. */
+export function listWhere(clientDb, collectionPath, filters = {}) {
+  const constraints = Object.entries(filters).map(([field, value]) => where(field, '==', value));
+  return getDocs(query(collection(clientDb, collectionPath), ...constraints));
+}
+
+/** Resolves if any of `writePromises` is allowed, and otherwise rejects with the first denial. */
+export function waitForAnyWrite(writePromises) {
+  return Promise.any(writePromises).catch(({ errors }) => Promise.reject(errors[0]));
 }
 
 /** Changes the stored document and returns `user` unchanged, as the user's unexpired token describes them. */

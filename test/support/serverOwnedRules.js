@@ -1,15 +1,13 @@
 import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
-import { db, testAccess } from './rules.js';
+import { db, testAccess, waitForAnyWrite } from './rules.js';
 
-/** Resolves if any of the three writes is allowed, and otherwise rejects with the first denial. */
 function attemptEveryWrite(clientDb, path, fields) {
   const reference = doc(clientDb, path);
-  const writes = [
+  return waitForAnyWrite([
     setDoc(doc(collection(clientDb, reference.parent.path)), fields),
     updateDoc(reference, fields),
     deleteDoc(reference),
-  ];
-  return Promise.any(writes).catch(({ errors }) => Promise.reject(errors[0]));
+  ]);
 }
 
 /**
