@@ -14,7 +14,7 @@ export function GradingQueueTile({ batches }) {
   const { t } = useTranslation();
   const now = useNow();
   const summary = useGradingSummary(batches).data;
-  const waitingTimeMs = summary?.oldestSubmission && Math.max(now - summary.oldestSubmission.submittedAt, MINUTE_MS);
+  const waitingTimeMs = summary?.oldestItem && Math.max(now - summary.oldestItem.submittedAt, MINUTE_MS);
   const subtitle = waitingTimeMs
     ? t('assignments.longestWait', { duration: formatDuration(waitingTimeMs) })
     : t(summary ? 'assignments.allGraded' : 'assignments.oldestFirst');
@@ -25,7 +25,7 @@ export function GradingQueueTile({ batches }) {
       gradient="yellow"
       title={t('assignments.gradingQueue')}
       subtitle={subtitle}
-      count={summary?.waitingCount}
+      count={summary?.itemCount}
       onPress={() => router.push('/grading')}
     />
   );

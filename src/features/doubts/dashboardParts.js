@@ -9,8 +9,8 @@ export function DoubtInboxTile({ batches }) {
   const { t } = useTranslation();
   const now = useNow();
   const summary = useInboxSummary(batches).data;
-  const subtitle = summary?.oldestDoubt
-    ? t('doubts.longestWait', { duration: formatWaitingTime(summary.oldestDoubt, now) })
+  const subtitle = summary?.oldestItem
+    ? t('doubts.longestWait', { duration: formatWaitingTime(summary.oldestItem, now) })
     : t(summary ? 'doubts.allAnswered' : 'doubts.oldestFirst');
 
   return (
@@ -19,7 +19,7 @@ export function DoubtInboxTile({ batches }) {
       gradient="yellow"
       title={t('doubts.inbox')}
       subtitle={subtitle}
-      count={summary?.openCount}
+      count={summary?.itemCount}
       onPress={() => router.navigate('/doubt-inbox')}
     />
   );

@@ -1,11 +1,11 @@
 import { doc, serverTimestamp, updateDoc } from 'firebase/firestore';
 import { useMemo } from 'react';
-import { sumValues } from '../../../functions/domain/arrays.js';
 import { buildDoubt, buildDoubtReply } from '../../../functions/domain/doubts.js';
 import { useBackend } from '../../contexts/ServicesContext.js';
 import { useUser } from '../../contexts/UserContext.js';
-import { combineQueries, mapQuery, useCollection, useDocument, usePagedCollection } from '../../hooks/queries.js';
-import { useAggregate, useAggregates } from '../../hooks/useAggregates.js';
+import { useDocument, usePagedCollection } from '../../hooks/queries.js';
+import { useAggregate } from '../../hooks/useAggregates.js';
+import { useQueueSummary } from '../../hooks/useQueueSummary.js';
 import { commitWrite, generateId } from '../../services/backend.js';
 import { createDocumentOnce } from '../../services/createDocumentOnce.js';
 
@@ -61,17 +61,8 @@ export function useInboxDoubts(batchIds, filters) {
   );
 }
 
-/** `data` is `{ openCount, oldestDoubt }`. */
 export function useInboxSummary(batches) {
-  const sources = batches?.map(({ id }) => buildSource({ batchId: id, status: 'open' }, OLDEST_FIRST));
-  const queries = {
-    counts: useAggregates(sources),
-    oldestDoubts: useCollection(sources?.map((source) => ({ ...source, limit: 1 }))),
-  };
-  return mapQuery(combineQueries(queries), ({ counts, oldestDoubts }) => ({
-    openCount: sumValues(counts),
-    oldestDoubt: oldestDoubts[0] ?? null,
-  }));
+  return useQueueSummary(batches?.map(({ id }) => buildSource({ batchId: id, status: 'open' }, OLDEST_FIRST)));
 }
 
 export function useOverdueDoubts() {

@@ -1,6 +1,6 @@
-import { sumValues } from '../../../../functions/domain/arrays.js';
 import { combineQueries, mapQuery, useCollection, usePagedCollection } from '../../../hooks/queries.js';
 import { useAggregates } from '../../../hooks/useAggregates.js';
+import { useQueueSummary } from '../../../hooks/useQueueSummary.js';
 import { buildBatchStudentsSource, useMyBatches } from '../../courses/queries.js';
 import { useStudentsWithoutRecord } from '../../courses/useStudentsWithoutRecord.js';
 
@@ -27,17 +27,8 @@ export function useGradingQueue(batches) {
   return usePagedCollection(batches?.map(buildQueueSource));
 }
 
-/** `data` is `{ waitingCount, oldestSubmission }`. */
 export function useGradingSummary(batches) {
-  const sources = batches?.map(buildQueueSource);
-  const queries = {
-    counts: useAggregates(sources),
-    oldestSubmissions: useCollection(sources?.map((source) => ({ ...source, limit: 1 }))),
-  };
-  return mapQuery(combineQueries(queries), ({ counts, oldestSubmissions }) => ({
-    waitingCount: sumValues(counts),
-    oldestSubmission: oldestSubmissions[0] ?? null,
-  }));
+  return useQueueSummary(batches?.map(buildQueueSource));
 }
 
 /** The oldest other ungraded submission, or null. `scope` is that submission's 'assignment', its 'batch', or 'all'. */

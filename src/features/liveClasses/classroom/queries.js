@@ -48,18 +48,23 @@ export function useAudience(sessionId) {
 /** Returns `{ counts, query }`: the size of each group, and the students in `group` ('present', 'absent' or 'removed'). */
 export function useClassRoster({ id: sessionId, batchId, removedStudentIds }, group) {
   const connectedSource = buildConnectedSource(sessionId);
-  const present = usePagedCollection({ ...connectedSource, orderBy: [['studentName', 'asc']] });
+  const presentQuery = usePagedCollection({ ...connectedSource, orderBy: [['studentName', 'asc']] });
   const enrolments = useBatchStudents(group === 'absent' && batchId, ABSENCE_PAGE_SIZE);
-  const unconnected = useStudentsWithoutRecord(enrolments, connectedSource);
-  const removed = useDocuments(removedStudentIds.map((studentId) => `enrolments/${joinIds(batchId, studentId)}`));
+  const unconnectedQuery = useStudentsWithoutRecord(enrolments, connectedSource);
+  const removedQuery = useDocuments(removedStudentIds.map((studentId) => `enrolments/${joinIds(batchId, studentId)}`));
   const queries = {
-    present,
-    absent: mapQuery(unconnected, (rows) => rows.filter(({ studentId }) => !removedStudentIds.includes(studentId))),
-    removed: mapQuery(removed, (rows) => rows.filter(Boolean)),
+    present: presentQuery,
+    absent: mapQuery(unconnectedQuery, (rows) =>
+      rows.filter(({ studentId }) => !removedStudentIds.includes(studentId)),
+    ),
+    removed: mapQuery(removedQuery, (rows) => rows.filter(Boolean)),
   };
 
-  const [totalCount = 0] = usePolledCounts(present.hasMore ? [connectedSource] : null, AUDIENCE_REFRESH_INTERVAL_MS);
-  const presentCount = Math.max(present.data?.length ?? 0, totalCount);
+  const [totalCount = 0] = usePolledCounts(
+    presentQuery.hasMore ? [connectedSource] : null,
+    AUDIENCE_REFRESH_INTERVAL_MS,
+  );
+  const presentCount = Math.max(presentQuery.data?.length ?? 0, totalCount);
   const studentCount = useBatch(batchId).data?.studentCount ?? 0;
   const counts = {
     present: presentCount,
