@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { RefreshControl, ScrollView } from 'react-native';
 import { spacing } from '../constants/theme.js';
 import { useBottomInset } from '../contexts/BottomInsetContext.js';
+import { ScrollContext } from '../contexts/ScrollContext.js';
 import { useTheme } from '../contexts/ThemeContext.js';
 import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll.js';
 
@@ -43,6 +44,15 @@ export function ScrollBody({ onRefresh, gap = 'md', children, ...scrollViewProps
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(onRefresh);
   const inputScrollProps = useFocusedInputScroll();
+  const { ref: scrollViewRef, innerViewRef: contentRef } = inputScrollProps;
+
+  const scrollToView = useCallback(
+    (view) =>
+      view.measureLayout(contentRef.current, (_left, top) =>
+        scrollViewRef.current?.scrollTo({ y: Math.max(0, top - spacing.lg) }),
+      ),
+    [contentRef, scrollViewRef],
+  );
 
   return (
     <ScrollView
@@ -52,7 +62,7 @@ export function ScrollBody({ onRefresh, gap = 'md', children, ...scrollViewProps
       {...inputScrollProps}
       {...scrollViewProps}
     >
-      {children}
+      <ScrollContext value={scrollToView}>{children}</ScrollContext>
     </ScrollView>
   );
 }

@@ -9,7 +9,7 @@ import { Field } from './Field.js';
 export function ChoiceField({ name, label, hint, options, isMultiple = false }) {
   const { field, fieldState } = useController({ name });
   return (
-    <Field label={label} hint={hint} errorMessage={fieldState.error?.message}>
+    <Field ref={field.ref} label={label} hint={hint} errorMessage={fieldState.error?.message}>
       <Row canWrap style={{ rowGap: 0 }}>
         {options.map(({ value, ...pillProps }) => (
           <FilterPill

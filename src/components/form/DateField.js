@@ -65,7 +65,7 @@ function DateTimeInput({ mode, label, value, minimumDate, hasError, onChange }) 
 function SinglePickerField({ name, hint, style, ...inputProps }) {
   const { field, fieldState } = useController({ name });
   return (
-    <Field label={inputProps.label} hint={hint} errorMessage={fieldState.error?.message} style={style}>
+    <Field ref={field.ref} label={inputProps.label} hint={hint} errorMessage={fieldState.error?.message} style={style}>
       <DateTimeInput {...inputProps} value={field.value} onChange={field.onChange} hasError={fieldState.invalid} />
     </Field>
   );
@@ -93,7 +93,7 @@ export function DateTimeField({ name, label, hint, minimumDate }) {
   }
 
   return (
-    <Field label={label} hint={hint} errorMessage={fieldState.error?.message}>
+    <Field ref={field.ref} label={label} hint={hint} errorMessage={fieldState.error?.message}>
       <Row canWrap>
         <View style={styles.date}>
           <DateTimeInput

@@ -1,17 +1,26 @@
+import { useContext, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme.js';
+import { ScrollContext } from '../../contexts/ScrollContext.js';
 import { Icon } from '../Icon.js';
 import { Column, Row } from '../Layout.js';
 import { Text } from '../Text.js';
 import { useInputFrameStyle } from '../TextInput.js';
 import { Touchable } from '../Touchable.js';
 
-/** The label, hint and error around a control. `errorMessage` is a translation key or translated text. */
-export function Field({ label, hint, errorMessage, style, children }) {
+/**
+ * The label, hint and error around a control. `errorMessage` is a translation key or translated text.
+ * A control without a text input passes react-hook-form's `ref`, so that the form scrolls to it when it is invalid.
+ */
+export function Field({ ref, label, hint, errorMessage, style, children }) {
   const { t, i18n } = useTranslation();
+  const scrollToView = useContext(ScrollContext);
+  const viewRef = useRef(null);
+  useImperativeHandle(ref, () => ({ focus: () => viewRef.current && scrollToView(viewRef.current) }), [scrollToView]);
+
   return (
-    <Column gap="sm" style={style}>
+    <Column ref={viewRef} gap="sm" style={style}>
       {label ? <Text variant="bodyStrong">{label}</Text> : null}
       {children}
       {errorMessage ? (

@@ -31,7 +31,7 @@ export function SelectField({
   }, [isLabelOnLaterPage, pagedQuery]);
 
   return (
-    <Field label={label} hint={hint} errorMessage={fieldState.error?.message} style={style}>
+    <Field ref={field.ref} label={label} hint={hint} errorMessage={fieldState.error?.message} style={style}>
       <PickerButton
         label={label}
         valueText={selectedLabels.join(', ')}
