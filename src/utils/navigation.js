@@ -24,3 +24,13 @@ export function openLink(href) {
     router.navigate(href);
   }
 }
+
+/** Closes this screen and opens `href`. Across route groups, `router.replace` would remove the role's tabs too. */
+export function replaceScreen(href) {
+  if (router.canGoBack()) {
+    router.back();
+    router.push(href);
+  } else {
+    router.replace(href);
+  }
+}

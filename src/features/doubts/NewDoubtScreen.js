@@ -10,6 +10,7 @@ import { FormScreen, TextField, useFormDraft, useSchemaForm } from '../../compon
 import { EmptyState, FormSkeleton, QueryView, Screen, ScrollBody } from '../../components/index.js';
 import { useNewId } from '../../hooks/useNewId.js';
 import { useInstitute } from '../../services/institute.js';
+import { replaceScreen } from '../../utils/navigation.js';
 import { BatchField } from '../courses/BatchField.js';
 import { useMyBatches } from '../courses/queries.js';
 import { SubjectField } from '../courses/SubjectField.js';
@@ -53,7 +54,7 @@ function NewDoubtForm({ batches }) {
       form={form}
       submitLabel={t('doubts.send')}
       onSubmit={sendDoubt}
-      onSuccess={(doubtId) => router.replace(`/doubt/${doubtId}`)}
+      onSuccess={(doubtId) => replaceScreen(`/doubt/${doubtId}`)}
       successMessage={t('doubts.sent')}
       isDraftSaved
     >

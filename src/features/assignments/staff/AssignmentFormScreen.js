@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { assignmentSchema, MAX_ASSIGNMENT_FILE_COUNT } from '../../../../functions/domain/assignments.js';
@@ -16,6 +16,7 @@ import { useNewId } from '../../../hooks/useNewId.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { getTimeZone } from '../../../services/institute.js';
 import { getInstituteDate } from '../../../utils/formatDate.js';
+import { replaceScreen } from '../../../utils/navigation.js';
 import { BatchField } from '../../courses/BatchField.js';
 import { SubjectField } from '../../courses/SubjectField.js';
 import { AttachmentPicker, useAttachments } from '../../media/index.js';
@@ -84,7 +85,7 @@ function NewAssignmentForm({ batchId = '' }) {
       form={form}
       submitLabel={t('assignments.post')}
       onSubmit={postAssignment}
-      onSuccess={(assignmentId) => router.replace(`/assignment/${assignmentId}`)}
+      onSuccess={(assignmentId) => replaceScreen(`/assignment/${assignmentId}`)}
       successMessage={t('assignments.wasPosted')}
       isDraftSaved
     >
