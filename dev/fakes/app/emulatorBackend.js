@@ -4,6 +4,7 @@ import { connectFunctionsEmulator } from 'firebase/functions';
 import { createBackend } from '../../../src/services/backend.js';
 import { PROJECT_ID } from '../../environments.js';
 import { instrumentReader } from './instrumentedReader.js';
+import { addRequestTimeRefresh } from './requestTimeRefresh.js';
 
 export function createEmulatorBackend({ host, ports, authPersistence, appName, projectId = PROJECT_ID }) {
   const firebaseOptions = { projectId, apiKey: 'emulator-api-key' };
@@ -12,5 +13,5 @@ export function createEmulatorBackend({ host, ports, authPersistence, appName, p
   connectAuthEmulator(backend.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(backend.db, host, ports.firestore);
   connectFunctionsEmulator(backend.functions, host, ports.functions);
-  return { ...backend, reader: instrumentReader(backend) };
+  return { ...backend, reader: instrumentReader({ ...backend, reader: addRequestTimeRefresh(backend) }) };
 }
