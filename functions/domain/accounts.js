@@ -36,6 +36,8 @@ export const profileSchema = v.object({
 
 export const userIdSchema = v.object({ userId: idSchema });
 
+export const userNameSchema = v.object({ userId: idSchema, name: personNameSchema });
+
 export const userPhoneSchema = v.object({ userId: idSchema, phone: phoneSchema });
 
 export const userRoleSchema = v.object({ userId: idSchema, role: v.picklist(ROLES) });

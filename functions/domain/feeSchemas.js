@@ -49,6 +49,8 @@ export const discountSchema = v.object({
   amount: amountSchema,
 });
 
+export const chargeSchema = v.object({ ...discountSchema.entries, dueDate: localDateSchema });
+
 export const refundSchema = v.object({ invoiceId: idSchema, amount: amountSchema });
 
 export const enrolmentStatusSchema = v.object({

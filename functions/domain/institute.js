@@ -19,6 +19,7 @@ export const TIME_ZONES = [
 export const DEFAULT_INSTITUTE_SETTINGS = {
   name: 'Online Tutoring Institute',
   address: '',
+  phone: '',
   timeZone: 'Asia/Kolkata',
   currency: 'INR',
   subjects: ['Physics', 'Chemistry', 'Maths', 'Biology'],
@@ -30,6 +31,8 @@ export const MAX_SUBJECT_LENGTH = 40;
 export const instituteSettingsSchema = v.object({
   name: createTextSchema(80, 2),
   address: createTextSchema(300, 0),
+  // The number is only displayed and dialled, so it can be a landline in national format.
+  phone: v.pipe(createTextSchema(24, 0), v.regex(/^(\+?([ ()-]*\d){6,15})?$/, 'institute.phoneInvalid')),
   timeZone: v.picklist(TIME_ZONES),
   currency: v.picklist(CURRENCIES),
   subjects: v.pipe(

@@ -17,6 +17,8 @@ export const linkRequestSchema = v.variant('method', [
   v.object({ method: v.literal('code'), code: linkCodeSchema }),
 ]);
 
+export const linkRequestIdSchema = v.object({ requestId: idSchema });
+
 /** A null `studentId` rejects the request. */
 export const linkDecisionSchema = v.object({ requestId: idSchema, studentId: v.nullable(idSchema) });
 

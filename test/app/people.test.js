@@ -99,7 +99,7 @@ test('an admin restores a hidden account in Approvals', async () => {
   await tapControl('Deletion requests');
 
   await tapControl(`Restore: ${student.name}`);
-  await tapControl('Yes, they asked');
+  await tapControl('Yes, restore it');
 
   await screen.findByText('Account restored');
   expect(await getUserField(student, 'deletionRequestedAt')).toBeNull();

@@ -1,7 +1,13 @@
 import { FieldPath } from 'firebase-admin/firestore';
-import { buildSearchTerms } from '../../domain/accounts.js';
+import { buildSearchTerms, userNameSchema } from '../../domain/accounts.js';
 import { isOpenInvoice } from '../../domain/fees.js';
-import { getDocument } from '../../runtime/documents.js';
+import { addAuditEntry } from '../../runtime/auditLog.js';
+import { assertRole } from '../../runtime/authorization.js';
+import { getDocument, getRequiredDocument } from '../../runtime/documents.js';
+import { parseInput } from '../../runtime/input.js';
+import { createPreconditionError } from '../../runtime/preconditionError.js';
+import { isSamePerson } from './sharedPhones.js';
+import { assertVisible, listUsersByPhone } from './userQueries.js';
 
 const NAME_COPIES = [
   { collectionName: 'enrolments', role: 'student' },
@@ -44,5 +50,31 @@ export async function propagateUserName({ db }, { before, after }) {
     transaction.update(db.doc(`users/${user.id}`), { searchTerms: buildSearchTerms(user) });
     batches.forEach(({ ref }) => transaction.update(ref, new FieldPath('teacherNames', user.id), user.name));
     nameCopies.forEach(({ reference, field }) => transaction.update(reference, field, user.name));
+  });
+}
+
+/** An admin's correction of another user's name. `propagateUserName` updates the copies. */
+export async function updateUserName(context, input) {
+  const { db, caller } = context;
+  const { userId, name } = parseInput(userNameSchema, input);
+  assertRole(caller, 'admin');
+
+  await db.runTransaction(async (transaction) => {
+    const user = await getRequiredDocument(db, 'users', userId, transaction);
+    assertVisible(user);
+    if (user.name === name) {
+      return;
+    }
+    const renamedUser = { ...user, name };
+    const profiles = await listUsersByPhone(db, user.phone, transaction);
+    if (profiles.some((profile) => profile.id !== userId && isSamePerson(profile, renamedUser))) {
+      throw createPreconditionError(
+        `name belongs to another profile with the phone of user ${userId}`,
+        'profile-exists',
+      );
+    }
+
+    transaction.update(db.doc(`users/${userId}`), { name });
+    addAuditEntry(transaction, context, { category: 'access', action: 'nameChanged', target: renamedUser });
   });
 }

@@ -17,4 +17,5 @@ export const changeParentPin = defineCallable(parentPins.changeParentPin);
 export const resetParentPin = defineCallable(parentPins.resetParentPin);
 export const setUserRole = defineCallable(roles.setUserRole);
 export const updateUserPhone = defineCallable(phoneChange.updateUserPhone);
+export const updateUserName = defineCallable(displayNames.updateUserName);
 export const propagateUserName = defineUpdateTrigger('users/{userId}', displayNames.propagateUserName);

@@ -7,9 +7,10 @@ const STUDENT_COLUMNS = [
   ['Batch', ({ batchName }) => batchName],
 ];
 
+const INVOICE_TITLES = { fee: 'Course fee', transfer: 'Batch change fee', charge: 'Additional fee' };
+
 function describeInvoice({ kind, instalmentNumber, instalmentCount, part }) {
-  const feeTitle = instalmentCount > 1 ? `Instalment ${instalmentNumber} of ${instalmentCount}` : 'Course fee';
-  const title = kind === 'transfer' ? 'Batch change fee' : feeTitle;
+  const title = instalmentCount > 1 ? `Instalment ${instalmentNumber} of ${instalmentCount}` : INVOICE_TITLES[kind];
   return part ? `${title} (${part})` : title;
 }
 

@@ -1,13 +1,13 @@
 import { listDueInvoices, sumAmounts } from '../../domain/fees.js';
-import { discountSchema, manualPaymentSchema, refundSchema } from '../../domain/feeSchemas.js';
+import { chargeSchema, discountSchema, manualPaymentSchema, refundSchema } from '../../domain/feeSchemas.js';
 import { formatAmount } from '../../domain/money.js';
 import { assertRole } from '../../runtime/authorization.js';
 import { getRequiredDocument } from '../../runtime/documents.js';
 import { parseInput } from '../../runtime/input.js';
 import { createPreconditionError } from '../../runtime/preconditionError.js';
 import { auditMoneyChange } from './audit.js';
-import { createReferenceUsedError, getOpenInvoice } from './guards.js';
-import { allocateDiscount, findInvoice, listBatchInvoices } from './ledger.js';
+import { createReferenceUsedError, getEditableEnrolment, getOpenInvoice } from './guards.js';
+import { allocateDiscount, buildInvoice, findInvoice, listBatchInvoices } from './ledger.js';
 import { updateLedger } from './ledgerStore.js';
 import { getPaymentEvent, settleInvoice } from './settlement.js';
 
@@ -66,6 +66,29 @@ export async function grantDiscount(context, input) {
     lastInvoice.discountRequestIds = [...(lastInvoice.discountRequestIds ?? []), requestId];
     const action = amount === dueAmount ? 'feeWaived' : 'discountGranted';
     auditMoneyChange(transaction, context, action, lastInvoice, { amount });
+  });
+}
+
+/** Adds a due invoice to an enrolment. A pending one is refused, because paying any invoice would activate it. */
+export async function addCharge(context, input) {
+  const { db, caller, now } = context;
+  const { requestId, batchId, studentId, amount, dueDate } = parseInput(chargeSchema, input);
+  assertRole(caller, 'admin');
+  const { name: batchName, currency } = await getRequiredDocument(db, 'batches', batchId);
+
+  await updateLedger(db, studentId, (ledger, transaction) => {
+    if (ledger.invoices.some(({ chargeRequestId }) => chargeRequestId === requestId)) {
+      return;
+    }
+    const enrolment = getEditableEnrolment(ledger, batchId);
+    if (enrolment.status === 'pending_payment') {
+      throw createPreconditionError(`Enrolment ${enrolment.id} has status pending_payment`, 'enrolment-unpaid');
+    }
+
+    const fields = { kind: 'charge', amount, currency, dueDate, chargeRequestId: requestId, createdAt: now };
+    const invoice = buildInvoice({ ...enrolment, batchName }, fields);
+    ledger.invoices.push(invoice);
+    auditMoneyChange(transaction, context, 'chargeAdded', invoice, { amount });
   });
 }
 

@@ -9,6 +9,7 @@ import * as upiClaims from './upiClaims.js';
 
 export const enrolStudent = defineCallable(enrolments.enrolStudent);
 export const cancelEnrolment = defineCallable(enrolments.cancelEnrolment);
+export const endEnrolment = defineCallable(enrolments.endEnrolment);
 export const setEnrolmentStatus = defineCallable(enrolments.setEnrolmentStatus);
 export const transferEnrolment = defineCallable(enrolments.transferEnrolment);
 export const saveFeePlan = defineCallable(feePlans.saveFeePlan);
@@ -22,5 +23,6 @@ export const rejectUpiClaim = defineCallable(upiClaims.rejectUpiClaim);
 export const resolveUnmatchedPayment = defineCallable(paymentReviews.resolveUnmatchedPayment);
 export const recordPayment = defineCallable(adjustments.recordPayment);
 export const grantDiscount = defineCallable(adjustments.grantDiscount);
+export const addCharge = defineCallable(adjustments.addCharge);
 export const recordRefund = defineCallable(adjustments.recordRefund);
 export const markFeeReminders = defineJob('every 60 minutes', reminders.markFeeReminders);

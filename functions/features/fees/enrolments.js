@@ -1,5 +1,5 @@
 import { getLocalDate } from '../../domain/calendar.js';
-import { isOpenInvoice } from '../../domain/fees.js';
+import { isOpenInvoice, listDueInvoices, sumAmounts } from '../../domain/fees.js';
 import { enrolmentKeySchema, enrolmentStatusSchema, transferSchema } from '../../domain/feeSchemas.js';
 import { joinIds } from '../../domain/ids.js';
 import { assertRole } from '../../runtime/authorization.js';
@@ -78,6 +78,29 @@ export async function cancelEnrolment(context, input) {
     if (caller.role === 'admin') {
       auditAccessChange(transaction, context, 'enrolmentCancelled', enrolment, { batchName: batch.name });
     }
+  });
+}
+
+/** Removes an enrolment of any status with its due invoices. Paid and refunded invoices stay. */
+export async function endEnrolment(context, input) {
+  const { db, caller } = context;
+  const { batchId, studentId } = parseInput(enrolmentKeySchema, input);
+  assertRole(caller, 'admin');
+  const batch = await getRequiredDocument(db, 'batches', batchId);
+
+  await updateLedger(db, studentId, (ledger, transaction) => {
+    if (!findEnrolment(ledger, batchId)) {
+      return;
+    }
+    const enrolment = getEditableEnrolment(ledger, batchId);
+    const invoices = listBatchInvoices(ledger, batchId);
+    if (invoices.some(({ status }) => status === 'processing')) {
+      throw createPreconditionError(`Enrolment ${enrolment.id} has an undecided UPI claim`, 'claim-undecided');
+    }
+
+    removeEnrolment(ledger, batchId);
+    const details = { batchName: batch.name, amount: sumAmounts(listDueInvoices(invoices)), currency: batch.currency };
+    auditAccessChange(transaction, context, 'enrolmentEnded', enrolment, details);
   });
 }
 

@@ -1,7 +1,6 @@
 import { sumValues } from '../../domain/arrays.js';
 import { addLocalDays } from '../../domain/calendar.js';
 import { listDueInvoices, summarizeInvoices } from '../../domain/fees.js';
-import { joinIds } from '../../domain/ids.js';
 import { addAuditEntry } from '../../runtime/auditLog.js';
 import {
   activatePendingEnrolment,
@@ -21,26 +20,23 @@ function getBalanceDueDate({ instalmentDueDates = [] }, now) {
   return instalmentDueDates.find((dueDate) => dueDate >= earliestDueDate) ?? earliestDueDate;
 }
 
-function addImportedEnrolment(ledger, { batch, student, paidAmount }, now) {
-  const enrolment = buildEnrolment({ batch, student, status: 'active', now });
-  const invoice = buildInvoice(enrolment, {
-    id: joinIds(enrolment.id, 'import'),
-    amount: Math.max(batch.feeAmount, paidAmount),
-    currency: batch.currency,
-    dueDate: getBalanceDueDate(batch, now),
-    createdAt: now,
-  });
-  ledger.enrolments.push(enrolment);
-  ledger.invoices.push(invoice);
-  allocatePayment(ledger, [invoice], { method: 'import', amount: paidAmount }, now);
-}
-
 /** The roster's `paidAmount` is a total, so what the app has already recorded is not added again. */
-function completePendingEnrolment(ledger, { batch, paidAmount }, now) {
-  const invoices = listBatchInvoices(ledger, batch.id);
-  const amount = Math.max(0, paidAmount - summarizeInvoices(invoices).paidAmount);
-  activatePendingEnrolment(ledger, batch.id);
-  allocatePayment(ledger, listDueInvoices(invoices), { method: 'import', amount }, now);
+function addImportedEnrolment(ledger, { batch, student, paidAmount }, now) {
+  const recordedAmount = summarizeInvoices(listBatchInvoices(ledger, batch.id)).paidAmount;
+
+  if (findEnrolment(ledger, batch.id)) {
+    activatePendingEnrolment(ledger, batch.id);
+  } else {
+    const enrolment = buildEnrolment({ batch, student, status: 'active', now });
+    const amount = Math.max(batch.feeAmount, paidAmount) - recordedAmount;
+    const terms = { amount, currency: batch.currency, dueDate: getBalanceDueDate(batch, now), createdAt: now };
+    ledger.enrolments.push(enrolment);
+    if (amount > 0) {
+      ledger.invoices.push(buildInvoice(enrolment, terms));
+    }
+  }
+  const payment = { method: 'import', amount: Math.max(0, paidAmount - recordedAmount) };
+  allocatePayment(ledger, listDueInvoices(listBatchInvoices(ledger, batch.id)), payment, now);
 }
 
 function hasJoinedBatch(enrolments, batchId) {
@@ -75,11 +71,7 @@ export function enrolImportedStudents(context, transaction, batch, rows) {
       if (hasJoinedBatch(ledger.enrolments, batch.id)) {
         continue;
       }
-      if (findEnrolment(ledger, batch.id)) {
-        completePendingEnrolment(ledger, { ...row, batch }, now);
-      } else {
-        addImportedEnrolment(ledger, { ...row, batch }, now);
-      }
+      addImportedEnrolment(ledger, { ...row, batch }, now);
       importedRows.push(row);
     }
     if (importedRows.length > 0) {

@@ -2,9 +2,9 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
 import { HOUR_MS } from '../../domain/durations.js';
 import { joinIds } from '../../domain/ids.js';
-import { linkDecisionSchema, linkRequestSchema, MAX_WARD_COUNT } from '../../domain/parents.js';
+import { linkDecisionSchema, linkRequestIdSchema, linkRequestSchema, MAX_WARD_COUNT } from '../../domain/parents.js';
 import { addAuditEntry } from '../../runtime/auditLog.js';
-import { assertRole } from '../../runtime/authorization.js';
+import { assertRole, createPermissionError } from '../../runtime/authorization.js';
 import { getDocument, getRequiredDocument } from '../../runtime/documents.js';
 import { parseInput } from '../../runtime/input.js';
 import { consumeRateLimits } from '../../runtime/rateLimit.js';
@@ -39,6 +39,22 @@ export async function requestParentLink(context, input) {
         status: 'requested',
         createdAt: now,
       });
+    }
+  });
+}
+
+/** Deletes the caller's pending or rejected request. An approved request stays, because only an admin ends a link. */
+export async function withdrawLinkRequest({ db, caller }, input) {
+  const { requestId } = parseInput(linkRequestIdSchema, input);
+  assertRole(caller, 'parent');
+
+  await db.runTransaction(async (transaction) => {
+    const request = await getDocument(db, 'parentLinkRequests', requestId, transaction);
+    if (request && request.parentId !== caller.id) {
+      throw createPermissionError(`Request ${requestId} does not belong to user ${caller.id}`);
+    }
+    if (request && request.status !== 'approved') {
+      transaction.delete(db.doc(`parentLinkRequests/${requestId}`));
     }
   });
 }

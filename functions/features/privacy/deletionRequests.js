@@ -22,12 +22,12 @@ function updateRelationships(db, transaction, updates, countChange) {
   }
 }
 
-/** Hides the caller's profile and ends its sessions. `restoreUser` reverses it until the removal starts. */
-export async function requestDeletion(context) {
+/** Hides the profile and ends its sessions. `restoreUser` reverses it until the removal starts. */
+async function hideUser(context, userId) {
   const { db, auth, caller, now } = context;
 
   await db.runTransaction(async (transaction) => {
-    const user = await getRequiredDocument(db, 'users', caller.id, transaction);
+    const user = await getRequiredDocument(db, 'users', userId, transaction);
     if (user.deletionRequestedAt) {
       return;
     }
@@ -42,11 +42,23 @@ export async function requestDeletion(context) {
       taughtBatchIds: taughtBatches.map(({ id }) => id),
       ...buildSessionRevocation(now),
     });
-    addAuditEntry(transaction, context, { category: 'access', action: 'deletionRequested', target: user });
+    const action = userId === caller.id ? 'deletionRequested' : 'deletionStarted';
+    addAuditEntry(transaction, context, { category: 'access', action, target: user });
   });
 
-  await setAuthUserDisabled(auth, caller.id, true);
-  await revokeRefreshTokens(auth, caller.id);
+  await setAuthUserDisabled(auth, userId, true);
+  await revokeRefreshTokens(auth, userId);
+}
+
+export function requestDeletion(context) {
+  return hideUser(context, context.caller.id);
+}
+
+/** An admin's request for a user who asked outside the app or was added by mistake. */
+export async function requestUserDeletion(context, input) {
+  const { userId } = parseInput(userIdSchema, input);
+  assertRole(context.caller, 'admin');
+  await hideUser(context, userId);
 }
 
 function addBatchTeacher(db, transaction, batch, { id, name }) {

@@ -110,6 +110,7 @@ export function usePersonActions() {
   const { callFunction } = useBackend();
   return {
     setRole: ({ userId, role }) => callFunction('setUserRole', { userId, role }),
+    updateName: ({ userId, name }) => callFunction('updateUserName', { userId, name }),
     updatePhone: ({ userId, phone }) => callFunction('updateUserPhone', { userId, phone }),
     /** Resolves to the new PIN. */
     resetPin: async (userId) => (await callFunction('resetParentPin', { userId })).pin,

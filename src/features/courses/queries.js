@@ -89,6 +89,15 @@ export function useMyBatches() {
   return isStaff ? staffQuery : studentQuery;
 }
 
+export function useTeacherBatches(teacherId) {
+  return useCollection({
+    path: 'batches',
+    where: [['teacherIds', 'array-contains', teacherId]],
+    orderBy: NEWEST_FIRST,
+    limit: STAFF_BATCH_PAGE_SIZES.teacher,
+  });
+}
+
 /** The active enrolments of a batch that match `filters`, by student name. */
 export function buildBatchStudentsSource(batchId, ...filters) {
   return {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryView, Section, StatsSkeleton } from '../../components/index.js';
 import { TeacherChatList } from '../chat/TeacherChatList.js';
 import { FeeStatCard } from '../fees/dashboardParts.js';
+import { OfficeContact } from '../institute/OfficeContact.js';
 import { NoWardState } from '../parents/NoWardState.js';
 import { StudentProgress } from '../parents/progress/StudentProgress.js';
 import { useSelectedWard } from '../parents/queries.js';
@@ -27,6 +28,7 @@ export function ParentHomeScreen() {
       <QueryView query={wardQuery} skeleton={<StatsSkeleton />} isInline>
         {(ward) => (ward ? <WardSections key={ward.id} ward={ward} /> : <NoWardState />)}
       </QueryView>
+      {wardQuery.data === null ? <OfficeContact /> : null}
     </GreetingScreen>
   );
 }

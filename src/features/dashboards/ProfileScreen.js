@@ -5,6 +5,7 @@ import { AppearanceSection } from '../accounts/AppearanceSection.js';
 import { FamilySection } from '../accounts/dashboardParts.js';
 import { ProfileCard } from '../accounts/ProfileCard.js';
 import { SignOutButton } from '../accounts/SignOutButton.js';
+import { OfficeContact } from '../institute/OfficeContact.js';
 import { NotificationSettings } from '../notifications/NotificationSettings.js';
 import { LinkCodeSection } from '../parents/LinkCodeSection.js';
 import { PrivacySection } from '../privacy/dashboardParts.js';
@@ -19,6 +20,7 @@ export function ProfileScreen() {
       {role === 'student' ? <LinkCodeSection /> : null}
       <FamilySection />
       <NotificationSettings />
+      {role === 'admin' ? null : <OfficeContact />}
       <PrivacySection />
       <SignOutButton />
     </HeroScreen>

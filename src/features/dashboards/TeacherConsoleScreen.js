@@ -8,6 +8,7 @@ import {
   MenuSheet,
   QueryView,
   Row,
+  RowGroup,
   Screen,
   ScrollBody,
   Section,
@@ -18,10 +19,13 @@ import {
 import { radii } from '../../constants/theme.js';
 import { GradingQueueTile } from '../assignments/dashboardParts.js';
 import { ParentChatsTile } from '../chat/ParentChatsTile.js';
+import { BatchRow } from '../courses/BatchRow.js';
 import { useMyBatches } from '../courses/queries.js';
 import { DoubtInboxTile } from '../doubts/dashboardParts.js';
 import { NotificationBell } from '../notifications/NotificationBell.js';
 import { ConsoleTile } from './ConsoleTile.js';
+
+const MAX_LISTED_BATCH_COUNT = 5;
 
 function UploadTile() {
   const { t } = useTranslation();
@@ -98,6 +102,16 @@ function ConsoleSections({ batches }) {
           <ConsoleTile name="announcement" icon="bullhorn-outline" gradient="green" href="/announcement-form" />
           <ParentChatsTile />
         </TileGrid>
+      </Section>
+      <Section
+        title={t('dashboards.yourBatches')}
+        action={{ label: t('common.seeAll'), onPress: () => router.push('/my-batches') }}
+      >
+        <RowGroup>
+          {batches.slice(0, MAX_LISTED_BATCH_COUNT).map((batch) => (
+            <BatchRow key={batch.id} batch={batch} />
+          ))}
+        </RowGroup>
       </Section>
     </>
   );

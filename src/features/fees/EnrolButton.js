@@ -5,7 +5,7 @@ import { useAction } from '../../hooks/useAction.js';
 import { useIsOffline } from '../../services/connectivity.js';
 import { useEnrolment } from '../courses/queries.js';
 import { openPaymentSheet } from './payment/PaymentHost.js';
-import { usePayerActions } from './queries.js';
+import { useNextInvoice, usePayerActions } from './queries.js';
 
 /** Creates the student's pending enrolment, or resumes it, and opens the payment sheet for its first open invoice. */
 export function EnrolButton({ batch, isCompact }) {
@@ -14,6 +14,9 @@ export function EnrolButton({ batch, isCompact }) {
   const isOffline = useIsOffline();
   const { enrolStudent } = usePayerActions();
   const hasEnrolment = Boolean(useEnrolment(batch.id, studentId).data);
+  const nextInvoice = useNextInvoice(hasEnrolment && studentId).data;
+  const isBeingConfirmed = nextInvoice?.batchId === batch.id && nextInvoice.status === 'processing';
+  const payLabel = t(hasEnrolment ? 'fees.completePayment' : 'fees.enrolAndPay');
   const enrolAction = useAction(async () => {
     const { invoiceId } = await enrolStudent(batch.id, studentId);
     openPaymentSheet(invoiceId);
@@ -21,7 +24,8 @@ export function EnrolButton({ batch, isCompact }) {
 
   return (
     <Button
-      label={t(hasEnrolment ? 'fees.completePayment' : 'fees.enrolAndPay')}
+      label={isBeingConfirmed ? t('fees.viewPayment') : payLabel}
+      variant={isBeingConfirmed ? 'secondary' : 'primary'}
       isCompact={isCompact}
       onPress={enrolAction.run}
       isLoading={enrolAction.isPending}

@@ -16,6 +16,7 @@ function InstituteSettingsForm({ title, settings }) {
     <FormScreen title={title} form={form} onSubmit={saveSettings} successMessage={t('institute.saved')}>
       <TextField name="name" label={t('institute.name')} autoCapitalize="words" nextName="address" />
       <TextField name="address" label={t('institute.address')} hint={t('institute.addressHint')} multiline />
+      <TextField name="phone" label={t('institute.phone')} hint={t('institute.phoneHint')} keyboardType="phone-pad" />
       <SelectField name="timeZone" label={t('institute.timeZone')} options={timeZoneOptions} />
       <SelectField
         name="currency"

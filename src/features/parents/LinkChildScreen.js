@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { linkRequestSchema } from '../../../functions/domain/parents.js';
 import { ChoiceField, FormScreen, TextField, useSchemaForm } from '../../components/form/index.js';
-import { Avatar, ListRow, Pill, RowGroup, Section } from '../../components/index.js';
+import { Avatar, IconButton, ListRow, Pill, RowGroup, Section } from '../../components/index.js';
+import { useAction } from '../../hooks/useAction.js';
+import { requestConfirmation } from '../../services/confirmation.js';
 import { formatAge } from '../../utils/formatDate.js';
 import { PhoneField } from '../accounts/PhoneField.js';
 import { formatLinkTarget } from './formatLinkTarget.js';
@@ -13,6 +15,40 @@ const APPEARANCE_BY_STATUS = {
   requested: { icon: 'timer-sand', tone: 'warning' },
   rejected: { icon: 'account-cancel-outline', tone: 'danger' },
 };
+
+function LinkRequestRow({ request }) {
+  const { t } = useTranslation();
+  const withdrawAction = useAction(useLinkActions().withdrawRequest, { successMessage: t('parents.withdraw.done') });
+  const target = formatLinkTarget(request);
+
+  async function confirmWithdrawal() {
+    const isConfirmed = await requestConfirmation({
+      title: t('parents.withdraw.title'),
+      message: t('parents.withdraw.message', { target }),
+      confirmLabel: t('parents.withdraw.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await withdrawAction.run(request.id);
+    }
+  }
+
+  return (
+    <ListRow
+      {...APPEARANCE_BY_STATUS[request.status]}
+      title={target}
+      subtitle={`${t(`parents.status.${request.status}`)} · ${formatAge(request.createdAt)}`}
+      action={
+        <IconButton
+          icon="close"
+          label={t('parents.withdraw.label', { target })}
+          isLoading={withdrawAction.isPending}
+          onPress={confirmWithdrawal}
+        />
+      }
+    />
+  );
+}
 
 function LinkStatusSection() {
   const { t } = useTranslation();
@@ -34,15 +70,7 @@ function LinkStatusSection() {
           />
         ))}
         {requests.map((request) => (
-          <ListRow
-            key={request.id}
-            {...APPEARANCE_BY_STATUS[request.status]}
-            title={formatLinkTarget(request)}
-            subtitle={formatAge(request.createdAt)}
-            trailing={
-              <Pill label={t(`parents.status.${request.status}`)} tone={APPEARANCE_BY_STATUS[request.status].tone} />
-            }
-          />
+          <LinkRequestRow key={request.id} request={request} />
         ))}
       </RowGroup>
     </Section>

@@ -81,6 +81,7 @@ export function useLinkActions() {
   return {
     getLinkCode: async () => (await callFunction('getLinkCode')).code,
     requestLink: (request) => callFunction('requestParentLink', request),
+    withdrawRequest: (requestId) => callFunction('withdrawLinkRequest', { requestId }),
     decideLink: (requestId, studentId) => callFunction('decideParentLink', { requestId, studentId }),
     revokeLink: ({ parentId, studentId }) => callFunction('revokeParentLink', { parentId, studentId }),
   };

@@ -42,6 +42,7 @@ export function usePrivacyActions() {
       await signOutUser(backend);
       await getDurableStorage(ownUserId).clearItems();
     },
+    requestUserDeletion: (userId) => callFunction('requestUserDeletion', { userId }),
     restoreUser: (userId) => callFunction('restoreUser', { userId }),
     removeUserNow: (userId) => callFunction('removeUserNow', { userId }, LONG_REQUEST_OPTIONS),
   };

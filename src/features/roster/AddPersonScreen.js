@@ -32,8 +32,9 @@ function EnrolmentFields() {
 export function AddPersonScreen() {
   const { t } = useTranslation();
   const { addPerson } = useRosterActions();
-  const initialRole = useLocalSearchParams().role === 'teacher' ? 'teacher' : 'student';
-  const form = useSchemaForm(newPersonSchema, { role: initialRole, name: '', phone: '', batchId: null, paidAmount: 0 });
+  const { role: requestedRole, batchId = null } = useLocalSearchParams();
+  const initialRole = requestedRole === 'teacher' ? 'teacher' : 'student';
+  const form = useSchemaForm(newPersonSchema, { role: initialRole, name: '', phone: '', batchId, paidAmount: 0 });
   const role = useWatch({ control: form.control, name: 'role' });
   const roleOptions = newPersonSchema.entries.role.options.map((value) => ({ value, label: t(`roles.${value}`) }));
 

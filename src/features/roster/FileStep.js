@@ -1,3 +1,4 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
@@ -7,6 +8,7 @@ import { Button, ListRow, Notice, RowGroup, Screen, ScrollBody, Section } from '
 import { useAction } from '../../hooks/useAction.js';
 import { useIsOffline } from '../../services/connectivity.js';
 import { BatchField } from '../courses/BatchField.js';
+import { useMyBatches } from '../courses/queries.js';
 import { useRosterActions } from './queries.js';
 
 const BATCH_SCHEMA = v.pick(rosterFileSchema, ['batchId']);
@@ -21,7 +23,8 @@ export function FileStep({ onPreview }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { pickFile, previewRoster } = useRosterActions();
-  const form = useSchemaForm(BATCH_SCHEMA, { batchId: '' });
+  const form = useSchemaForm(BATCH_SCHEMA, { batchId: useLocalSearchParams().batchId ?? '' });
+  const hasNoBatch = useMyBatches().data?.length === 0;
 
   async function previewFile({ batchId }) {
     const file = await pickFile();
@@ -47,6 +50,13 @@ export function FileStep({ onPreview }) {
   return (
     <Screen title={t('roster.title')} subtitle={t('roster.subtitle')} hasOfflineBanner={false} footer={footer}>
       <ScrollBody gap="lg">
+        {hasNoBatch ? (
+          <Notice
+            tone="warning"
+            title={t('roster.needsBatch')}
+            action={{ label: t('roster.createBatch'), onPress: () => router.push('/catalog') }}
+          />
+        ) : null}
         <FormProvider {...form}>
           <BatchField hint={t('roster.batchHint')} />
         </FormProvider>

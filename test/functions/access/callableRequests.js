@@ -45,10 +45,12 @@ const ACCOUNT_REQUESTS = {
   resetParentPin: [ADMIN, ({ parent }) => ({ userId: parent.id })],
   setUserRole: [ADMIN, ({ classmate }) => ({ userId: classmate.id, role: 'admin' })],
   updateUserPhone: [ADMIN, ({ student, unusedPhone }) => ({ userId: student.id, phone: unusedPhone })],
+  updateUserName: [ADMIN, ({ student }) => ({ userId: student.id, name: 'Diya Rao' })],
   registerPushToken: [ALL_USERS, () => PUSH_TOKEN],
   unregisterPushToken: [ALL_USERS, () => PUSH_TOKEN],
   exportUserData: [ALL_USERS],
   requestDeletion: [ALL_USERS],
+  requestUserDeletion: [ADMIN, ({ classmate }) => ({ userId: classmate.id })],
   restoreUser: [ADMIN, ({ hiddenUser }) => ({ userId: hiddenUser.id })],
   removeUserNow: [ADMIN, ({ hiddenUser }) => ({ userId: hiddenUser.id })],
 };
@@ -94,6 +96,7 @@ const INSTITUTE_REQUESTS = {
 const PARENT_REQUESTS = {
   getLinkCode: [ALL_STUDENTS],
   requestParentLink: [ALL_PARENTS, ({ classmate }) => ({ method: 'phone', phone: classmate.phone })],
+  withdrawLinkRequest: [['parent'], ({ linkRequest }) => ({ requestId: linkRequest.id })],
   decideParentLink: [ADMIN, ({ linkRequest, student }) => ({ requestId: linkRequest.id, studentId: student.id })],
   revokeParentLink: [ADMIN, ({ parent, student }) => ({ parentId: parent.id, studentId: student.id })],
   listStudentParents: [TEACHER, getEnrolmentKey],
@@ -205,6 +208,7 @@ const FEE_REQUESTS = {
     [...PAYERS, ...ADMIN],
     ({ pendingBatch, student }) => ({ batchId: pendingBatch.id, studentId: student.id }),
   ],
+  endEnrolment: [ADMIN, ({ batch, classmate }) => ({ batchId: batch.id, studentId: classmate.id })],
   setEnrolmentStatus: [ADMIN, (institute) => ({ ...getEnrolmentKey(institute), status: 'suspended' })],
   transferEnrolment: [
     ADMIN,
@@ -223,6 +227,10 @@ const FEE_REQUESTS = {
     ({ invoice }) => ({ requestId: 'request', invoiceId: invoice.id, method: 'cash', amount: 100, reference: '' }),
   ],
   grantDiscount: [ADMIN, (institute) => ({ ...getEnrolmentKey(institute), requestId: 'request', amount: 100 })],
+  addCharge: [
+    ADMIN,
+    (institute) => ({ ...getEnrolmentKey(institute), requestId: 'request', amount: 100, dueDate: FUTURE_DATE }),
+  ],
   recordRefund: [ADMIN, ({ paidInvoice }) => ({ invoiceId: paidInvoice.id, amount: 100 })],
 };
 

@@ -1,18 +1,19 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getRemovalDate } from '../../../../functions/domain/deletion.js';
 import { formatPhoneNumber } from '../../../../functions/domain/phone.js';
 import { ListRow, Notice, RowGroup, Section } from '../../../components/index.js';
 import { formatLongDate } from '../../../utils/formatDate.js';
+import { openLink } from '../../../utils/navigation.js';
 import { usePeopleWithPhone } from '../queries.js';
 import { ROLE_APPEARANCE } from '../roleAppearance.js';
+import { NameSheet } from './NameSheet.js';
 import { PersonRow } from './PersonRow.js';
 import { PhoneSheet } from './PhoneSheet.js';
 import { PinResetSheet } from './PinResetSheet.js';
 import { RoleSheet } from './RoleSheet.js';
 
-/** An admin's controls for the role, number and PIN of `person`, and the relatives who share the number. */
+/** An admin's controls for the role, name, number and PIN of `person`, and the relatives who share the number. */
 export function PersonAccountSection({ person }) {
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState(null);
@@ -25,7 +26,7 @@ export function PersonAccountSection({ person }) {
         tone="warning"
         title={t('people.hiddenTitle')}
         message={t('people.hiddenMessage', { date: formatLongDate(getRemovalDate(person)) })}
-        action={{ label: t('people.review'), onPress: () => router.navigate('/approvals?tab=deletions') }}
+        action={{ label: t('people.review'), onPress: () => openLink('/approvals?tab=deletions') }}
       />
     );
   }
@@ -39,6 +40,7 @@ export function PersonAccountSection({ person }) {
             subtitle={t(`roles.${person.role}`)}
             onPress={() => setOpenSheet('role')}
           />
+          <ListRow icon="pencil-outline" title={t('people.correctName')} onPress={() => setOpenSheet('name')} />
           <ListRow
             icon="cellphone"
             title={t('people.correctPhone')}
@@ -66,6 +68,7 @@ export function PersonAccountSection({ person }) {
         </Section>
       ) : null}
       {openSheet === 'role' ? <RoleSheet {...sheetProps} /> : null}
+      {openSheet === 'name' ? <NameSheet {...sheetProps} /> : null}
       {openSheet === 'phone' ? <PhoneSheet {...sheetProps} /> : null}
       {openSheet === 'pin' ? <PinResetSheet {...sheetProps} /> : null}
     </>

@@ -5,9 +5,11 @@ import { IconButton, MenuSheet } from '../../../components/index.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { requestConfirmation } from '../../../services/confirmation.js';
 import { useCancelEnrolment } from '../useCancelEnrolment.js';
+import { ChargeSheet } from './ChargeSheet.js';
 import { DiscountSheet } from './DiscountSheet.js';
 import { useFeeAdminActions } from './queries.js';
 import { TransferSheet } from './TransferSheet.js';
+import { useEndEnrolment } from './useEndEnrolment.js';
 
 /** The button and the sheets for an admin's actions on one enrolment, which includes its `batch`. */
 export function EnrolmentMenu({ enrolment, invoices }) {
@@ -15,6 +17,7 @@ export function EnrolmentMenu({ enrolment, invoices }) {
   const { setEnrolmentStatus } = useFeeAdminActions();
   const statusAction = useAction(setEnrolmentStatus, { successMessage: t('fees.access.done') });
   const cancelEnrolment = useCancelEnrolment();
+  const endEnrolment = useEndEnrolment();
   const [openSheetName, setOpenSheetName] = useState(null);
   const closeSheet = () => setOpenSheetName(null);
 
@@ -42,6 +45,12 @@ export function EnrolmentMenu({ enrolment, invoices }) {
       requiresNetwork: true,
       onPress: () => setOpenSheetName('discount'),
     },
+    status !== 'pending_payment' && {
+      title: t('fees.charge.title'),
+      icon: 'receipt-text-plus-outline',
+      requiresNetwork: true,
+      onPress: () => setOpenSheetName('charge'),
+    },
     !isUnpaid && {
       title: t('fees.transfer.title'),
       icon: 'swap-horizontal',
@@ -54,6 +63,13 @@ export function EnrolmentMenu({ enrolment, invoices }) {
       isDestructive: status === 'active',
       requiresNetwork: true,
       onPress: confirmStatusChange,
+    },
+    !isUnpaid && {
+      title: t('fees.end.action'),
+      icon: 'account-minus-outline',
+      isDestructive: true,
+      requiresNetwork: true,
+      onPress: () => endEnrolment(enrolment),
     },
     isUnpaid && {
       title: t('fees.cancel.action'),
@@ -76,6 +92,7 @@ export function EnrolmentMenu({ enrolment, invoices }) {
       {openSheetName === 'discount' ? (
         <DiscountSheet enrolment={enrolment} dueInvoices={dueInvoices} onClose={closeSheet} />
       ) : null}
+      {openSheetName === 'charge' ? <ChargeSheet enrolment={enrolment} onClose={closeSheet} /> : null}
       {openSheetName === 'transfer' ? <TransferSheet enrolment={enrolment} onClose={closeSheet} /> : null}
     </>
   );

@@ -91,8 +91,10 @@ export function useFeeAdminActions() {
     resolveUnmatchedPayment: (reviewId, status) => callFunction('resolveUnmatchedPayment', { reviewId, status }),
     recordPayment: (payment) => callFunction('recordPayment', payment),
     grantDiscount: (discount) => callFunction('grantDiscount', discount),
+    addCharge: (charge) => callFunction('addCharge', charge),
     recordRefund: (refund) => callFunction('recordRefund', refund),
     setEnrolmentStatus: (change) => callFunction('setEnrolmentStatus', change),
+    endEnrolment: (enrolmentKey) => callFunction('endEnrolment', enrolmentKey),
     transferEnrolment: (transfer) => callFunction('transferEnrolment', transfer),
   };
 }
