@@ -78,6 +78,7 @@ export default defineConfig([
           name,
           message: 'Import a subpath. Metro bundles the whole index module.',
         })),
+        { name: '@expo/vector-icons/MaterialCommunityIcons', message: 'Use Icon, which bundles only the used glyphs.' },
       ],
     },
   },

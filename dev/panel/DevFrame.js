@@ -50,7 +50,7 @@ function DevPanel() {
           {user ? `${user.name} (${user.role})` : 'Tap for test logins'}
         </Text>
         {code ? <Text variant="captionStrong">{`Last OTP ${code}`}</Text> : null}
-        <Icon name={isOpen ? 'chevron-down' : 'chevron-up'} size={18} />
+        <Icon name={isOpen ? 'chevron-down' : 'chevron-right'} size={18} />
       </Touchable>
       {isOpen ? (
         <ScrollView style={styles.sections} contentContainerStyle={styles.sectionContent}>

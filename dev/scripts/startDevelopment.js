@@ -2,6 +2,7 @@ import { utimesSync, watch } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import QRCode from 'qrcode';
+import { writeIconSet } from '../../scripts/iconSet.js';
 import { ENVIRONMENTS } from '../environments.js';
 import { runScheduledJobs } from '../scheduledJobs.js';
 import { seedEmulators } from '../seed/index.js';
@@ -10,6 +11,7 @@ import { EXPO_CLI_PATH, EXPO_ENV } from './expoCli.js';
 import { runScript, startService } from './processes.js';
 
 const JOB_INTERVAL_MS = 20_000;
+const ICON_SET_INTERVAL_MS = 3000;
 
 const environment = ENVIRONMENTS.development;
 
@@ -34,6 +36,12 @@ function reloadFunctionsOnChange() {
   watch('functions', { recursive: true }, () => utimesSync('dev/functions/index.js', new Date(), new Date()));
 }
 
+// On Linux, a recursive `watch` stops reporting a file after an editor has replaced it, so this polls.
+async function writeIconSetRepeatedly() {
+  await writeIconSet().catch((error) => console.error(`[icons] ${error.message}`));
+  setTimeout(writeIconSetRepeatedly, ICON_SET_INTERVAL_MS);
+}
+
 async function runJobsRepeatedly() {
   await runScheduledJobs(environment).catch((error) => console.error(`[jobs] ${error.message}`));
   setTimeout(runJobsRepeatedly, JOB_INTERVAL_MS);
@@ -43,6 +51,7 @@ await runScript(async () => {
   const { values } = parseArgs({ options: { empty: { type: 'boolean' }, host: { type: 'string' } } });
   const lanAddress = values.host ?? getLanAddress();
 
+  await writeIconSetRepeatedly();
   await startBackend(environment);
   console.log(values.empty ? 'Seeding an empty institute…' : 'Seeding the demo institute…');
   await Promise.all([

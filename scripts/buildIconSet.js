@@ -1,0 +1,3 @@
+import { writeIconSet } from './iconSet.js';
+
+await writeIconSet();
