@@ -1,6 +1,7 @@
 import { DrawerContentScrollView, useDrawerStatus } from '@react-navigation/drawer';
 import { router, usePathname } from 'expo-router';
 import { Drawer } from 'expo-router/drawer';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -79,6 +80,12 @@ function DrawerContent({ navigation }) {
   );
 }
 
+/** The drawer starts closed, so its content renders in the background after the first frame of the home screen. */
+function DeferredDrawerContent({ navigation }) {
+  const isAfterFirstRender = useDeferredValue(true, false);
+  return isAfterFirstRender ? <DrawerContent navigation={navigation} /> : null;
+}
+
 export function RoleDrawer() {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -89,7 +96,12 @@ export function RoleDrawer() {
     overlayAccessibilityLabel: t('common.close'),
   };
 
-  return <Drawer screenOptions={screenOptions} drawerContent={(contentProps) => <DrawerContent {...contentProps} />} />;
+  return (
+    <Drawer
+      screenOptions={screenOptions}
+      drawerContent={(contentProps) => <DeferredDrawerContent {...contentProps} />}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
