@@ -4,6 +4,7 @@ import { openPreview, setPageOutcome, waitForContent, waitForIdle } from './prev
 const SCENE_DIRECTORY = new URL('./scenes/', import.meta.url);
 const ENGLISH_LOCALE = 'en-IN';
 const FORCED_READ_STATES = ['loading', 'empty', 'error'];
+const BATCH_TAB_PATTERN = /^\/batches\/[\w-]+\?tab=/;
 
 export const STATES = ['data', ...FORCED_READ_STATES, 'offline'];
 
@@ -23,10 +24,17 @@ export function listSceneStates(scene) {
   return scene.userId && !scene.prepare ? STATES : ['data', 'offline'];
 }
 
+function getReadsOutcome(path, state) {
+  if (state === 'empty' && BATCH_TAB_PATTERN.test(path)) {
+    return 'emptyBatch';
+  }
+  return FORCED_READ_STATES.includes(state) ? state : 'normal';
+}
+
 /** `prepare` taps English labels, so a scene that has it changes to the language of `locale` afterwards. */
 export async function openScene(browser, scene, { state = 'data', locale = ENGLISH_LOCALE, ...options } = {}) {
   const { userId, path, outcomes, prepare } = scene;
-  const reads = FORCED_READ_STATES.includes(state) ? state : 'normal';
+  const reads = getReadsOutcome(path, state);
   const preview = await openPreview(browser, {
     userId,
     path,

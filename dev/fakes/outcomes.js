@@ -3,7 +3,7 @@ import { create } from 'zustand';
 /** The outcomes that the dev panel and the tests can choose for each stand-in. The first is the default. */
 export const OUTCOME_OPTIONS = {
   network: ['online', 'offline'],
-  reads: ['normal', 'loading', 'empty', 'error'],
+  reads: ['normal', 'loading', 'empty', 'emptyBatch', 'error'],
   google: ['success', 'cancel', 'failure'],
   payment: ['success', 'cancel', 'failure'],
   upload: ['success', 'failure'],

@@ -10,6 +10,14 @@ function getForcedResult(outcome, emptyData) {
   return outcome === 'empty' ? Promise.resolve(emptyData) : new Promise(() => {});
 }
 
+/** A document and its formulas are never emptied. 'emptyBatch' also keeps enrolments, which unlock a batch's tabs. */
+function isEmptied(source, outcome) {
+  if (isDocumentSource(source) || source.path.endsWith('/formulas')) {
+    return false;
+  }
+  return outcome === 'empty' || source.path !== 'enrolments';
+}
+
 /** Wraps the reader to check each query's index, apply the `reads` outcome, and track the open subscriptions. */
 export function instrumentReader({ auth, reader }) {
   const openSubscriptions = new Set();
@@ -18,10 +26,12 @@ export function instrumentReader({ auth, reader }) {
     const outcome = getOutcome('reads');
     if (!isDocumentSource(source)) {
       assertQueryIndexed(source);
-      return outcome;
+    }
+    if (outcome === 'empty' || outcome === 'emptyBatch') {
+      return isEmptied(source, outcome) ? 'empty' : 'normal';
     }
     const isSessionRead = source.path === `users/${auth.currentUser?.uid}`;
-    return isSessionRead || outcome === 'empty' ? 'normal' : outcome;
+    return isSessionRead ? 'normal' : outcome;
   }
 
   function subscribeAndTrack(source, onResult, onError) {
