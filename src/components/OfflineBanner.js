@@ -8,7 +8,8 @@ import { Icon } from './Icon.js';
 import { Column, Row } from './Layout.js';
 import { Text } from './Text.js';
 
-export function OfflineBanner({ style }) {
+/** `hint` replaces the role's default explanation on a screen where more works offline. */
+export function OfflineBanner({ hint, style }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isStudent = useUser()?.role === 'student';
@@ -25,7 +26,7 @@ export function OfflineBanner({ style }) {
           {t('common.offline')}
         </Text>
         <Text variant="caption" color="onHeroSecondary">
-          {t(isStudent ? 'common.offlineStudentHint' : 'common.offlineHint')}
+          {hint ?? t(isStudent ? 'common.offlineStudentHint' : 'common.offlineHint')}
         </Text>
       </Column>
     </Row>

@@ -40,7 +40,15 @@ function Footer({ children }) {
  * The frame of a screen: header, Offline banner, body, and a `footer` that stays above the keyboard.
  * The body is a `ScrollBody`, `QueryView` or `QueryList`. The remaining props go to `Header`.
  */
-export function Screen({ headerContent, footer, floatingAction, hasOfflineBanner = true, children, ...headerProps }) {
+export function Screen({
+  headerContent,
+  footer,
+  floatingAction,
+  hasOfflineBanner = true,
+  offlineHint,
+  children,
+  ...headerProps
+}) {
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
 
@@ -48,7 +56,7 @@ export function Screen({ headerContent, footer, floatingAction, hasOfflineBanner
     <KeyboardAvoider style={[styles.screen, { backgroundColor: colors.background }]}>
       <Header {...headerProps}>{headerContent}</Header>
       <View style={styles.body}>
-        {hasOfflineBanner ? <OfflineBanner style={styles.banner} /> : null}
+        {hasOfflineBanner ? <OfflineBanner hint={offlineHint} style={styles.banner} /> : null}
         <BottomInsetContext value={footer ? 0 : bottomInset}>
           <FloatingActionArea action={floatingAction}>{children}</FloatingActionArea>
         </BottomInsetContext>

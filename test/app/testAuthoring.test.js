@@ -98,7 +98,7 @@ test('a question is published with a figure, several correct options and partial
   await tapControl('Type a question');
   await fillQuestionForm(QUESTION);
 
-  await tapControl('Several correct');
+  await tapControl('Multi-correct');
   await tapControl('C is correct');
   await tapControl('Remove option D');
   await typeText('Partial marks (optional)', '1');

@@ -58,7 +58,7 @@ function TestPreview({ draft: { title, questions, paperPath }, initialQuestionId
   );
   const question = questions[questionIndex];
   const isLast = questionIndex === questions.length - 1;
-  const headerProps = { isPlain: true, title, subtitle: t('authoring.preview.subtitle') };
+  const headerProps = { isPlain: true, hasOfflineBanner: false, title, subtitle: t('authoring.preview.subtitle') };
 
   if (paperPath || !question) {
     return (

@@ -24,7 +24,7 @@ export function ResponseBar({ letter, text, count, isCorrect, paper }) {
         {isCorrect ? <Icon name="check-circle" size={16} color="success" /> : null}
         {count === null ? null : (
           <Text variant="caption" color="textSecondary">
-            {`${count} · ${formatPercent(ratio)}`}
+            {`${formatPercent(ratio)} (${count})`}
           </Text>
         )}
       </Row>

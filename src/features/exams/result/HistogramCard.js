@@ -45,6 +45,7 @@ export function HistogramCard({ title, testResult, marker }) {
   const averageRatio = Math.max(0, testResult.averageScore / maxScore);
   const topScore = formatNumber(testResult.topScore);
   const markedBinIndex = marker && getHistogramBinIndex(marker.score, maxScore);
+  const mutedOpacity = isDark ? 0.3 : 0.18;
   const binPercent = 100 / histogram.length;
   const barHeights = histogram.map((count) =>
     Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * count) / Math.max(1, ...histogram)),
@@ -62,7 +63,7 @@ export function HistogramCard({ title, testResult, marker }) {
         height={height}
         rx={Math.min(6, height / 2)}
         fill={isHighlighted(binIndex) ? colors.primary : colors.textSecondary}
-        fillOpacity={isHighlighted(binIndex) ? 1 : 0.25}
+        fillOpacity={isHighlighted(binIndex) ? 1 : mutedOpacity}
       />
     );
   }

@@ -50,17 +50,21 @@ function usePickerHint(attachments) {
 export function AttachmentPicker({ attachments, label, errorMessage }) {
   const { t } = useTranslation();
   const hint = usePickerHint(attachments);
-  const { items, kinds, isPreparing, isUploading, pickFiles } = attachments;
+  const { items, kinds, maxCount, isPreparing, isUploading, pickFiles } = attachments;
+  const sources = listPickerSources(kinds);
+  const thumbnails = items.length > 0 || isPreparing ? <AttachmentThumbnails attachments={attachments} /> : null;
+  const isSingleRow = maxCount === 1 && sources.length === 1;
 
   return (
     <Field label={label} hint={hint} errorMessage={errorMessage}>
-      {items.length > 0 || isPreparing ? (
+      {thumbnails && !isSingleRow ? (
         <Row canWrap align="flex-start">
-          <AttachmentThumbnails attachments={attachments} />
+          {thumbnails}
         </Row>
       ) : null}
       <Row align="stretch">
-        {listPickerSources(kinds).map(({ source, icon }) => (
+        {isSingleRow ? thumbnails : null}
+        {sources.map(({ source, icon }) => (
           <SourceButton
             key={source}
             icon={icon}
@@ -79,6 +83,7 @@ const styles = StyleSheet.create({
   sourceButton: {
     flex: 1,
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.md,
     borderRadius: radii.input,

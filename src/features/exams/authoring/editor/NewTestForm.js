@@ -71,6 +71,7 @@ export function NewTestForm({ batchId = '' }) {
     <FormProvider {...form}>
       <Screen
         title={t('authoring.newTest.title')}
+        offlineHint={t('authoring.offlineHint')}
         footer={
           <Button label={t('common.continue')} trailingIcon="arrow-right" onPress={form.handleSubmit(createDraft)} />
         }

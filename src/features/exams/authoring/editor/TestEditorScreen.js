@@ -114,6 +114,7 @@ function TestEditor({ editableTest }) {
       title={draft.title}
       subtitle={t(`authoring.saveStates.${saveState}`)}
       actions={actions}
+      offlineHint={isLocked ? null : t('authoring.offlineHint')}
       footer={hasEnded ? null : <EditorFooter editableTest={editableTest} incompleteQuestions={incompleteQuestions} />}
     >
       <Body

@@ -105,6 +105,7 @@ export function ImportPreview({ draft, importResult, isFile, onBack, onAdded }) 
     <Screen
       title={t('authoring.import.previewTitle')}
       subtitle={draft.title}
+      offlineHint={t('authoring.offlineHint')}
       leading={<HeaderButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
       footer={footer}
     >

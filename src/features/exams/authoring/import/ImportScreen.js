@@ -12,13 +12,14 @@ import {
   QUESTION_DEFAULTS,
 } from '../../../../../functions/domain/testAuthoring.js';
 import { Field, FormScreen, TextField, useFormDraft, useSchemaForm } from '../../../../components/form/index.js';
-import { Button, Card, ListRow, Row, Text } from '../../../../components/index.js';
+import { Button, Row } from '../../../../components/index.js';
 import { useServices } from '../../../../contexts/ServicesContext.js';
 import { useAction } from '../../../../hooks/useAction.js';
 import { AppError } from '../../../../services/errors.js';
 import { EditableTestLoader } from '../EditableTestLoader.js';
 import { MarkingFields } from '../fieldPairs.js';
 import { useDraftActions } from '../queries.js';
+import { FileGuide } from './FileGuide.js';
 import { ImportPreview } from './ImportPreview.js';
 
 const markingEntries = { marks: marksSchema, negative: negativeSchema };
@@ -61,36 +62,6 @@ function PastedTextFields() {
         ) : null}
       </Row>
     </>
-  );
-}
-
-function FileGuide() {
-  const { t } = useTranslation();
-  const { documents } = useServices();
-  const { getQuestionTemplate } = useDraftActions();
-  const shareAction = useAction(async () => {
-    const { csv } = await getQuestionTemplate();
-    await documents.shareText({ fileName: 'question-template.csv', text: csv, contentType: 'text/csv' });
-  });
-
-  return (
-    <Card style={styles.guide}>
-      <ListRow
-        icon="file-table-outline"
-        tone="success"
-        title={t('authoring.import.fileTitle')}
-        subtitle={t('authoring.import.fileLimits')}
-      />
-      <Text color="textSecondary">{t('authoring.import.fileColumns')}</Text>
-      <Text color="textSecondary">{t('authoring.import.fileAnswers')}</Text>
-      <Button
-        variant="muted"
-        icon="share-variant-outline"
-        label={t('authoring.import.shareTemplate')}
-        isLoading={shareAction.isPending}
-        onPress={shareAction.run}
-      />
-    </Card>
   );
 }
 
@@ -158,5 +129,4 @@ export function ImportScreen() {
 const styles = StyleSheet.create({
   paperText: { height: 220 },
   pasteButton: { flexGrow: 1 },
-  guide: { paddingTop: 4 },
 });

@@ -192,7 +192,7 @@ export function QuestionScreen() {
   const { t } = useTranslation();
   const { questionId } = useLocalSearchParams();
   return (
-    <EditableTestLoader title={t('authoring.question.text')}>
+    <EditableTestLoader isPlain title={t('authoring.question.text')}>
       {(editableTest) => <QuestionForm key={questionId} editableTest={editableTest} questionId={questionId} />}
     </EditableTestLoader>
   );
