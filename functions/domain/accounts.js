@@ -73,6 +73,8 @@ export function buildUserDocument({ role, name, phone, email = null, now }) {
     searchTerms: buildSearchTerms({ name, phone }),
     language: 'en',
     isNameHidden: false,
+    // Identifies the user's entry in a ranking. Classmates see the user id in live classes, but never this one.
+    rankingId: crypto.randomUUID(),
     mutedCategories: [],
     announcementsReadAt: null,
     pushId: null,

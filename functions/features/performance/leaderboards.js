@@ -29,7 +29,7 @@ function writeOverallRanks(db, summaries, standings) {
   );
 }
 
-/** Resolves to the best 50 of `standings` (`{ studentId, score, rank }`), each with its `displayName`. */
+/** Resolves to the best 50 of `standings` (`{ studentId, score, rank }`), as `{ rankingId, displayName, score, rank }`. */
 export async function buildTopEntries(db, standings, transaction) {
   const topStandings = standings.toSorted((first, second) => first.rank - second.rank).slice(0, TOP_ENTRY_COUNT);
   if (topStandings.length === 0) {
@@ -37,14 +37,12 @@ export async function buildTopEntries(db, standings, transaction) {
   }
   const userReferences = topStandings.map(({ studentId }) => db.doc(`users/${studentId}`));
   const userSnapshots = await (transaction ?? db).getAll(...userReferences, {
-    fieldMask: ['name', 'isNameHidden', 'deletionRequestedAt'],
+    fieldMask: ['rankingId', 'name', 'isNameHidden', 'deletionRequestedAt'],
   });
-  return topStandings.map(({ studentId, score, rank }, entryIndex) => ({
-    studentId,
-    displayName: getLeaderboardName(readSnapshot(userSnapshots[entryIndex])),
-    score,
-    rank,
-  }));
+  return topStandings.map(({ score, rank }, entryIndex) => {
+    const user = readSnapshot(userSnapshots[entryIndex]);
+    return { rankingId: user?.rankingId ?? null, displayName: getLeaderboardName(user), score, rank };
+  });
 }
 
 /** Ranks a batch by total marks over its latest tests. A missed or unranked attempt adds nothing. */
@@ -70,7 +68,7 @@ export async function updateLeaderboard({ db, now }, batchId, summaries) {
   });
 }
 
-/** Returns the path of each leaderboard and test result whose `topEntries` can contain `studentId`. */
+/** Returns the path of each leaderboard and test result whose `topEntries` can list the student. */
 export async function listRankingPaths(db, studentId) {
   const attempts = await listDocuments(
     db.collection('attempts').where('studentId', '==', studentId).select('testId', 'batchId'),
@@ -81,9 +79,10 @@ export async function listRankingPaths(db, studentId) {
 function rewriteDisplayName(db, rankingPath, studentId) {
   return db.runTransaction(async (transaction) => {
     // Events can arrive out of order, so the stored user is read instead of the event's.
-    const displayName = getLeaderboardName(await getDocument(db, 'users', studentId, transaction));
+    const user = await getDocument(db, 'users', studentId, transaction);
+    const displayName = getLeaderboardName(user);
     const topEntries = (await transaction.get(db.doc(rankingPath))).get('topEntries') ?? [];
-    const entryIndex = topEntries.findIndex((entry) => entry.studentId === studentId);
+    const entryIndex = topEntries.findIndex(({ rankingId }) => rankingId === user?.rankingId);
     if (entryIndex >= 0) {
       transaction.update(db.doc(rankingPath), {
         topEntries: topEntries.with(entryIndex, { ...topEntries[entryIndex], displayName }),

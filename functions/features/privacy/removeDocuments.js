@@ -31,7 +31,7 @@ export async function removeRankingEntries({ db }, user) {
   }
   await db.runTransaction(async (transaction) => {
     for (const ranking of await transaction.getAll(...references)) {
-      const ownEntry = ranking.get('topEntries')?.find(({ studentId }) => studentId === user.id);
+      const ownEntry = ranking.get('topEntries')?.find(({ rankingId }) => rankingId === user.rankingId);
       if (ownEntry) {
         transaction.update(ranking.ref, { topEntries: FieldValue.arrayRemove(ownEntry) });
       }

@@ -21,7 +21,7 @@ export function LeaderboardTab({ batch }) {
   const testRankingQuery = useTestRanking(testId);
   const rankingQuery = testId ? testRankingQuery : leaderboardQuery;
   const ranking = rankingQuery.data;
-  const entries = (ranking?.topEntries ?? []).map((entry) => ({ ...entry, id: entry.studentId }));
+  const entries = (ranking?.topEntries ?? []).map((entry, entryIndex) => ({ ...entry, id: String(entryIndex) }));
   const hasOwnStanding = summary !== undefined && entries.length > 0;
 
   const header = tests.length > 0 && (

@@ -13,9 +13,9 @@ export const PODIUM_SIZE = 3;
 const STEP_HEIGHTS_BY_RANK = { 1: 78, 2: 56, 3: 44 };
 const NO_VALUE = '–';
 
-function useEntryName({ studentId, displayName }) {
+function useEntryName({ rankingId, displayName }) {
   const { t } = useTranslation();
-  const isOwn = useUser().id === studentId;
+  const isOwn = useUser().rankingId === rankingId;
   return isOwn ? t('performance.you') : (displayName ?? t('performance.leaderboard.hiddenName'));
 }
 

@@ -65,9 +65,9 @@ test('recomputes both leaderboards when the key changes', async () => {
 
   await callAsTeacher(correctAnswerKey, fixture, KEY_C);
 
-  const expectedId = fixture.chooserOfC.student.id;
-  assert.equal((await getDocument(db, 'testResults', fixture.test.id)).topEntries[0].studentId, expectedId);
-  assert.equal((await getDocument(db, 'leaderboards', fixture.batch.id)).topEntries[0].studentId, expectedId);
+  const expectedId = fixture.chooserOfC.student.rankingId;
+  assert.equal((await getDocument(db, 'testResults', fixture.test.id)).topEntries[0].rankingId, expectedId);
+  assert.equal((await getDocument(db, 'leaderboards', fixture.batch.id)).topEntries[0].rankingId, expectedId);
 });
 
 test('raises keyVersion once for a repeated correction', async () => {

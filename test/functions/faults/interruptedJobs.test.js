@@ -66,7 +66,7 @@ const ARRANGERS_BY_JOB_NAME = {
     const { batch, teacher, student, parent } = members;
     const endedTest = await createTest(db, { batch, endAt: LAST_WEEK });
     await createSubmittedAttempt(db, { test: endedTest, student, answers: {} });
-    await db.doc(`testResults/${endedTest.id}`).set({ topEntries: [{ studentId: student.id, rank: 1 }] });
+    await db.doc(`testResults/${endedTest.id}`).set({ topEntries: [{ rankingId: student.rankingId, rank: 1 }] });
     await createDoubtReply(db, { doubt: await createDoubt(db, { batch, student }), author: teacher });
     await createInvoice(db, { batch, student });
     await createPaidInvoice(db, { batch, student });

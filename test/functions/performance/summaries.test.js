@@ -233,6 +233,17 @@ for (const [changes, expectedName] of [
   });
 }
 
+test('neither ranking contains the user id, which would identify a hidden name', async () => {
+  const { batch, student, testId } = await createFixture();
+
+  const rankings = [await getDocument(db, 'testResults', testId), await getDocument(db, 'leaderboards', batch.id)];
+
+  for (const ranking of rankings) {
+    assert.equal(ranking.topEntries[0].rankingId, student.rankingId);
+    assert.doesNotMatch(JSON.stringify(ranking), new RegExp(student.id));
+  }
+});
+
 test('restoring an account restores its name', async () => {
   const fixture = await createFixture();
   await updateUserAndGetNames(fixture, { name: 'Meera Nair', deletionRequestedAt: new Date() });
