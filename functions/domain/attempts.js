@@ -56,7 +56,7 @@ export function getTestPhase({ startAt, endAt }, now) {
   return now < endAt ? 'open' : 'closed';
 }
 
-export function getAttemptDeadline({ durationMin, endAt }, startedAt) {
+function getAttemptDeadline({ durationMin, endAt }, startedAt) {
   return new Date(Math.min(startedAt.getTime() + durationMin * MINUTE_MS, endAt.getTime()));
 }
 

@@ -32,7 +32,7 @@ export function createMemoryStorage(phone) {
 }
 
 /** Records what phones send. It models the first-submission rule only, and scores nothing. */
-export function createSimulatedServer() {
+function createSimulatedServer() {
   const server = {
     timeMs: Date.UTC(2027, 0, 10),
     startedAtMs: null,

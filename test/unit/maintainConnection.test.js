@@ -25,7 +25,7 @@ async function startConnection({ isAvailable }) {
     }
     server.openCount += 1;
     server.disconnect = () => onStateChange('disconnected');
-    return { close: () => (server.openCount -= 1) };
+    return { closeConnection: () => (server.openCount -= 1) };
   }
 
   const controller = maintainConnection(connect, (state) => states.push(state));
@@ -83,10 +83,10 @@ test('stopConnection ends the retries', async () => {
 });
 
 test('stopConnection closes a connection that opens afterwards', async () => {
-  const close = mock.fn();
+  const closeConnection = mock.fn();
 
-  maintainConnection(async () => ({ close }), assert.fail).stopConnection();
+  maintainConnection(async () => ({ closeConnection }), assert.fail).stopConnection();
   await flushPromises();
 
-  assert.equal(close.mock.callCount(), 1);
+  assert.equal(closeConnection.mock.callCount(), 1);
 });

@@ -60,7 +60,7 @@ export function createFakeLiveRoom() {
 
     connections.add(request);
     request.onStateChange('connected');
-    return { close: closeConnection };
+    return { closeConnection };
   }
 
   return {

@@ -40,8 +40,8 @@ function waitForConnection(peerConnection, signal) {
 }
 
 /**
- * Connects `peerConnection` to a stream with `protocol` 'whip' (publish) or 'whep' (view), and resolves to `close`.
- * From the connection until `close`, it calls `onStateChange` with 'connected' or 'disconnected'.
+ * Connects `peerConnection` to a stream with `protocol` 'whip' (publish) or 'whep' (view), and resolves to `closeSession`.
+ * From the connection until `closeSession`, it calls `onStateChange` with 'connected' or 'disconnected'.
  */
 export async function connectPeer(peerConnection, { access, streamName, protocol, onStateChange }) {
   const endpointUrl = `${access.serverUrl}/live/${access.roomId}/${streamName}/${protocol}`;
@@ -53,7 +53,7 @@ export async function connectPeer(peerConnection, { access, streamName, protocol
     onStateChange(peerConnection.connectionState === 'connected' ? 'connected' : 'disconnected');
   }
 
-  function close() {
+  function closeSession() {
     peerConnection.removeEventListener('connectionstatechange', reportState);
     peerConnection.close();
     if (sessionUrl) {
@@ -73,7 +73,7 @@ export async function connectPeer(peerConnection, { access, streamName, protocol
     await peerConnection.setRemoteDescription({ type: 'answer', sdp: session.answerSdp });
     await waitForConnection(peerConnection, signal);
   } catch (error) {
-    close();
+    closeSession();
     throw error instanceof AppError
       ? error
       : new AppError('room-unreachable', `Connecting to ${endpointUrl} failed: ${error.message}`);
@@ -83,5 +83,5 @@ export async function connectPeer(peerConnection, { access, streamName, protocol
 
   peerConnection.addEventListener('connectionstatechange', reportState);
   reportState();
-  return close;
+  return closeSession;
 }

@@ -41,14 +41,14 @@ export function createWebRtcRoom(webRtc) {
     }
     const closeSession = await connectPeer(peerConnection, { access, streamName, protocol: 'whip', onStateChange });
     if (!videoTrack || videoTrack.enabled) {
-      return { close: closeSession };
+      return { closeConnection: closeSession };
     }
 
     // A phone sends no frames while its camera is off, and MediaMTX ignores a track that starts late.
     // Reporting a disconnection makes the caller publish again, this time with video.
     const unsubscribe = localMedia.subscribeToCameraStart(() => onStateChange('disconnected'));
     return {
-      close() {
+      closeConnection() {
         unsubscribe();
         closeSession();
       },
@@ -65,8 +65,8 @@ export function createWebRtcRoom(webRtc) {
       peerConnection.addTransceiver(kind, { direction: 'recvonly' });
     }
 
-    const close = await connectPeer(peerConnection, { access, streamName, protocol: 'whep', onStateChange });
-    return { stream, close };
+    const closeConnection = await connectPeer(peerConnection, { access, streamName, protocol: 'whep', onStateChange });
+    return { stream, closeConnection };
   }
 
   return { openLocalMedia, publish, subscribe };

@@ -34,7 +34,7 @@ async function createAbandonedClass({ batch, teacher, students }) {
 }
 
 /** Each function writes work for the job of its name. */
-const ARRANGERS_BY_JOB_NAME = {
+const FIXTURE_FACTORIES_BY_JOB_NAME = {
   async rankDueTests({ batch, students: [student, classmate] }) {
     const endedTest = await createTest(db, { batch, endAt: LAST_WEEK });
     await createSubmittedAttempt(db, { test: endedTest, student, answers: { q1: '1', q2: '0' }, needsRanking: true });
@@ -78,14 +78,14 @@ const ARRANGERS_BY_JOB_NAME = {
 };
 
 test('every scheduled job has an interruption test', () => {
-  assert.deepEqual(Object.keys(ARRANGERS_BY_JOB_NAME).sort(), jobHandlers.map(({ name }) => name).sort());
+  assert.deepEqual(Object.keys(FIXTURE_FACTORIES_BY_JOB_NAME).sort(), jobHandlers.map(({ name }) => name).sort());
 });
 
 for (const runJob of jobHandlers) {
   testInterruption(runJob.name, async (context) => {
     const family = await createLinkedFamily(db);
     const students = [family.student, await createEnrolledStudent(db, family.batch)];
-    await ARRANGERS_BY_JOB_NAME[runJob.name]({ ...family, students });
+    await FIXTURE_FACTORIES_BY_JOB_NAME[runJob.name]({ ...family, students });
 
     // As in production, a recording stays queued until the recording hook polls for it.
     return () => runJob({ ...context, recorder: { handleQueuedRecording: async () => {} } });

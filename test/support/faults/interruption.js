@@ -38,12 +38,12 @@ async function registerPushTokens() {
 
 /**
  * Declares a test that crashes a task before each of its commits and pushes in turn, runs it again, and compares the
- * whole database and the pushes with one clean run. `arrange(context)` writes the documents and resolves to the task.
+ * whole database and the pushes with one clean run. `createTask(context)` writes the documents and resolves to the task.
  */
-export function testInterruption(taskName, arrange) {
+export function testInterruption(taskName, createTask) {
   test(`${taskName} has the result of a clean run after a crash at any commit`, async ({ mock }) => {
     const shownPushes = new Set();
-    const runTask = await arrange(createContext({ pushSender: createPushRecorder(shownPushes) }));
+    const runTask = await createTask(createContext({ pushSender: createPushRecorder(shownPushes) }));
     await registerPushTokens();
     const initialDocuments = await readDatabase(projectId);
     const readState = async () => [

@@ -13,11 +13,11 @@ import { startMediaMtx } from './mediaMtx.js';
 import { startParticipantBrowser } from './participants.js';
 
 export const mediaMtx = await startMediaMtx({ firstPort: 24100 });
-after(() => mediaMtx.stop());
+after(() => mediaMtx.stopServer());
 
 export const browser = await startParticipantBrowser();
 afterEach(() => browser.closeParticipants());
-after(() => browser.stop());
+after(() => browser.stopBrowser());
 
 export function createMediaContext(overrides) {
   const recorder = createHookRecorder({ RECORDING_HOOK_SECRET: HOOK_SECRET });
@@ -40,7 +40,7 @@ export async function createStreamedClass() {
 
   async function watchAs(user, options = {}) {
     const participant = await browser.openParticipant();
-    return participant.watch({ access: await getAccess(user), streamName: 'teacher', ...options });
+    return participant.watchStream({ access: await getAccess(user), streamName: 'teacher', ...options });
   }
 
   /** Raises the hand of `speaker`, allows it as the teacher, and returns the name of the speaker's stream. */

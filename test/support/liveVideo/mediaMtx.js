@@ -43,7 +43,7 @@ export async function startMediaMtx({ firstPort }) {
     serverProcess.stdout.on('data', (chunk) => (output += chunk));
     await waitUntil('MediaMTX to start', () => output.includes('[API] listener') || serverProcess.exitCode !== null);
     if (serverProcess.exitCode !== null) {
-      await stop();
+      await stopServer();
       throw new Error(`MediaMTX exited at start-up: ${output}`);
     }
   }
@@ -53,7 +53,7 @@ export async function startMediaMtx({ firstPort }) {
     await exitPromise;
   }
 
-  async function stop() {
+  async function stopServer() {
     await Promise.all([killProcess(), jwksServer.stopServer()]);
     await rm(directory, { recursive: true, force: true });
   }
@@ -72,6 +72,6 @@ export async function startMediaMtx({ firstPort }) {
     getProcessId: () => serverProcess.pid,
     startProcess,
     killProcess,
-    stop,
+    stopServer,
   };
 }

@@ -54,7 +54,7 @@
     },
     subscribe: (options) => openConnection(room.subscribe, options),
     setCameraEnabled: (isEnabled) => localMedia.setCameraEnabled(isEnabled),
-    close: (connectionIndex) => connections[connectionIndex].close(),
+    closeConnection: (connectionIndex) => connections[connectionIndex].closeConnection(),
 
     async getStatus(connectionIndex) {
       const { peerConnection, states, stream } = connections[connectionIndex];

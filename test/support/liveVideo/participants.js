@@ -25,7 +25,7 @@ function createParticipant(page) {
     return {
       getStatus,
       play: () => callPage('play', connectionIndex),
-      close: () => callPage('close', connectionIndex),
+      closeConnection: () => callPage('closeConnection', connectionIndex),
       /** Resolves to the first status that satisfies `predicate`. */
       waitForStatus: (predicate) =>
         waitUntil(`the status ${predicate}`, () => getStatus().then((status) => predicate(status) && status)),
@@ -42,7 +42,7 @@ function createParticipant(page) {
     publish: (options) => openConnection('publish', options),
     subscribe: (options) => openConnection('subscribe', options),
     /** Subscribes as soon as the stream has a publisher, and plays it. */
-    async watch(options) {
+    async watchStream(options) {
       const connection = await waitUntil(`stream ${options.streamName}`, () =>
         openConnection('subscribe', options).catch(ignoreStreamNotReady),
       );
@@ -73,6 +73,6 @@ export async function startParticipantBrowser() {
       return createParticipant(page);
     },
     closeParticipants: () => Promise.all(context.pages().map((page) => page.close())),
-    stop: () => Promise.all([browser.close(), pageServer.stopServer()]),
+    stopBrowser: () => Promise.all([browser.close(), pageServer.stopServer()]),
   };
 }

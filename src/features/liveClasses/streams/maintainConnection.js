@@ -31,7 +31,7 @@ export function maintainConnection(connect, onChange) {
       onChange({ connection, error: null });
     }
     await endPromise;
-    connection.close();
+    connection.closeConnection();
   }
 
   async function attemptConnection() {

@@ -18,7 +18,7 @@ export function usePublication({ sessionId, streamName, localMedia: { media, isC
     return async (onStateChange) => {
       const access = await fetchLiveAccess(backend, sessionId);
       const publication = await liveRoom.publish({ access, streamName, localMedia: media, onStateChange });
-      return { id: generateId(backend.db), close: () => publication.close() };
+      return { id: generateId(backend.db), closeConnection: () => publication.closeConnection() };
     };
   }, [backend, liveRoom, sessionId, streamName, media]);
   const { connection, error, retry } = useConnection(connect);
