@@ -1,9 +1,8 @@
 // A block is the lines of one question, or of other text between questions:
 // `{ questionNumber, style, section, bodyLines, fields: [{ fieldName, lines }], innerNumber, hasOptions }`.
 // `innerNumber` is the number of the last item of an open list inside the body or the solution.
-import { countFollowingOptions, startsWithOptionMarker } from './options.js';
+import { countFollowingOptions, startsWithOptionMarker, USUAL_OPTION_COUNT } from './options.js';
 
-const USUAL_OPTION_COUNT = 4;
 const LOOKAHEAD_LINE_COUNT = 40;
 
 function getOpenFieldName(block) {

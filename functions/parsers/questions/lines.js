@@ -29,6 +29,7 @@ const FIELD_PATTERNS = {
     /^(?:(?:(?:(?:correct|right|सही)\s+)?(?:answers?|उत्तर)|correct(?: option)?|key)(?=\s*(?:[.:=–—-]|\(\S\)|[\d.]+$)|\s+[a-f]$)|ans\b)/i,
   solution: /^(?:sol|soln|solution|explanation|हल|व्याख्या)\s*(?:\.?:|\.|[–—-]|$)/i,
   topic: /^(?:topic|chapter|अध्याय)\s*[:–-]/i,
+  numericType: /^(?:type|प्रकार)\s*[:=–-]\s*(?=(?:numeric(?:al)?|integer|संख्यात्मक)$)/i,
   marks: /^(?:marks?|अंक)\s*[:=]/i,
   negative: /^negative(?: marks?| marking)?\s*[:=]/i,
 };

@@ -3,6 +3,7 @@ import { parseOptionLabel } from './answers.js';
 
 // "(a)", "[a]", "a)" or "a.", after white space. "1.5" is a number, and "A.C." is an abbreviation.
 const MARKER_PATTERN = /(?<=^|\s)(?:\((\S)\)|\[(\S)\]|(\S)\)|(\d)\.(?!\d)|([^\s\d])\.(?![a-z]\.))/gi;
+export const USUAL_OPTION_COUNT = 4;
 const MIN_INLINE_OPTION_COUNT = 3;
 const MAX_MARKER_COUNT = 200;
 

@@ -1,9 +1,11 @@
+import { maskFormulas } from '../../domain/richText.js';
 import { MAX_QUESTION_TEXT_LENGTH } from '../../domain/testAuthoring.js';
 import { applyAnswerKey } from './answerKey.js';
 import { splitIntoBlocks } from './blocks.js';
 import { assertQuestionCount, createFault } from './importResult.js';
 import { readLines } from './lines.js';
 import { splitOptions } from './options.js';
+import { canBeNumericQuestion } from './statements.js';
 
 const MAX_BODY_LENGTH = 3 * MAX_QUESTION_TEXT_LENGTH;
 const TRAILING_MARKS_PATTERN = /\s?[[(](\d{1,3}(?:\.\d{1,2})?) ?(?:marks?|अंक)[\])]$/i;
@@ -37,15 +39,28 @@ function findBlockFault(block, { options, hasStrayMarker }) {
   return options.length === 0 && answerField?.hasAmbiguousSign ? createFault('ambiguous-sign', answerField) : undefined;
 }
 
-/** Returns the block's entry, and `trailingLine` if a separate paragraph follows its last option. */
+/** No label marks the end of the last option. A line directly under it joins it, and a separate paragraph is dropped. */
+function listTrailingFaults(block, [lastOption = '', trailingParagraph]) {
+  const breakIndex = maskFormulas(lastOption).indexOf('\n');
+  const textsByReason = {
+    'joined-line': breakIndex >= 0 ? lastOption.slice(breakIndex + 1) : undefined,
+    'unrecognized-text': trailingParagraph,
+  };
+  return Object.entries(textsByReason).flatMap(([reason, trailingText]) => {
+    const firstText = trailingText?.split('\n')[0];
+    const line = block.bodyLines.findLast(({ text }) => text === firstText);
+    return line ? createFault(reason, line) : [];
+  });
+}
+
+/** Returns `{ entry, trailingFaults }`. */
 function readBlock(block) {
   const body = joinLines(block.bodyLines);
   // An oversized body is reported without a search for options.
-  const parts =
-    body.length > MAX_BODY_LENGTH ? { text: body.slice(0, MAX_BODY_LENGTH), options: [] } : splitOptions(body);
-  const [lastOption, ...trailingParagraphs] = parts.options.at(-1)?.split('\n\n') ?? [];
-  const options = lastOption === undefined ? [] : parts.options.with(-1, lastOption);
-  const trailingText = trailingParagraphs[0]?.split('\n')[0];
+  const canHaveOptions = body.length <= MAX_BODY_LENGTH && listFields(block, 'numericType').length === 0;
+  const parts = canHaveOptions ? splitOptions(body) : { text: body.slice(0, MAX_BODY_LENGTH), options: [] };
+  const lastParagraphs = parts.options.at(-1)?.split('\n\n') ?? [];
+  const options = lastParagraphs.length === 0 ? [] : parts.options.with(-1, lastParagraphs[0]);
 
   const entry = {
     lineNumber: block.bodyLines[0].lineNumber,
@@ -64,7 +79,16 @@ function readBlock(block) {
         ? createFault('question-too-long', block.bodyLines[0])
         : findBlockFault(block, parts),
   };
-  return { entry, trailingLine: block.bodyLines.findLast(({ text }) => text === trailingText) };
+  // A line with a stray marker is already the entry's fault.
+  const trailingFaults = listTrailingFaults(block, lastParagraphs).filter(
+    ({ reason }) => reason !== 'joined-line' || !parts.hasStrayMarker,
+  );
+  return { entry, trailingFaults };
+}
+
+function flagAmbiguousList(entry) {
+  const answer = entry.answers.find(({ text }) => canBeNumericQuestion(entry, text));
+  return answer && !entry.fault ? { ...entry, fault: createFault('ambiguous-list', answer) } : entry;
 }
 
 /** A skipped number can mean that a question was read as part of the previous one. */
@@ -101,7 +125,7 @@ export function readTextEntries(paperText) {
   const skippedTexts = [];
 
   for (const block of splitIntoBlocks(questionLines)) {
-    const { entry, trailingLine } = readBlock(block);
+    const { entry, trailingFaults } = readBlock(block);
     if (entry.questionNumber !== undefined || entry.options.length > 0 || entry.answers.length > 0) {
       entries.push(entry);
       assertQuestionCount(entries.length);
@@ -110,14 +134,9 @@ export function readTextEntries(paperText) {
     } else {
       faults.push(createFault('unrecognized-text', entry));
     }
-    if (trailingLine) {
-      faults.push(createFault('unrecognized-text', trailingLine));
-    }
+    faults.push(...trailingFaults);
   }
+  faults.push(...listNumberingFaults(entries), ...applyAnswerKey(entries, keyLines));
 
-  return {
-    entries,
-    faults: [...faults, ...listNumberingFaults(entries), ...applyAnswerKey(entries, keyLines)],
-    skippedTexts,
-  };
+  return { entries: entries.map(flagAmbiguousList), faults, skippedTexts };
 }
