@@ -5,6 +5,7 @@ import { formatAmount } from '../../../functions/domain/money.js';
 import { Column, EmptyState, FilterPills, IconTile, QueryList, Row, Screen, Text } from '../../components/index.js';
 import { spacing } from '../../constants/theme.js';
 import { formatDay, formatTime } from '../../utils/formatDate.js';
+import { formatAuthorName } from '../../utils/names.js';
 import { useAuditLog } from './queries.js';
 
 const CATEGORY_APPEARANCE = {
@@ -17,7 +18,7 @@ function AuditEntryRow({ entry: { category, action, actorName, targetName, detai
   const { t } = useTranslation();
   const values = {
     ...details,
-    targetName,
+    targetName: formatAuthorName(targetName),
     amount: details.currency && formatAmount(details.amount, details.currency),
     role: details.role && t(`roles.${details.role}`),
     previousRole: details.previousRole && t(`roles.${details.previousRole}`),
@@ -29,7 +30,7 @@ function AuditEntryRow({ entry: { category, action, actorName, targetName, detai
       <Column isFlexible>
         <Text variant="bodyStrong">{t(`audit.actions.${action}`, values)}</Text>
         <Text variant="caption" color="textSecondary">
-          {`${actorName ?? t('audit.automatic')} · ${formatTime(createdAt)}`}
+          {`${formatAuthorName(actorName) ?? t('audit.automatic')} · ${formatTime(createdAt)}`}
         </Text>
       </Column>
     </Row>

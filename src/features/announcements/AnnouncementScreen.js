@@ -20,6 +20,7 @@ import { useAction } from '../../hooks/useAction.js';
 import { requestConfirmation } from '../../services/confirmation.js';
 import { useIsOffline } from '../../services/connectivity.js';
 import { formatDateTime, formatTime, formatWeekdayDate } from '../../utils/formatDate.js';
+import { formatAuthorName } from '../../utils/names.js';
 import { navigateBack } from '../../utils/navigation.js';
 import { useBatch } from '../courses/queries.js';
 import { AnnouncementTile, formatCountdown } from './AnnouncementRow.js';
@@ -64,7 +65,8 @@ function AuthorActions({ announcementId }) {
 }
 
 function AnnouncementDetails({ announcement }) {
-  const { title, body, eventAt, authorName, createdAt } = announcement;
+  const { title, body, eventAt, createdAt } = announcement;
+  const authorName = formatAuthorName(announcement.authorName);
   return (
     <ScrollBody>
       <Card>

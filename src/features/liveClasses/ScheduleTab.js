@@ -7,6 +7,7 @@ import { useUser } from '../../contexts/UserContext.js';
 import { mapQuery } from '../../hooks/queries.js';
 import { useNow } from '../../hooks/useNow.js';
 import { formatWeekdayDate, getInstituteDate } from '../../utils/formatDate.js';
+import { formatAuthorName } from '../../utils/names.js';
 import { listWeekDates } from './calendarGrid.js';
 import { useWeekSessions } from './queries.js';
 import { ClassCard } from './schedule/ClassCard.js';
@@ -83,7 +84,7 @@ export function ScheduleTab({ batch }) {
           <ClassCard
             session={session}
             batch={batch}
-            byline={session.teacherName}
+            byline={formatAuthorName(session.teacherName)}
             now={now}
             onManage={setManagedSession}
           />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow } from '../../components/index.js';
 import { formatDateTime } from '../../utils/formatDate.js';
+import { formatAuthorName } from '../../utils/names.js';
 
 export function MaterialDetails({ material: { authorName, updatedAt, version } }) {
   const { t } = useTranslation();
@@ -8,8 +9,8 @@ export function MaterialDetails({ material: { authorName, updatedAt, version } }
 
   return (
     <ListRow
-      leading={<Avatar name={authorName} size={44} />}
-      title={authorName}
+      leading={<Avatar name={formatAuthorName(authorName)} size={44} />}
+      title={formatAuthorName(authorName)}
       subtitle={subtitleParts.filter(Boolean).join(' · ')}
     />
   );

@@ -7,6 +7,7 @@ import { VideoFrame, VideoMessage, VideoSkeleton } from '../../components/video/
 import { useUser } from '../../contexts/UserContext.js';
 import { isNetworkError } from '../../services/errors.js';
 import { formatDay, formatTimer } from '../../utils/formatDate.js';
+import { formatAuthorName } from '../../utils/names.js';
 import { useSavedFiles } from '../media/index.js';
 import { VideoDownloadRow } from '../media/video/VideoDownloadRow.js';
 import { getRecordingHref, useRecording } from './queries.js';
@@ -106,7 +107,11 @@ export function RecordingScreen() {
   );
 
   return (
-    <Screen isPlain title={title} subtitle={recordedAt && `${subject} · ${formatDay(recordedAt)} · ${teacherName}`}>
+    <Screen
+      isPlain
+      title={title}
+      subtitle={recordedAt && `${subject} · ${formatDay(recordedAt)} · ${formatAuthorName(teacherName)}`}
+    >
       <QueryView query={recordingQuery} skeleton={skeleton}>
         {(recording) => (
           <ScrollBody key={recording.id}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryView, Screen } from '../../../components/index.js';
 import { MessageBubble, MessageList, MessagesSkeleton, useMessageOutbox } from '../../../components/thread/index.js';
 import { useUser } from '../../../contexts/UserContext.js';
+import { formatAuthorName } from '../../../utils/names.js';
 import { useBatch } from '../../courses/queries.js';
 import { DoubtStatusPill } from '../DoubtPills.js';
 import { getRepliesPath, useDoubt, useDoubtReplies } from '../queries.js';
@@ -32,7 +33,7 @@ function DoubtThread({ doubt }) {
     return (
       <MessageBubble
         isOwn={authorId === userId}
-        authorName={authorName}
+        authorName={formatAuthorName(authorName)}
         text={text}
         createdAt={createdAt}
         status={status}

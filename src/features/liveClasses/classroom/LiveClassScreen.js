@@ -10,6 +10,7 @@ import { useClockValue } from '../../../hooks/useNow.js';
 import { useIsOffline } from '../../../services/connectivity.js';
 import { showToast } from '../../../services/toast.js';
 import { formatDateTime } from '../../../utils/formatDate.js';
+import { formatAuthorName } from '../../../utils/names.js';
 import { useLiveSession } from '../queries.js';
 import { getRoomState } from './roomState.js';
 import { StudentRoom } from './student/StudentRoom.js';
@@ -46,7 +47,7 @@ function ClosedRoom({ session, reason }) {
         <EmptyState
           icon={CLOSED_ROOM_ICONS[reason]}
           title={t(`liveClasses.closed.${reason}.title`)}
-          message={t(`liveClasses.closed.${reason}.message`, { teacherName: session.teacherName })}
+          message={t(`liveClasses.closed.${reason}.message`, { teacherName: formatAuthorName(session.teacherName) })}
           action={action}
         />
       </ScrollBody>

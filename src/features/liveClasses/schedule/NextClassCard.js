@@ -10,6 +10,7 @@ import { useNow } from '../../../hooks/useNow.js';
 import { useIsOffline } from '../../../services/connectivity.js';
 import { getErrorMessage } from '../../../services/errors.js';
 import { formatTimeRange } from '../../../utils/formatDate.js';
+import { formatAuthorName } from '../../../utils/names.js';
 import { useNextSessions } from '../queries.js';
 import { EnterClassButton, useEntryDisabledReason } from './EnterClassButton.js';
 import { SessionPill } from './SessionPill.js';
@@ -64,7 +65,8 @@ function NoClassCard({ batches }) {
 function SessionCard({ session, now }) {
   const isTeacher = useUser().role === 'teacher';
   const disabledReason = useEntryDisabledReason(session, now);
-  const { title, subject, batchName, teacherName, startAt, endAt } = session;
+  const { title, subject, batchName, startAt, endAt } = session;
+  const teacherName = formatAuthorName(session.teacherName);
 
   return (
     <HeroCard>

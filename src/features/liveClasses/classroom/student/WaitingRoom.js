@@ -4,6 +4,7 @@ import { SECOND_MS } from '../../../../../functions/domain/durations.js';
 import { EmptyState, Pill, RowGroup, Screen, ScrollBody, SwitchRow } from '../../../../components/index.js';
 import { useNow } from '../../../../hooks/useNow.js';
 import { formatTimer, formatTimeRange } from '../../../../utils/formatDate.js';
+import { formatAuthorName } from '../../../../utils/names.js';
 import { useAudioOnly } from './useAudioOnly.js';
 
 function CountdownPill({ startAt }) {
@@ -28,7 +29,7 @@ export function WaitingRoom({ session: { title, subject, teacherName, startAt, e
         <EmptyState
           icon="human-male-board"
           title={t('liveClasses.waiting.title')}
-          message={t('liveClasses.waiting.message', { teacherName })}
+          message={t('liveClasses.waiting.message', { teacherName: formatAuthorName(teacherName) })}
         >
           <CountdownPill startAt={startAt} />
         </EmptyState>
