@@ -1,7 +1,8 @@
 import { Children, Fragment } from 'react';
-import { StyleSheet, Switch, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 import { spacing } from '../constants/theme.js';
 import { useTheme } from '../contexts/ThemeContext.js';
+import { useIsLargeText } from '../hooks/useIsLargeText.js';
 import { Card } from './Card.js';
 import { Icon, IconTile } from './Icon.js';
 import { Column, Divider } from './Layout.js';
@@ -25,23 +26,24 @@ export function ListRow({
   onPress,
   label,
 }) {
-  // Larger text needs more lines for the same words.
-  const { fontScale } = useWindowDimensions();
-  const scaleLineCount = (lineCount) => Math.max(lineCount, Math.round(lineCount * fontScale));
+  const isStacked = useIsLargeText();
+  const hasChevron = trailing === undefined && Boolean(onPress) && !action;
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <Column isFlexible>
-        <Text variant="bodyStrong" color={titleColor} numberOfLines={scaleLineCount(2)}>
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={scaleLineCount(subtitleLineCount)}>
+          <Text variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}
+        {isStacked && trailing ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
       </Column>
-      {trailing === undefined && onPress && !action ? <Icon name="chevron-right" color="textSecondary" /> : trailing}
+      {isStacked ? null : trailing}
+      {hasChevron ? <Icon name="chevron-right" color="textSecondary" /> : null}
     </>
   );
 
@@ -101,5 +103,6 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingVertical: spacing.md,
   },
+  stackedTrailing: { flexDirection: 'row', marginTop: spacing.xs },
   group: { paddingVertical: 2 },
 });

@@ -1,8 +1,10 @@
 import { Children, createContext, useContext } from 'react';
-import { Text as NativeText } from 'react-native';
+import { PixelRatio, Text as NativeText } from 'react-native';
 import { fonts, typography } from '../constants/theme.js';
 import { useTheme } from '../contexts/ThemeContext.js';
 import { usePreferences } from '../services/preferences.js';
+
+export const MAX_FONT_SCALE = 2;
 
 // Devanagari has marks above and below the line that the Latin line heights clip.
 const DEVANAGARI_LINE_HEIGHT_RATIO = 1.5;
@@ -15,6 +17,15 @@ const InheritedVariantContext = createContext('body');
 
 function hasDevanagari(children) {
   return Children.toArray(children).some((child) => typeof child === 'string' && DEVANAGARI_PATTERN.test(child));
+}
+
+// Enlarged text needs more lines for the same words, unless it shrinks to fit.
+function getLineLimit({ numberOfLines, adjustsFontSizeToFit, maxFontSizeMultiplier = MAX_FONT_SCALE }) {
+  if (!numberOfLines || adjustsFontSizeToFit) {
+    return numberOfLines;
+  }
+  const fontScale = Math.min(PixelRatio.getFontScale(), maxFontSizeMultiplier);
+  return Math.max(numberOfLines, Math.round(numberOfLines * fontScale));
 }
 
 /** `variant` is a key of `typography`, inherited by nested text. `color` is a key of the theme's colours. */
@@ -32,9 +43,10 @@ export function Text({ variant, color = 'text', align, style, ...textProps }) {
   return (
     <InheritedVariantContext value={variant ?? inheritedVariant}>
       <NativeText
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[font, hindiMetrics, devanagariFont, { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
         {...textProps}
+        numberOfLines={getLineLimit(textProps)}
       />
     </InheritedVariantContext>
   );

@@ -14,7 +14,7 @@ export function CodeInput({ label, digitCount, errorMessage, ...otpProps }) {
     pinCodeContainerStyle: {
       ...styles.box,
       backgroundColor: colors.surface,
-      borderColor: errorMessage ? colors.danger : colors.border,
+      borderColor: errorMessage ? colors.danger : colors.controlBorder,
     },
     pinCodeTextStyle: { ...styles.digit, color: colors.text },
   };

@@ -5,6 +5,7 @@ import { isImageRequired } from '../../../functions/domain/doubts.js';
 import { Avatar, Card, Column, Icon, IconTile, Row, Text, Touchable } from '../../components/index.js';
 import { radii, spacing } from '../../constants/theme.js';
 import { useUser } from '../../contexts/UserContext.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { formatAge } from '../../utils/formatDate.js';
 import { MediaImage } from '../media/index.js';
 import { formatAssignee } from './formatAssignee.js';
@@ -24,6 +25,7 @@ function Detail({ icon, text, isFlexible }) {
 function DoubtCard({ doubt, leading, title, subtitle, pill, children }) {
   const { t } = useTranslation();
   const user = useUser();
+  const isStacked = useIsLargeText();
   const imageCount = doubt.images.length;
   // To save mobile data, a list downloads a photo only where the text does not identify the doubt.
   const hasThumbnail = imageCount > 0 && isImageRequired(doubt.text);
@@ -40,8 +42,9 @@ function DoubtCard({ doubt, leading, title, subtitle, pill, children }) {
             <Text variant="caption" color="textSecondary" numberOfLines={2}>
               {subtitle}
             </Text>
+            {isStacked ? <Row>{pill}</Row> : null}
           </Column>
-          {pill}
+          {isStacked ? null : pill}
         </Row>
         <Row gap="md">
           <Text numberOfLines={3} style={styles.question}>

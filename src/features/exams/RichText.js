@@ -3,10 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { splitRichText } from '../../../functions/domain/richText.js';
 import { Text } from '../../components/index.js';
+import { MAX_FONT_SCALE } from '../../components/Text.js';
 import { typography } from '../../constants/theme.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 
-const MAX_FONT_SCALE = 2;
 // TeX's fonts have a smaller x-height than the app's typeface.
 const FORMULA_SCALE = 1.14;
 // Formula coordinates are in thousandths of an em.
