@@ -99,7 +99,7 @@ export function HeroScreen({ hero, headerContent, footer, onRefresh, children, .
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   body: { ...contentColumn, flex: 1 },
-  banner: { marginHorizontal: spacing.lg, marginTop: 14 },
+  banner: { marginHorizontal: spacing.lg, marginTop: 14, marginBottom: spacing.xs },
   footer: { borderTopWidth: 1 },
   footerContent: { ...contentColumn, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   heroHeader: { paddingBottom: HERO_OVERLAP + 14 },

@@ -3,6 +3,18 @@ import { i18n } from '../services/i18n.js';
 import { useInstitute } from '../services/institute.js';
 import { html } from './html.js';
 
+/** Returns a row of boxed headline figures. `figures` is `[{ value, label }]`. */
+export function buildFigureRow(figures) {
+  const boxes = figures.map(
+    ({ value, label }) =>
+      html`<div class="figure">
+        <div class="total">${value}</div>
+        <div class="secondary">${label}</div>
+      </div>`,
+  );
+  return html`<div class="figures">${boxes}</div>`;
+}
+
 /** Returns the HTML of a page on the institute's letterhead. `body` is an `html` fragment. */
 export function buildPrintedPage({ title, body }) {
   const { name, address } = useInstitute.getState();
@@ -52,6 +64,17 @@ export function buildPrintedPage({ title, body }) {
           }
           .number {
             text-align: right;
+          }
+          .figures {
+            display: flex;
+            margin: 12px -6px;
+          }
+          .figure {
+            flex: 1;
+            margin: 0 6px;
+            padding: 12px 16px;
+            border: 2px solid ${colors.primary};
+            border-radius: 14px;
           }
           .total {
             font-size: 28px;

@@ -50,13 +50,12 @@ export function AnnouncementTile({ announcement: { kind, eventAt } }) {
 
 export function AnnouncementRow({ announcement, audienceName, isUnread }) {
   const { t } = useTranslation();
+  const summary = `${t(`announcements.kinds.${announcement.kind}`)} · ${formatTiming(announcement)}`;
   return (
     <ListRow
       leading={<AnnouncementTile announcement={announcement} />}
       title={announcement.title}
-      subtitle={[t(`announcements.kinds.${announcement.kind}`), formatTiming(announcement), audienceName]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={audienceName ? `${summary}\n${audienceName}` : summary}
       trailing={isUnread ? <Pill label={t('announcements.new')} tone="primary" /> : undefined}
       onPress={() => router.push(`/announcement/${announcement.id}`)}
     />

@@ -4,7 +4,6 @@ import {
   Avatar,
   Card,
   DetailSkeleton,
-  Divider,
   HeaderButton,
   ListRow,
   Pill,
@@ -65,6 +64,7 @@ function AuthorActions({ announcementId }) {
 }
 
 function AnnouncementDetails({ announcement }) {
+  const { t } = useTranslation();
   const { title, body, eventAt, createdAt } = announcement;
   const authorName = formatAuthorName(announcement.authorName);
   return (
@@ -83,7 +83,8 @@ function AnnouncementDetails({ announcement }) {
             {body}
           </Text>
         ) : null}
-        {eventAt ? <Divider /> : null}
+      </Card>
+      <RowGroup>
         {eventAt ? (
           <ListRow
             leading={<AnnouncementTile announcement={announcement} />}
@@ -91,12 +92,12 @@ function AnnouncementDetails({ announcement }) {
             subtitle={formatTime(eventAt)}
           />
         ) : null}
-      </Card>
-      {authorName ? (
-        <RowGroup>
-          <ListRow leading={<Avatar name={authorName} />} title={authorName} subtitle={formatDateTime(createdAt)} />
-        </RowGroup>
-      ) : null}
+        <ListRow
+          leading={<Avatar name={authorName} size={44} />}
+          title={authorName}
+          subtitle={t('announcements.postedAt', { time: formatDateTime(createdAt) })}
+        />
+      </RowGroup>
     </ScrollBody>
   );
 }

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { MAX_CHAT_MESSAGE_LENGTH } from '../../../functions/domain/chat.js';
-import { EmptyState, QueryView, Screen } from '../../components/index.js';
+import { Divider, EmptyState, QueryView, Screen } from '../../components/index.js';
 import {
   MessageBubble,
   MessageComposer,
@@ -61,6 +61,7 @@ function ChatThread({ channel }) {
       }
     >
       {isParent ? null : <WardFigures channel={channel} />}
+      <Divider />
       <MessageList
         query={outbox.messagesQuery}
         renderMessage={renderMessage}

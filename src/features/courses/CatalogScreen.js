@@ -12,6 +12,7 @@ function renderCourse({ id, title, description }) {
       tone={getStableTone(title)}
       title={title}
       subtitle={description}
+      subtitleLineCount={2}
       onPress={() => router.push(`/catalog/${id}`)}
     />
   );

@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
+  Card,
+  DetailSkeleton,
   EmptyState,
   HeaderButton,
   Notice,
@@ -68,7 +70,14 @@ function CourseSummary({ course }) {
           message={t('courses.archiveHint')}
         />
       )}
-      {course.description ? <Text color="textSecondary">{course.description}</Text> : null}
+      {course.description ? (
+        <Card gap="xs">
+          <Text variant="captionStrong" color="textSecondary">
+            {t('courses.description')}
+          </Text>
+          <Text>{course.description}</Text>
+        </Card>
+      ) : null}
     </>
   );
 }
@@ -106,7 +115,7 @@ export function CourseDetailScreen() {
   return (
     <Screen
       title={course?.title ?? t('courses.course')}
-      subtitle={t('navigation.batches')}
+      subtitle={course && t('courses.course')}
       actions={
         course ? (
           <HeaderButton
@@ -118,12 +127,13 @@ export function CourseDetailScreen() {
       }
       floatingAction={batchesQuery.data?.length ? createAction : null}
     >
-      <QueryView query={courseQuery}>
+      <QueryView query={courseQuery} skeleton={<DetailSkeleton />}>
         {() => (
           <QueryList
             variant="cards"
             query={batchesQuery}
             renderItem={renderBatch}
+            getSectionTitle={() => t('navigation.batches')}
             header={<CourseSummary course={course} />}
             emptyState={
               <EmptyState

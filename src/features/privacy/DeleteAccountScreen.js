@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { FAMILY_ROLES } from '../../../functions/domain/accounts.js';
-import { Button, Notice, Screen, ScrollBody } from '../../components/index.js';
+import { NetworkButton, Notice, Screen, ScrollBody } from '../../components/index.js';
 import { useUser } from '../../contexts/UserContext.js';
 import { useAction } from '../../hooks/useAction.js';
 import { requestConfirmation } from '../../services/confirmation.js';
-import { useIsOffline } from '../../services/connectivity.js';
 import { showToast } from '../../services/toast.js';
 import { usePrivacyActions } from './queries.js';
 import { TopicCard } from './TopicCard.js';
@@ -12,7 +11,6 @@ import { TopicCard } from './TopicCard.js';
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
   const { name, role } = useUser();
-  const isOffline = useIsOffline();
   const { requestDeletion } = usePrivacyActions();
 
   async function confirmDeletion() {
@@ -33,12 +31,11 @@ export function DeleteAccountScreen() {
   const footer = (
     <>
       {deleteAction.errorMessage ? <Notice tone="danger" message={deleteAction.errorMessage} /> : null}
-      <Button
+      <NetworkButton
         label={t('deletion.submit')}
         variant="danger"
         onPress={deleteAction.run}
         isLoading={deleteAction.isPending}
-        disabledReason={isOffline ? t('errors.offline') : undefined}
       />
     </>
   );

@@ -7,6 +7,7 @@ import {
   EmptyState,
   HeaderButton,
   ListRow,
+  NetworkButton,
   QueryList,
   RowGroup,
   Screen,
@@ -15,7 +16,6 @@ import {
   TextLink,
 } from '../../components/index.js';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
-import { useIsOffline } from '../../services/connectivity.js';
 import { useInstitute } from '../../services/institute.js';
 import { formatNumber } from '../../utils/formatNumber.js';
 import { useBatch } from '../courses/queries.js';
@@ -61,7 +61,6 @@ function PreviewSummary({ preview, groups, onOpenColumns }) {
 
 export function PreviewStep({ preview, onChangePreview, onImport }) {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
   const batchName = useBatch(preview.batchId).data?.name;
   const [isMappingOpen, setIsMappingOpen] = useState(false);
   const [selectedRow, setSelectedRow] = useState(null);
@@ -96,10 +95,9 @@ export function PreviewStep({ preview, onChangePreview, onImport }) {
       return <Button label={t('roster.chooseAnotherFile')} variant="secondary" onPress={() => onChangePreview(null)} />;
     }
     return (
-      <Button
+      <NetworkButton
         label={t('roster.import', { count: groups.ready.length })}
         onPress={() => onImport(groups.ready)}
-        disabledReason={isOffline ? t('errors.offline') : undefined}
       />
     );
   }

@@ -3,6 +3,7 @@ import {
   Button,
   Card,
   EmptyState,
+  NetworkButton,
   Notice,
   ProgressBar,
   QueryList,
@@ -88,7 +89,7 @@ export function ProgressStep({ preview, rosterImport, onRestart }) {
     const resumeFooter = errorMessage && (
       <>
         <Notice tone="danger" message={errorMessage} />
-        <Button label={t('roster.resume')} icon="play" onPress={resumeImport} />
+        <NetworkButton label={t('roster.resume')} icon="play" onPress={resumeImport} />
       </>
     );
     return (

@@ -1,10 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { PIN_LENGTH } from '../../../../functions/domain/family.js';
 import { TextField } from '../../../components/form/index.js';
+import { Icon } from '../../../components/index.js';
 
 export function PinField(fieldProps) {
   return (
-    <TextField keyboardType="number-pad" maxLength={PIN_LENGTH} secureTextEntry autoComplete="off" {...fieldProps} />
+    <TextField
+      keyboardType="number-pad"
+      maxLength={PIN_LENGTH}
+      secureTextEntry
+      autoComplete="off"
+      placeholder={'– '.repeat(PIN_LENGTH)}
+      leading={<Icon name="lock-outline" size={20} color="textSecondary" />}
+      {...fieldProps}
+    />
   );
 }
 

@@ -40,8 +40,8 @@ export function PeopleScreen() {
         emptyState={
           <EmptyState
             icon="account-search-outline"
-            title={t('people.emptyTitle')}
-            message={t('people.emptyMessage')}
+            title={t(searchText ? 'people.emptyTitle' : 'people.nobodyYetTitle')}
+            message={t(searchText ? 'people.emptyMessage' : 'people.nobodyYetMessage')}
             action={addButtonProps}
           />
         }

@@ -2,7 +2,7 @@ import { formatAmount } from '../../../../functions/domain/money.js';
 import { i18n } from '../../../services/i18n.js';
 import { formatPattern, formatTime } from '../../../utils/formatDate.js';
 import { html } from '../../../utils/html.js';
-import { buildPrintedPage } from '../../../utils/printedPage.js';
+import { buildFigureRow, buildPrintedPage } from '../../../utils/printedPage.js';
 import {
   formatInvoiceTitle,
   formatReceiptNumber,
@@ -49,8 +49,7 @@ export function buildReceiptDocument(invoice) {
         <td class="number">${value}</td>
       </tr>`,
   );
-  const body = html`<div class="secondary">${formatReceiptHeadline(invoice)}</div>
-    <div class="total">${formatRecordAmount(invoice)}</div>
+  const body = html`${buildFigureRow([{ value: formatRecordAmount(invoice), label: formatReceiptHeadline(invoice) }])}
     <table>
       ${rows}
     </table>

@@ -59,6 +59,9 @@ export function LinkDecisionSheet({ request, onClose }) {
           {t('parents.parentPhone', { phone: formatPhoneNumber(parent.phone) })}
         </Text>
       ) : null}
+      <Text variant="captionStrong" color="textSecondary">
+        {t('parents.linkTo')}
+      </Text>
       <QueryView query={candidatesQuery} skeleton={<RowsSkeleton count={1} />} isInline>
         {renderCandidates}
       </QueryView>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, EmptyState, ListRow, QueryList } from '../../../components/index.js';
+import { Avatar, EmptyState, ListRow, Pill, QueryList } from '../../../components/index.js';
 import { formatAge } from '../../../utils/formatDate.js';
 import { formatLinkTarget } from '../formatLinkTarget.js';
 import { LinkDecisionSheet } from './LinkDecisionSheet.js';
@@ -11,12 +11,13 @@ export function LinkRequestsTab() {
   const [openRequest, setOpenRequest] = useState(null);
 
   function renderRequest(request) {
-    const subtitle = `${t('parents.asksFor', { target: formatLinkTarget(request) })} · ${formatAge(request.createdAt)}`;
+    const subtitle = `${t('parents.asksFor', { target: formatLinkTarget(request) })}\n${formatAge(request.createdAt)}`;
     return (
       <ListRow
         leading={<Avatar name={request.parentName} />}
         title={request.parentName}
         subtitle={subtitle}
+        trailing={<Pill label={t('people.review')} tone="primary" />}
         onPress={() => setOpenRequest(request)}
       />
     );

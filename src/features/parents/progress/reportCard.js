@@ -2,7 +2,7 @@ import { i18n } from '../../../services/i18n.js';
 import { formatPattern, formatShortDate, getInstituteDate } from '../../../utils/formatDate.js';
 import { formatNumber, formatPercent, formatScore } from '../../../utils/formatNumber.js';
 import { html } from '../../../utils/html.js';
-import { buildPrintedPage } from '../../../utils/printedPage.js';
+import { buildFigureRow, buildPrintedPage } from '../../../utils/printedPage.js';
 
 function getReportText(key, values) {
   return i18n.t(`parents.report.${key}`, values);
@@ -31,18 +31,26 @@ function buildResultTable(results) {
   </table>`;
 }
 
-function buildBatchSection({ batch, progress }) {
-  const { results, attendanceRatio, attendedClassCount, heldClassCount, missingAssignments } = progress;
-  const attendanceText =
+function listFigures({ attendanceRatio, attendedClassCount, heldClassCount, latestResult, latestRank }) {
+  return [
     attendanceRatio === null
-      ? getReportText('noClasses')
-      : getReportText('attendance', { percent: formatPercent(attendanceRatio), attendedClassCount, heldClassCount });
+      ? { value: '–', label: getReportText('noClasses') }
+      : {
+          value: formatPercent(attendanceRatio),
+          label: getReportText('attendance', { attendedClassCount, heldClassCount }),
+        },
+    { value: latestResult ? formatScore(latestResult) : '–', label: getReportText('latestScore') },
+    { value: latestRank ? formatNumber(latestRank) : '–', label: i18n.t('parents.latestRank') },
+  ];
+}
+
+function buildBatchSection({ batch, progress }) {
+  const { results, missingAssignments } = progress;
   const missingTitles = missingAssignments.map(({ title }) => title).join(', ');
 
   return html`<h3>${batch.name} · ${batch.courseTitle}</h3>
-    <p>
-      ${attendanceText}<br />${missingTitles ? getReportText('missing', { titles: missingTitles }) : getReportText('noneMissing')}
-    </p>
+    ${buildFigureRow(listFigures(progress))}
+    <p>${missingTitles ? getReportText('missing', { titles: missingTitles }) : getReportText('noneMissing')}</p>
     ${results.length > 0 ? buildResultTable(results) : html`<p class="secondary">${getReportText('noTests')}</p>`}`;
 }
 
