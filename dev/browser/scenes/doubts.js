@@ -18,8 +18,8 @@ export const scenes = [
     userId: studentId,
     path: '/doubt/doubt-limiting-reagent',
     async prepare(page) {
-      await setPageOutcome(page, 'network', 'offline');
       await page.getByLabel('Write a reply').fill('Do I have to compare moles instead?');
+      await setPageOutcome(page, 'network', 'offline');
       await page.getByRole('button', { name: 'Send', exact: true }).click();
     },
   },

@@ -60,6 +60,7 @@ function NewDoubtForm({ batches }) {
     >
       {onlyBatch ? null : <BatchField />}
       <SubjectField />
+      <AttachmentPicker attachments={attachments} label={t('doubts.photos')} />
       <TextField
         name="text"
         label={t('doubts.question')}
@@ -68,7 +69,6 @@ function NewDoubtForm({ batches }) {
         maxLength={MAX_DOUBT_TEXT_LENGTH}
         multiline
       />
-      <AttachmentPicker attachments={attachments} label={t('doubts.photos')} />
     </FormScreen>
   );
 }

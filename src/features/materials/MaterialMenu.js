@@ -37,9 +37,16 @@ export function MaterialMenu({ material, onClose }) {
       icon: 'pencil-outline',
       title: t(material.kind === 'note' ? 'common.edit' : 'materials.editOrReplace'),
       subtitle: t('materials.version', { version: material.version }),
+      requiresNetwork: true,
       onPress: () => router.push(`/material-form?materialId=${material.id}`),
     },
-    { icon: 'trash-can-outline', title: t('common.delete'), isDestructive: true, onPress: confirmDelete },
+    {
+      icon: 'trash-can-outline',
+      title: t('common.delete'),
+      isDestructive: true,
+      requiresNetwork: true,
+      onPress: confirmDelete,
+    },
   ];
   return <MenuSheet title={material.title} items={items} onClose={onClose} />;
 }

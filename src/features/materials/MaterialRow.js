@@ -26,7 +26,7 @@ function useAvailability(material) {
   return isOffline ? 'offline' : 'online';
 }
 
-/** `badge` is 'new', 'updated' or null. `onManage` adds a menu button. */
+/** `badge` is 'new', 'updated' or null. `onManage` puts a menu button in its place. */
 export function MaterialRow({ material, badge, onManage }) {
   const { t } = useTranslation();
   const availability = useAvailability(material);
@@ -53,7 +53,7 @@ export function MaterialRow({ material, badge, onManage }) {
       tone={availability === 'offline' ? 'neutral' : tone}
       title={material.title}
       subtitle={subtitleParts.filter(Boolean).join(' · ')}
-      trailing={badgePill || AVAILABILITY_ICONS[availability]}
+      trailing={onManage ? null : badgePill || AVAILABILITY_ICONS[availability]}
       action={onManage && <IconButton icon="dots-vertical" variant="plain" label={manageLabel} onPress={onManage} />}
       onPress={openMaterial}
     />

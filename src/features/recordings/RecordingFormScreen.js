@@ -2,11 +2,14 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { recordingDetailsSchema, recordingFormSchema } from '../../../functions/domain/recordings.js';
 import { FormLoader, FormScreen, TextField, useFormDraft, useSchemaForm } from '../../components/form/index.js';
+import { ListRow, RowGroup } from '../../components/index.js';
 import { useNewId } from '../../hooks/useNewId.js';
+import { formatDateTime } from '../../utils/formatDate.js';
 import { BatchField } from '../courses/BatchField.js';
 import { SubjectField } from '../courses/SubjectField.js';
 import { AttachmentPicker, useAttachments } from '../media/index.js';
 import { useRecording, useRecordingActions } from './queries.js';
+import { RecordingThumbnail } from './RecordingThumbnail.js';
 
 function DetailFields() {
   const { t } = useTranslation();
@@ -49,8 +52,9 @@ function UploadForm({ batchId = '' }) {
   );
 }
 
-function EditForm({ recording: { id, title, subject } }) {
+function EditForm({ recording }) {
   const { t } = useTranslation();
+  const { id, title, subject, recordedAt } = recording;
   const { updateRecording } = useRecordingActions();
   const form = useSchemaForm(recordingDetailsSchema, { recordingId: id, title, subject });
 
@@ -61,6 +65,13 @@ function EditForm({ recording: { id, title, subject } }) {
       onSubmit={updateRecording}
       successMessage={t('recordings.form.saved')}
     >
+      <RowGroup>
+        <ListRow
+          leading={<RecordingThumbnail recording={recording} />}
+          title={title}
+          subtitle={formatDateTime(recordedAt)}
+        />
+      </RowGroup>
       <DetailFields />
     </FormScreen>
   );

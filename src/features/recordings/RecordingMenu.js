@@ -38,14 +38,22 @@ export function RecordingMenu({ recording, onClose }) {
     recording?.status === 'failed' && {
       icon: 'refresh',
       title: t('recordings.retry'),
+      requiresNetwork: true,
       onPress: () => retryAction.run(recording.id),
     },
     isTeacher && {
       icon: 'pencil-outline',
       title: t('common.edit'),
+      requiresNetwork: true,
       onPress: () => router.push(`/recording-form?recordingId=${recording.id}`),
     },
-    { icon: 'trash-can-outline', title: t('common.delete'), isDestructive: true, onPress: confirmDeletion },
+    {
+      icon: 'trash-can-outline',
+      title: t('common.delete'),
+      isDestructive: true,
+      requiresNetwork: true,
+      onPress: confirmDeletion,
+    },
   ];
   return <MenuSheet isOpen={recording !== null} onClose={onClose} title={recording?.title} items={items} />;
 }

@@ -59,7 +59,7 @@ export function RecordingRow({ recording, position, action, onPress }) {
           )}
           {position ? <WatchProgress position={position} /> : null}
           {getSavedFile(mediaUrl) ? (
-            <StatusLabel icon="download-circle" color="info" label={t('recordings.download.saved')} />
+            <StatusLabel icon="download-circle" color="info" label={t('media.video.downloaded')} />
           ) : null}
         </Column>
       </Touchable>

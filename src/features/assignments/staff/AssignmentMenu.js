@@ -30,9 +30,16 @@ export function AssignmentMenu({ assignment }) {
     {
       title: t('common.edit'),
       icon: 'pencil-outline',
+      requiresNetwork: true,
       onPress: () => router.push(`/assignment-form?assignmentId=${assignment.id}`),
     },
-    { title: t('common.delete'), icon: 'trash-can-outline', isDestructive: true, onPress: confirmDeletion },
+    {
+      title: t('common.delete'),
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      requiresNetwork: true,
+      onPress: confirmDeletion,
+    },
   ];
   return (
     <>

@@ -51,6 +51,7 @@ function DoubtThread({ doubt }) {
       isPlain
       title={t('doubts.subjectDoubt', { subject: doubt.subject })}
       subtitle={batch?.name}
+      offlineHint={t('doubts.offlineHint')}
       actions={<DoubtStatusPill status={doubt.status} />}
       footer={<ThreadFooter doubt={doubt} inputRef={inputRef} onSend={outbox.enqueueMessage} />}
     >

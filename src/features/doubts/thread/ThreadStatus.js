@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Icon, Notice, Row, Text } from '../../../components/index.js';
+import { Button, Card, Icon, NetworkButton, Notice, Row, Text } from '../../../components/index.js';
 import { spacing } from '../../../constants/theme.js';
 import { useUser } from '../../../contexts/UserContext.js';
 import { useAction } from '../../../hooks/useAction.js';
@@ -17,7 +17,7 @@ function StatusCard({ icon, message, action }) {
         <Text color="textSecondary" style={styles.flexibleItem}>
           {message}
         </Text>
-        {action ? <Button variant="muted" isCompact {...action} /> : null}
+        {action ? <NetworkButton variant="muted" isCompact {...action} /> : null}
       </Row>
     </Card>
   );
@@ -36,8 +36,14 @@ function ResolutionPrompt({ closeButtonProps, onFollowUp }) {
     <Card>
       <Text variant="bodyStrong">{t('doubts.clearedQuestion')}</Text>
       <Row canWrap>
-        <Button label={t('doubts.notYet')} variant="secondary" onPress={startFollowUp} style={styles.flexibleItem} />
-        <Button label={t('doubts.confirmClose')} {...closeButtonProps} style={styles.flexibleItem} />
+        <Button
+          label={t('doubts.notYet')}
+          isCompact
+          variant="secondary"
+          onPress={startFollowUp}
+          style={styles.flexibleItem}
+        />
+        <NetworkButton label={t('doubts.confirmClose')} isCompact {...closeButtonProps} style={styles.flexibleItem} />
       </Row>
       {isFollowingUp ? <Notice icon="reply-outline" message={t('doubts.followUpHint')} /> : null}
     </Card>

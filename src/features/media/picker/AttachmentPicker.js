@@ -42,6 +42,9 @@ function usePickerHint(attachments) {
   if (items.length > 0) {
     return maxCount === 1 ? t('media.replaceHint') : t('media.countHint', { itemCount: items.length, maxCount });
   }
+  if (maxCount > 1 && kinds.every((kind) => kind === 'image')) {
+    return t('media.limits.photoCount', { maxCount });
+  }
   const kindLimits = kinds.map((kind) => t(`media.limits.${kind}`, { size: formatFileSize(getMaxFileBytes(kind)) }));
   return [...kindLimits, ...(maxCount > 1 ? [t('media.limits.count', { maxCount })] : [])].join(' · ');
 }

@@ -73,6 +73,7 @@ export function VideoDownloadRow({ saveOptions, size }) {
       tone={isOffline ? 'neutral' : 'info'}
       title={t('media.video.download')}
       subtitle={isOffline ? t('media.video.downloadOffline') : t('media.video.downloadHint', { totalSize })}
+      trailing={null}
       onPress={isOffline ? undefined : downloadAction.run}
     />
   );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isAnswered, scoreQuestion } from '../../../../functions/domain/scoring.js';
 import { Button, Column, Notice, Row, Screen, ScrollBody, Text } from '../../../components/index.js';
@@ -14,6 +14,8 @@ import { useSaveReview } from './queries.js';
 import { getNextSchedule } from './reviewCards.js';
 
 const CORRECT_RATINGS = ['hard', 'good', 'easy'];
+// The height of the options that stays visible above the revealed solution.
+const SOLUTION_SCROLL_MARGIN = 280;
 
 function countDaysUntilReturn(card, rating) {
   return countDaysUntil(getNextSchedule(card.schedule, rating, getServerNow()).dueAt);
@@ -46,6 +48,7 @@ export function PracticeCard({ card, headerProps, onDone }) {
   const saveReview = useSaveReview();
   const [answer, setAnswer] = useState('');
   const [outcome, setOutcome] = useState(null);
+  const scrollViewRef = useRef(null);
   const { question } = card;
 
   function saveRating(rating) {
@@ -64,6 +67,10 @@ export function PracticeCard({ card, headerProps, onDone }) {
   function handleRating(rating) {
     saveRating(rating);
     onDone(outcome);
+  }
+
+  function scrollToSolution({ nativeEvent: { layout } }) {
+    scrollViewRef.current?.scrollTo({ y: Math.max(0, layout.y - SOLUTION_SCROLL_MARGIN) });
   }
 
   function renderFooter() {
@@ -102,7 +109,7 @@ export function PracticeCard({ card, headerProps, onDone }) {
         </Column>
       ) : null}
       <Column isFlexible>
-        <ScrollBody>
+        <ScrollBody ref={scrollViewRef}>
           <Text variant="captionStrong" color="textSecondary">
             {card.testTitle} · {t('exams.questionNumber', { number: question.questionNumber })}
           </Text>
@@ -113,7 +120,11 @@ export function PracticeCard({ card, headerProps, onDone }) {
             onChangeAnswer={setAnswer}
             correct={outcome ? question.correct : undefined}
           />
-          {outcome && question.solution ? <Solution text={question.solution} formulas={question.formulas} /> : null}
+          {outcome && question.solution ? (
+            <Column onLayout={scrollToSolution}>
+              <Solution text={question.solution} formulas={question.formulas} />
+            </Column>
+          ) : null}
         </ScrollBody>
       </Column>
     </Screen>

@@ -58,7 +58,11 @@ export function TestMenu({ editableTest }) {
         onPress: () => setOpenSheetName('range'),
       },
     { icon: 'content-copy', title: t('authoring.menu.duplicate'), onPress: () => setOpenSheetName('batches') },
-    test && !test.hasAttempts && buildDestructiveItem('unpublish', 'eye-off-outline', unpublishAction),
+    test &&
+      !test.hasAttempts && {
+        ...buildDestructiveItem('unpublish', 'eye-off-outline', unpublishAction),
+        requiresNetwork: true,
+      },
     hasDraft && buildDestructiveItem(test ? 'discard' : 'delete', 'trash-can-outline', deleteAction),
   ];
 
