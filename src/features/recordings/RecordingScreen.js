@@ -109,6 +109,7 @@ export function RecordingScreen() {
   return (
     <Screen
       isPlain
+      hasOfflineBanner={false}
       title={title}
       subtitle={recordedAt && `${subject} · ${formatDay(recordedAt)} · ${formatAuthorName(teacherName)}`}
     >

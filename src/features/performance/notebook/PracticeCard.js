@@ -1,7 +1,8 @@
-import { useRef, useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isAnswered, scoreQuestion } from '../../../../functions/domain/scoring.js';
 import { Button, Column, Notice, Row, Screen, ScrollBody, Text } from '../../../components/index.js';
+import { ScrollContext } from '../../../contexts/ScrollContext.js';
 import { getErrorMessage } from '../../../services/errors.js';
 import { getServerNow } from '../../../services/serverClock.js';
 import { showToast } from '../../../services/toast.js';
@@ -14,8 +15,6 @@ import { useSaveReview } from './queries.js';
 import { getNextSchedule } from './reviewCards.js';
 
 const CORRECT_RATINGS = ['hard', 'good', 'easy'];
-// The height of the options that stays visible above the revealed solution.
-const SOLUTION_SCROLL_MARGIN = 280;
 
 function countDaysUntilReturn(card, rating) {
   return countDaysUntil(getNextSchedule(card.schedule, rating, getServerNow()).dueAt);
@@ -42,13 +41,23 @@ function RatingButtons({ card, onRate }) {
   );
 }
 
+/** Scrolls itself into view, because the options fill a small screen. */
+function RevealedSolution({ question }) {
+  const scrollToView = useContext(ScrollContext);
+  const viewRef = useRef(null);
+  return (
+    <Column ref={viewRef} onLayout={() => viewRef.current && scrollToView(viewRef.current)}>
+      <Solution text={question.solution} formulas={question.formulas} />
+    </Column>
+  );
+}
+
 /** Shows one card with its `question`. The review is saved when the answer is checked, and a rating refines it. */
 export function PracticeCard({ card, headerProps, onDone }) {
   const { t } = useTranslation();
   const saveReview = useSaveReview();
   const [answer, setAnswer] = useState('');
   const [outcome, setOutcome] = useState(null);
-  const scrollViewRef = useRef(null);
   const { question } = card;
 
   function saveRating(rating) {
@@ -67,10 +76,6 @@ export function PracticeCard({ card, headerProps, onDone }) {
   function handleRating(rating) {
     saveRating(rating);
     onDone(outcome);
-  }
-
-  function scrollToSolution({ nativeEvent: { layout } }) {
-    scrollViewRef.current?.scrollTo({ y: Math.max(0, layout.y - SOLUTION_SCROLL_MARGIN) });
   }
 
   function renderFooter() {
@@ -109,7 +114,7 @@ export function PracticeCard({ card, headerProps, onDone }) {
         </Column>
       ) : null}
       <Column isFlexible>
-        <ScrollBody ref={scrollViewRef}>
+        <ScrollBody>
           <Text variant="captionStrong" color="textSecondary">
             {card.testTitle} · {t('exams.questionNumber', { number: question.questionNumber })}
           </Text>
@@ -120,11 +125,7 @@ export function PracticeCard({ card, headerProps, onDone }) {
             onChangeAnswer={setAnswer}
             correct={outcome ? question.correct : undefined}
           />
-          {outcome && question.solution ? (
-            <Column onLayout={scrollToSolution}>
-              <Solution text={question.solution} formulas={question.formulas} />
-            </Column>
-          ) : null}
+          {outcome && question.solution ? <RevealedSolution question={question} /> : null}
         </ScrollBody>
       </Column>
     </Screen>
