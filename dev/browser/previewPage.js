@@ -71,6 +71,11 @@ export async function waitForContent(page) {
   }
 }
 
+/** Without this, the development bundler reloads the page whenever a file changes. */
+export function disableHotReload(page) {
+  return page.routeWebSocket(/\/(hot|message)\b/, () => {});
+}
+
 export function setPageOutcome(page, name, outcome) {
   return page.evaluate((args) => window.marigold.setOutcome(...args), [name, outcome]);
 }
@@ -98,8 +103,7 @@ export async function openPreview(
     }
   });
 
-  // Without this, the development bundler reloads the page whenever a file changes.
-  await page.routeWebSocket(/\/(hot|message)\b/, () => {});
+  await disableHotReload(page);
   await page.addInitScript((options) => Object.assign(window, { automationOptions: options }), {
     outcomes,
     userId,
