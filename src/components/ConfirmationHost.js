@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { ThemeProvider } from '../contexts/ThemeContext.js';
 import { resolveConfirmation, useConfirmation } from '../services/confirmation.js';
 import { Button } from './Button.js';
 import { Sheet } from './Sheet.js';
@@ -17,16 +18,18 @@ export function ConfirmationHost() {
     return null;
   }
   return (
-    <Sheet title={request.title} onClose={cancelConfirmation}>
-      <Text variant="bodyLarge" color="textSecondary">
-        {request.message}
-      </Text>
-      <Button
-        label={request.confirmLabel}
-        variant={request.isDestructive ? 'danger' : 'primary'}
-        onPress={() => resolveConfirmation(true)}
-      />
-      <Button label={request.cancelLabel ?? t('common.cancel')} variant="secondary" onPress={cancelConfirmation} />
-    </Sheet>
+    <ThemeProvider scheme={request.scheme}>
+      <Sheet title={request.title} onClose={cancelConfirmation}>
+        <Text variant="bodyLarge" color="textSecondary">
+          {request.message}
+        </Text>
+        <Button
+          label={request.confirmLabel}
+          variant={request.isDestructive ? 'danger' : 'primary'}
+          onPress={() => resolveConfirmation(true)}
+        />
+        <Button label={request.cancelLabel ?? t('common.cancel')} variant="secondary" onPress={cancelConfirmation} />
+      </Sheet>
+    </ThemeProvider>
   );
 }

@@ -19,11 +19,21 @@ function ActionLabel({ label, tone, style }) {
   );
 }
 
-/** A tinted banner. With `action` (`{ label, onPress }`), the whole banner is tappable. */
-export function Notice({ tone = 'info', icon = DEFAULT_ICONS[tone] ?? 'information-outline', title, message, action }) {
+/**
+ * A tinted banner. With `action` (`{ label, onPress }`), the whole banner is tappable.
+ * The label goes below a title and message, unless `isCompact` keeps it beside them.
+ */
+export function Notice({
+  tone = 'info',
+  icon = DEFAULT_ICONS[tone] ?? 'information-outline',
+  title,
+  message,
+  action,
+  isCompact,
+}) {
   const { colors } = useTheme();
   const bannerStyle = [styles.banner, { backgroundColor: colors[`${tone}Tint`] }];
-  const hasActionBelow = Boolean(action && title && message);
+  const hasActionBelow = !isCompact && Boolean(action && title && message);
   const content = (
     <>
       <Icon name={icon} color={tone} />

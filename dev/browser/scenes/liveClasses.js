@@ -42,7 +42,13 @@ function defineNextClassScene(scene) {
 
 const studentRoomScenes = [
   { name: 'liveClasses-room-student', interact: (page) => tapButton(page, 'Raise hand') },
-  { name: 'liveClasses-room-student-leave', interact: (page) => tapButton(page, 'Leave') },
+  {
+    name: 'liveClasses-room-student-leave',
+    async interact(page) {
+      await tapButton(page, 'Back');
+      await page.getByText('Leave the class?').waitFor();
+    },
+  },
   { name: 'liveClasses-room-student-poll', poll: OPEN_POLL },
   { name: 'liveClasses-room-student-answer', poll: REVEALED_POLL },
   {

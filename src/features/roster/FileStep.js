@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { rosterFileSchema } from '../../../functions/domain/roster.js';
 import { useSchemaForm } from '../../components/form/index.js';
-import { Button, ListRow, Notice, RowGroup, Screen, ScrollBody, Section } from '../../components/index.js';
+import { ListRow, NetworkButton, Notice, RowGroup, Screen, ScrollBody, Section } from '../../components/index.js';
 import { useAction } from '../../hooks/useAction.js';
-import { useIsOffline } from '../../services/connectivity.js';
 import { BatchField } from '../courses/BatchField.js';
 import { useMyBatches } from '../courses/queries.js';
 import { useRosterActions } from './queries.js';
@@ -21,7 +20,6 @@ const GUIDE_ROWS = {
 
 export function FileStep({ onPreview }) {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
   const { pickFile, previewRoster } = useRosterActions();
   const form = useSchemaForm(BATCH_SCHEMA, { batchId: useLocalSearchParams().batchId ?? '' });
   const hasNoBatch = useMyBatches().data?.length === 0;
@@ -37,12 +35,11 @@ export function FileStep({ onPreview }) {
   const footer = (
     <>
       {previewAction.errorMessage ? <Notice tone="danger" message={previewAction.errorMessage} /> : null}
-      <Button
+      <NetworkButton
         label={t(previewAction.isPending ? 'roster.checking' : 'roster.chooseFile')}
         icon="file-upload-outline"
         onPress={form.handleSubmit((values) => previewAction.run(values))}
         isLoading={previewAction.isPending}
-        disabledReason={isOffline ? t('errors.offline') : undefined}
       />
     </>
   );

@@ -37,6 +37,7 @@ export function MediaErrorNotice({ error, onRetry }) {
   }
   return (
     <Notice
+      isCompact
       tone="warning"
       icon={`${device}-off`}
       title={t(`liveClasses.permission.${device}.title`)}

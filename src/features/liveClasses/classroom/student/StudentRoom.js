@@ -67,6 +67,7 @@ function StudentClassroom({ session, stage, children }) {
   useEffect(() => startPresence(backend, session.id, student), [backend, session.id, student]);
 
   const allowLeave = useLeaveGuard(true, {
+    scheme: 'dark',
     title: t('liveClasses.room.leaveTitle'),
     message: t('liveClasses.room.leaveMessage'),
     confirmLabel: t('liveClasses.controls.leave'),

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, Button, FilterPills, IconButton, ListRow } from '../../../../components/index.js';
+import { Avatar, FilterPills, IconButton, ListRow, NetworkButton } from '../../../../components/index.js';
 import { spacing } from '../../../../constants/theme.js';
 import { useAction } from '../../../../hooks/useAction.js';
 import { formatTime } from '../../../../utils/formatDate.js';
@@ -33,7 +33,7 @@ export function ClassRoster({ session }) {
         />
       ),
       removed: (
-        <Button
+        <NetworkButton
           isCompact
           variant="secondary"
           label={t('liveClasses.people.readmit')}

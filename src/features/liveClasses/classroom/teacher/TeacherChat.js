@@ -32,18 +32,25 @@ export const TeacherChat = memo(function TeacherChat({ session }) {
   const [message, setMessage] = useState(null);
 
   const menuItems = [
-    { title: t('liveClasses.chat.pin'), icon: 'pin-outline', onPress: () => pinAction.run(message.id) },
+    {
+      title: t('liveClasses.chat.pin'),
+      icon: 'pin-outline',
+      requiresNetwork: true,
+      onPress: () => pinAction.run(message.id),
+    },
     {
       title: t('liveClasses.chat.remove'),
       subtitle: message?.text,
       icon: 'delete-outline',
       isDestructive: true,
+      requiresNetwork: true,
       onPress: () => removeAction.run(message.id),
     },
     message?.authorId !== session.teacherId && {
       title: t('liveClasses.people.remove'),
       icon: 'account-remove-outline',
       isDestructive: true,
+      requiresNetwork: true,
       onPress: () => confirmRemoval(message.authorId, message.authorName),
     },
   ];

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { sumValues } from '../../../../../functions/domain/arrays.js';
 import { POLL_OPTIONS } from '../../../../../functions/domain/liveClasses.js';
-import { Button, Icon, ProgressBar, Row, Text, Touchable } from '../../../../components/index.js';
+import { Icon, NetworkButton, ProgressBar, Row, Text, Touchable } from '../../../../components/index.js';
 import { MIN_TOUCH_SIZE, spacing } from '../../../../constants/theme.js';
 import { useAction } from '../../../../hooks/useAction.js';
 import { PanelMessage } from '../PanelPlaceholder.js';
@@ -42,7 +42,9 @@ function OptionRow({ option, voteCount, totalCount, isSelected, isRevealed, onPr
 
 function AskButton({ sessionId, label, style }) {
   const startAction = useAction(useTeacherActions(sessionId).startPoll);
-  return <Button isCompact label={label} isLoading={startAction.isPending} onPress={startAction.run} style={style} />;
+  return (
+    <NetworkButton isCompact label={label} isLoading={startAction.isPending} onPress={startAction.run} style={style} />
+  );
 }
 
 function PollResults({ sessionId, poll }) {
@@ -74,7 +76,7 @@ function PollResults({ sessionId, poll }) {
         />
       ))}
       <Row>
-        <Button
+        <NetworkButton
           isCompact
           variant="secondary"
           label={t('liveClasses.poll.close')}
@@ -84,7 +86,7 @@ function PollResults({ sessionId, poll }) {
         {isRevealed ? (
           <AskButton sessionId={sessionId} label={t('liveClasses.poll.askAgain')} style={styles.flexible} />
         ) : (
-          <Button
+          <NetworkButton
             isCompact
             label={t('liveClasses.poll.reveal')}
             isDisabled={!pickedOption}

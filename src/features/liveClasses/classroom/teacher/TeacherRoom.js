@@ -27,6 +27,7 @@ function EndClassButton({ sessionId }) {
 
   async function confirmEnd() {
     const isConfirmed = await requestConfirmation({
+      scheme: 'dark',
       title: t('liveClasses.end.title'),
       message: t('liveClasses.end.message'),
       confirmLabel: t('liveClasses.end.confirm'),
@@ -59,6 +60,7 @@ function TeacherClassroom({ session, localMedia }) {
     return () => reportPublisherState(backend, sessionId, teacherId, STOPPED_STATE);
   }, [backend, sessionId, teacherId]);
   useLeaveGuard(true, {
+    scheme: 'dark',
     title: t('liveClasses.end.leaveTitle'),
     message: t('liveClasses.end.leaveMessage'),
     confirmLabel: t('liveClasses.controls.leave'),
@@ -72,6 +74,7 @@ function TeacherClassroom({ session, localMedia }) {
         isNetworkError(publication.error) || getErrorReason(publication.error) === 'room-unreachable';
       return (
         <Notice
+          isCompact
           tone="danger"
           icon="video-off-outline"
           title={t('liveClasses.room.unreachableTitle')}

@@ -11,6 +11,7 @@ export function useStudentRemoval(sessionId) {
 
   return async function confirmRemoval(studentId, studentName) {
     const isConfirmed = await requestConfirmation({
+      scheme: 'dark',
       title: t('liveClasses.people.removeTitle', { studentName }),
       message: t('liveClasses.people.removeMessage'),
       confirmLabel: t('liveClasses.people.removeConfirm'),
