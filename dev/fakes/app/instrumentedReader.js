@@ -43,10 +43,10 @@ export function instrumentReader({ auth, reader }) {
       onResult(result);
     }
 
-    const unsubscribe = reader.subscribe(source, handleResult, onError);
+    subscription.unsubscribe = reader.subscribe(source, handleResult, onError);
     return () => {
       openSubscriptions.delete(subscription);
-      unsubscribe();
+      subscription.unsubscribe();
     };
   }
 
