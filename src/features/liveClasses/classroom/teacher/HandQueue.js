@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { MINUTE_MS, SECOND_MS } from '../../../../../functions/domain/durations.js';
 import { getSpeakerStream } from '../../../../../functions/domain/liveClasses.js';
-import { Avatar, Button, ListRow, Row, Text, TextLink } from '../../../../components/index.js';
+import { Avatar, Button, ListRow, NetworkButton, Row, Text, TextLink } from '../../../../components/index.js';
 import { radii, spacing } from '../../../../constants/theme.js';
 import { useTheme } from '../../../../contexts/ThemeContext.js';
 import { useAction } from '../../../../hooks/useAction.js';
@@ -65,7 +65,7 @@ export function HandQueue({ session: { id: sessionId, speaker }, queueQuery }) {
           title={studentName}
           subtitle={t(subtitleKey, { position, duration: formatDuration(waitMs) })}
           action={
-            <Button
+            <NetworkButton
               isCompact
               variant="secondary"
               label={t('liveClasses.hands.allow')}
