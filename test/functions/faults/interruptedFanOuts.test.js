@@ -5,7 +5,7 @@ import { rankTest } from '../../../functions/features/exams/rankTests.js';
 import { correctAnswerKey } from '../../../functions/features/exams/testReport.js';
 import { confirmUpiClaim, submitUpiClaim } from '../../../functions/features/fees/upiClaims.js';
 import { endClass, finalizeEndedClass } from '../../../functions/features/liveClasses/lifecycle.js';
-import { notifyOnTestResult } from '../../../functions/features/notifications/events/exams.js';
+import { notifyOnLateAttempts, notifyOnTestResult } from '../../../functions/features/notifications/events/exams.js';
 import { notifyOnAnnouncement } from '../../../functions/features/notifications/events/institute.js';
 import { sendNotification } from '../../../functions/features/notifications/sendNotification.js';
 import { propagateLeaderboardName } from '../../../functions/features/performance/leaderboards.js';
@@ -98,6 +98,13 @@ testInterruption('notifyOnAnnouncement', async (context) => {
 testInterruption('notifyOnTestResult', async (context) => {
   const after = await getDocument(db, 'testResults', (await createRankedTest(context)).test.id);
   return () => notifyOnTestResult(context, { before: null, after });
+});
+
+testInterruption('notifyOnLateAttempts', async (context) => {
+  const { test, student } = await createRankedTest(context);
+  await db.doc(`attempts/${test.id}_${student.id}`).update({ isAwaitingTeacher: true });
+  const after = await getDocument(db, 'testResults', test.id);
+  return () => notifyOnLateAttempts(context, { before: null, after });
 });
 
 testInterruption('handleChatMessage', async (context) => {

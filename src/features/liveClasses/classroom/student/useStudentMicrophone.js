@@ -1,19 +1,19 @@
 import { useEffect, useState } from 'react';
-import { getSpeakerStream } from '../../../../../functions/domain/liveClasses.js';
 import { useServices } from '../../../../contexts/ServicesContext.js';
 import { useUser } from '../../../../contexts/UserContext.js';
 import { i18n } from '../../../../services/i18n.js';
 import { showToast } from '../../../../services/toast.js';
 import { useLocalMedia } from '../../streams/useLocalMedia.js';
 import { usePublication } from '../../streams/usePublication.js';
+import { getOwnSpeakerStream } from './handController.js';
 
 /** Opens and publishes the microphone only while the student is the speaker. Lowering the hand closes it at once. */
-export function useStudentMicrophone({ id: sessionId, speaker }, handState) {
+export function useStudentMicrophone(session, handState) {
   const { liveRoom } = useServices();
-  const isSpeaker = speaker?.studentId === useUser().id && handState === 'speaking';
+  const streamName = getOwnSpeakerStream(session, useUser().id, handState);
+  const isSpeaker = streamName !== null;
   const localMedia = useLocalMedia({ isEnabled: isSpeaker, hasVideo: false });
-  const streamName = isSpeaker ? getSpeakerStream(speaker.grantId) : null;
-  const { isConnected } = usePublication({ sessionId, streamName, localMedia });
+  const { isConnected } = usePublication({ sessionId: session.id, streamName, localMedia });
   const [permissionError, setPermissionError] = useState(null);
 
   useEffect(() => {
