@@ -12,6 +12,7 @@ import {
   OPEN_POLL,
   writeHandRaise,
   writeHeartbeat,
+  writeMessage,
   writePublisher,
   writeVote,
 } from '../support/liveClassWrites.js';
@@ -33,6 +34,16 @@ testAccess("updating the student's presence", { allowed: ['student'], arrange, r
 testAccess("updating the student's hand", { allowed: ['student'], arrange, request: writeHandRaise });
 testAccess("updating the student's vote", { allowed: ['student'], arrange, request: writeVote });
 testAccess("updating the teacher's stream", { allowed: ['teacher'], arrange, request: writePublisher });
+
+testAccess("updating the student's expired cooldown", {
+  allowed: ['student'],
+  async arrange(fixture) {
+    const { session } = await arrange(fixture);
+    await db.doc(`liveSessions/${session.id}/chatCooldowns/${fixture.student.id}`).set({ sentAt: new Date(0) });
+    return { session };
+  },
+  request: writeMessage,
+});
 
 testAccess("updating the student's message", {
   allowed: [],

@@ -69,10 +69,11 @@ const PERSONAS = {
   otherTeacher: () => createUser(db, 'teacher'),
   demotedTeacher: ({ teacher }) => updateStoredUser(teacher, { role: 'student' }),
   admin: () => createUser(db, 'admin'),
+  demotedAdmin: async () => updateStoredUser(await createUser(db, 'admin'), { role: 'teacher' }),
 };
 
 export const ACTIVE_PERSONAS = Object.keys(PERSONAS).filter(
-  (name) => !['signedOut', 'hiddenStudent', 'demotedTeacher'].includes(name),
+  (name) => !['signedOut', 'hiddenStudent', 'demotedTeacher', 'demotedAdmin'].includes(name),
 );
 
 /**

@@ -4,6 +4,8 @@ import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import Papa from 'papaparse';
 import writeExcelFile from 'write-excel-file/node';
+import { parseQuestionFile } from '../../functions/parsers/questions.js';
+import { parseRosterFile } from '../../functions/parsers/roster.js';
 import { readSpreadsheetRows } from '../../functions/parsers/spreadsheet.js';
 
 const SHEET_PATH = 'xl/worksheets/sheet1.xml';
@@ -68,6 +70,16 @@ test('refuses a workbook that expands past the limit, whatever size it declares'
 
   assert.equal(await getRefusalReason('a.xlsx', archive), 'spreadsheet-expands-too-far');
 });
+
+for (const parseFile of [parseQuestionFile, parseRosterFile]) {
+  test(`${parseFile.name} refuses a workbook that expands past the limit`, async () => {
+    const bytes = Buffer.from(zipSync({ [SHEET_PATH]: new Uint8Array(OVERSIZED_BYTE_COUNT) }, { level: 1 }));
+
+    const { errors } = await parseFile({ fileName: 'a.xlsx', bytes, defaultCountry: 'IN' });
+
+    assert.equal(errors[0].reason, 'spreadsheet-expands-too-far');
+  });
+}
 
 test('refuses a workbook with a value in the last cell of the sheet', async () => {
   const workbook = await buildEditedWorkbook((xml) =>

@@ -13,7 +13,7 @@ import {
   readUpdateTimes,
   restoreDatabase,
 } from '../../support/faults/databaseSnapshot.js';
-import { assertRejectsWithReason, projectId as fixtureProjectId } from '../../support/functions.js';
+import { projectId as fixtureProjectId } from '../../support/functions.js';
 import { ALL_USERS, CALLABLE_REQUESTS } from './callableRequests.js';
 import { createInstitute } from './institute.js';
 import { listInvalidInputs } from './invalidInputs.js';
@@ -122,7 +122,8 @@ for (const [name, [allowedPersonas, buildInput]] of Object.entries(CALLABLE_REQU
         { deletionRequestedAt: new Date() },
       ]) {
         await userReference.set({ ...user, ...changes });
-        await assertRejectsWithReason(callEndpoint(name, getToken(senderName), getValidInput()), 'permission-denied');
+        const request = { description: Object.keys(changes)[0], token: getToken(senderName), input: getValidInput() };
+        await assertRefused(name, [request], ['permission-denied']);
       }
     });
   }
