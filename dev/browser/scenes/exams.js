@@ -67,12 +67,12 @@ async function submitOffline(page) {
 }
 
 async function answerWithFullStorage(page) {
+  await setPageOutcome(page, 'network', 'offline');
   await page.evaluate(() => {
     Storage.prototype.setItem = () => {
       throw new DOMException('The storage is full', 'QuotaExceededError');
     };
   });
-  await setPageOutcome(page, 'network', 'offline');
   await clickControl(page, /3g\/2L/, 'radio');
   await page.getByText('1 answer isn’t saved').waitFor();
 }

@@ -101,6 +101,7 @@ function PendingSubmission({ submission, manager }) {
 
   return (
     <ScrollBody>
+      {isExpiryUnconfirmed ? <Notice icon="clock-alert-outline" message={t('exams.queue.clockHint')} /> : null}
       <EmptyState
         icon="cloud-upload-outline"
         title={t(titleKey)}
@@ -117,7 +118,6 @@ function PendingSubmission({ submission, manager }) {
           />
         )}
       </EmptyState>
-      {isExpiryUnconfirmed ? <Notice icon="clock-alert-outline" message={t('exams.queue.clockHint')} /> : null}
     </ScrollBody>
   );
 }
