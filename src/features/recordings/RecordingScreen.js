@@ -2,7 +2,15 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SECOND_MS } from '../../../functions/domain/durations.js';
-import { Button, ListRow, QueryView, RowGroup, RowsSkeleton, Screen, ScrollBody } from '../../components/index.js';
+import {
+  ListRow,
+  NetworkButton,
+  QueryView,
+  RowGroup,
+  RowsSkeleton,
+  Screen,
+  ScrollBody,
+} from '../../components/index.js';
 import { VideoFrame, VideoMessage, VideoSkeleton } from '../../components/video/VideoPlayer.js';
 import { useUser } from '../../contexts/UserContext.js';
 import { isNetworkError } from '../../services/errors.js';
@@ -25,7 +33,7 @@ function FailureMessage({ recording }) {
   }
   return (
     <VideoMessage icon="video-off-outline" message={t('recordings.failedStaffMessage')}>
-      <Button
+      <NetworkButton
         isCompact
         icon="refresh"
         label={t('recordings.retry')}

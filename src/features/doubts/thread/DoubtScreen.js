@@ -23,7 +23,7 @@ function appendQuestion(messagesQuery, { id, studentId, studentName, text, image
 
 function DoubtThread({ doubt }) {
   const { t } = useTranslation();
-  const userId = useUser().id;
+  const { id: userId, role } = useUser();
   const inputRef = useRef(null);
   const batch = useBatch(doubt.batchId).data;
   const outbox = useMessageOutbox(getRepliesPath(doubt.id), useDoubtReplies(doubt.id));
@@ -51,7 +51,7 @@ function DoubtThread({ doubt }) {
       isPlain
       title={t('doubts.subjectDoubt', { subject: doubt.subject })}
       subtitle={batch?.name}
-      offlineHint={t('doubts.offlineHint')}
+      offlineHint={role === 'admin' ? null : t('doubts.offlineHint')}
       actions={<DoubtStatusPill status={doubt.status} />}
       footer={<ThreadFooter doubt={doubt} inputRef={inputRef} onSend={outbox.enqueueMessage} />}
     >
