@@ -5,12 +5,13 @@ import { useTheme } from '../contexts/ThemeContext.js';
 import { useIsLargeText } from '../hooks/useIsLargeText.js';
 import { Card } from './Card.js';
 import { Icon, IconTile } from './Icon.js';
-import { Column, Divider } from './Layout.js';
+import { Column, Divider, Row } from './Layout.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 /**
- * A row with an icon tile or a `leading` element. A tappable row ends in `trailing`, by default a chevron.
+ * A row with an icon tile or a `leading` element. A tappable row ends in `trailing` or an `indicator` icon,
+ * by default a chevron. At large text sizes, `trailing` moves below the title.
  * `action` is a separate control next to the tappable area.
  */
 export function ListRow({
@@ -20,6 +21,7 @@ export function ListRow({
   tone,
   leading,
   trailing,
+  indicator,
   action,
   titleColor,
   subtitleLineCount = 3,
@@ -43,7 +45,7 @@ export function ListRow({
         {isStacked && trailing ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
       </Column>
       {isStacked ? null : trailing}
-      {hasChevron ? <Icon name="chevron-right" color="textSecondary" /> : null}
+      {indicator ?? (hasChevron ? <Icon name="chevron-right" color="textSecondary" /> : null)}
     </>
   );
 
@@ -58,6 +60,19 @@ export function ListRow({
       )}
       {action}
     </View>
+  );
+}
+
+/** Two short values for a row's `trailing`. */
+export function TrailingValues({ gap, children }) {
+  return useIsLargeText() ? (
+    <Row canWrap isFlexible>
+      {children}
+    </Row>
+  ) : (
+    <Column gap={gap} align="flex-end">
+      {children}
+    </Column>
   );
 }
 

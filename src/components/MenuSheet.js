@@ -21,7 +21,7 @@ function MenuItem({ item: { isDestructive, requiresNetwork, onPress, ...rowProps
         tone="neutral"
         titleColor="textSecondary"
         subtitle={t('common.needsConnection')}
-        trailing={<Icon name="cloud-off-outline" color="textSecondary" />}
+        indicator={<Icon name="cloud-off-outline" color="textSecondary" />}
       />
     );
   }

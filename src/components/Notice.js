@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../constants/theme.js';
 import { useTheme } from '../contexts/ThemeContext.js';
+import { useIsLargeText } from '../hooks/useIsLargeText.js';
 import { Icon } from './Icon.js';
 import { Column, Row } from './Layout.js';
 import { Text } from './Text.js';
@@ -33,7 +34,8 @@ export function Notice({
 }) {
   const { colors } = useTheme();
   const bannerStyle = [styles.banner, { backgroundColor: colors[`${tone}Tint`] }];
-  const hasActionBelow = !isCompact && Boolean(action && title && message);
+  const isLargeText = useIsLargeText();
+  const hasActionBelow = Boolean(action) && (isLargeText || (!isCompact && Boolean(title && message)));
   const content = (
     <>
       <Icon name={icon} color={tone} />

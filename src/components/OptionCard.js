@@ -20,7 +20,7 @@ export function OptionCard({ isSelected, isDisabled, onPress, ...rowProps }) {
       onPress={onPress}
       style={[styles.card, { backgroundColor: colors.surface, borderColor: isSelected ? colors.text : colors.border }]}
     >
-      <ListRow {...rowProps} trailing={radioIcon} />
+      <ListRow {...rowProps} indicator={radioIcon} />
     </Touchable>
   );
 }

@@ -69,7 +69,7 @@ export function OptionSheet({
           title={label}
           subtitle={subtitle}
           leading={leading}
-          trailing={<Icon name={SELECTION_ICONS[role][isSelected]} />}
+          indicator={<Icon name={SELECTION_ICONS[role][isSelected]} />}
         />
       </Touchable>
     );

@@ -8,7 +8,7 @@ export { Header, HeaderButton } from './Header.js';
 export { Icon, IconTile } from './Icon.js';
 export { KeyboardAvoider } from './KeyboardAvoider.js';
 export { Column, Divider, Row } from './Layout.js';
-export { ListRow, RowGroup, SwitchRow } from './ListRow.js';
+export { ListRow, RowGroup, SwitchRow, TrailingValues } from './ListRow.js';
 export { Logo } from './Logo.js';
 export { MenuSheet } from './MenuSheet.js';
 export { Notice } from './Notice.js';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { Avatar, Column, CountBadge, ListRow, Text } from '../../components/index.js';
+import { Avatar, CountBadge, ListRow, Text, TrailingValues } from '../../components/index.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { useUser } from '../../contexts/UserContext.js';
 import { useAction } from '../../hooks/useAction.js';
@@ -17,12 +17,12 @@ export function ChannelRow({ channel }) {
   const name = role === 'parent' ? channel.teacherName : channel.parentName;
 
   const activity = lastMessageText ? (
-    <Column gap="xs" align="flex-end">
+    <TrailingValues gap="xs">
       <Text variant="caption" color="textSecondary">
         {countDaysUntil(lastMessageAt) === 0 ? formatTime(lastMessageAt) : formatDay(lastMessageAt)}
       </Text>
       <CountBadge count={channel[`${role}UnreadCount`]} tone="primary" />
-    </Column>
+    </TrailingValues>
   ) : undefined;
 
   return (

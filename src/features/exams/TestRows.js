@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { getTestPhase } from '../../../functions/domain/attempts.js';
-import { Column, ListRow, Pill, Text } from '../../components/index.js';
+import { ListRow, Pill, Text, TrailingValues } from '../../components/index.js';
 import { i18n } from '../../services/i18n.js';
 import { formatDay } from '../../utils/formatDate.js';
 import { formatPercent, formatScore } from '../../utils/formatNumber.js';
@@ -45,12 +45,12 @@ function TestRow({ test, now, href, trailing }) {
 
 function TrailingFigure({ value, caption }) {
   return (
-    <Column align="flex-end">
+    <TrailingValues>
       <Text variant="heading">{value}</Text>
       <Text variant="caption" color="textSecondary">
         {caption}
       </Text>
-    </Column>
+    </TrailingValues>
   );
 }
 

@@ -20,7 +20,7 @@ export function OfficeContact() {
             tone="success"
             title={t('institute.callOffice')}
             subtitle={phone}
-            trailing={<Icon name="open-in-new" size={20} color="textSecondary" />}
+            indicator={<Icon name="open-in-new" size={20} color="textSecondary" />}
             onPress={() => openDialer(phone)}
           />
         ) : null}

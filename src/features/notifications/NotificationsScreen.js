@@ -1,6 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { getNotificationCategory } from '../../../functions/domain/notifications.js';
-import { Column, EmptyState, HeaderButton, ListRow, Pill, QueryList, Screen, Text } from '../../components/index.js';
+import {
+  EmptyState,
+  HeaderButton,
+  ListRow,
+  Pill,
+  QueryList,
+  Screen,
+  Text,
+  TrailingValues,
+} from '../../components/index.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useIsOffline } from '../../services/connectivity.js';
 import { formatDay, formatTime } from '../../utils/formatDate.js';
@@ -23,12 +32,12 @@ function NotificationRow({ notification }) {
   }
 
   const trailing = (
-    <Column gap="xs" align="flex-end">
+    <TrailingValues gap="xs">
       <Text variant="caption" color="textSecondary">
         {formatTime(createdAt)}
       </Text>
       {readAt ? null : <Pill label={t('notifications.new')} tone="primary" />}
-    </Column>
+    </TrailingValues>
   );
   return (
     <ListRow

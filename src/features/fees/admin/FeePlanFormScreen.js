@@ -56,7 +56,9 @@ function FeePlanForm({ batch }) {
       <Card>
         <Row>
           <Column isFlexible accessible aria-live="polite">
-            <Text variant="title">{t('fees.plan.instalmentCount', { count: instalmentCount })}</Text>
+            <Text variant="title" maxFontSizeMultiplier={1.4}>
+              {t('fees.plan.instalmentCount', { count: instalmentCount })}
+            </Text>
             <Text variant="caption" color="textSecondary">
               {`${t('courses.totalFee')} ${formatAmount(batch.feeAmount, batch.currency)}`}
             </Text>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { formatAmount } from '../../../../functions/domain/money.js';
-import { Column, EmptyState, QueryList, Screen, StatCard, StatRow, Text } from '../../../components/index.js';
+import { EmptyState, QueryList, Screen, StatCard, StatRow, Text, TrailingValues } from '../../../components/index.js';
 import { useInstitute } from '../../../services/institute.js';
 import { countDaysUntil } from '../../../utils/formatDate.js';
 import { formatNumber } from '../../../utils/formatNumber.js';
@@ -15,12 +15,12 @@ function OverdueRow({ invoice }) {
       record={invoice}
       subtitle={`${invoice.batchName} · ${formatInvoiceTitle(invoice)}`}
       trailing={
-        <Column align="flex-end">
+        <TrailingValues>
           <Text variant="bodyStrong">{formatRecordAmount(invoice)}</Text>
           <Text variant="caption" color="danger">
             {t('fees.overdue.daysLate', { count: -countDaysUntil(invoice.dueDate) })}
           </Text>
-        </Column>
+        </TrailingValues>
       }
     />
   );
