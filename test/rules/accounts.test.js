@@ -12,24 +12,27 @@ async function updateOwnProfile(changes) {
 
 testAccess("reading a student's profile", {
   allowed: ['student', 'suspendedStudent', 'admin'],
-  request: (clientDb, { student }) => getDoc(doc(clientDb, 'users', student.id)),
+  sendRequest: (clientDb, { student }) => getDoc(doc(clientDb, 'users', student.id)),
 });
 
-testAccess('listing profiles', { allowed: ['admin'], request: (clientDb) => getDocs(collection(clientDb, 'users')) });
+testAccess('listing profiles', {
+  allowed: ['admin'],
+  sendRequest: (clientDb) => getDocs(collection(clientDb, 'users')),
+});
 
 testAccess("changing a student's name", {
   allowed: ['student', 'suspendedStudent'],
-  request: (clientDb, { student }) => updateDoc(doc(clientDb, 'users', student.id), { name: 'Om' }),
+  sendRequest: (clientDb, { student }) => updateDoc(doc(clientDb, 'users', student.id), { name: 'Om' }),
 });
 
 testAccess("deleting a student's profile", {
   allowed: [],
-  request: (clientDb, { student }) => deleteDoc(doc(clientDb, 'users', student.id)),
+  sendRequest: (clientDb, { student }) => deleteDoc(doc(clientDb, 'users', student.id)),
 });
 
 testAccess('creating a profile for another user', {
   allowed: [],
-  request: (clientDb) => setDoc(doc(clientDb, 'users/new-user'), { name: 'Om', role: 'student' }),
+  sendRequest: (clientDb) => setDoc(doc(clientDb, 'users/new-user'), { name: 'Om', role: 'student' }),
 });
 
 test('denies a user creating their own profile', async () => {

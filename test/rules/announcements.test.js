@@ -31,42 +31,44 @@ function postAnnouncement(clientDb, { user, teacher, batch }, fields) {
   });
 }
 
-async function arrangeAnnouncements(members) {
+async function createStoredAnnouncement(members) {
   return { path: `announcements/${(await createAnnouncement(db, members)).id}` };
 }
 
 testAccess("reading a batch's announcement", {
   allowed: BATCH_READERS,
-  arrange: arrangeAnnouncements,
-  request: (clientDb, { path }) => getDoc(doc(clientDb, path)),
+  createDocuments: createStoredAnnouncement,
+  sendRequest: (clientDb, { path }) => getDoc(doc(clientDb, path)),
 });
 testAccess("listing a batch's announcements", {
   allowed: BATCH_READERS,
-  request: (clientDb, { batch }) => listAnnouncements(clientDb, ['all', batch.id]),
+  sendRequest: (clientDb, { batch }) => listAnnouncements(clientDb, ['all', batch.id]),
 });
 testAccess('listing the announcements for everyone', {
   allowed: ACTIVE_PERSONAS,
-  request: (clientDb) => listAnnouncements(clientDb, ['all']),
+  sendRequest: (clientDb) => listAnnouncements(clientDb, ['all']),
 });
-testAccess('posting to a batch', { allowed: ['teacher', 'admin'], request: postAnnouncement });
+testAccess('posting to a batch', { allowed: ['teacher', 'admin'], sendRequest: postAnnouncement });
 testAccess('posting to everyone', {
   allowed: ['admin'],
-  request: (clientDb, fixture) => postAnnouncement(clientDb, fixture, FOR_EVERYONE),
+  sendRequest: (clientDb, fixture) => postAnnouncement(clientDb, fixture, FOR_EVERYONE),
 });
 testAccess("editing a teacher's announcement", {
   allowed: ['teacher'],
-  arrange: arrangeAnnouncements,
-  request: (clientDb, { path }) => updateDoc(doc(clientDb, path), { title: 'Edited', updatedAt: serverTimestamp() }),
+  createDocuments: createStoredAnnouncement,
+  sendRequest: (clientDb, { path }) =>
+    updateDoc(doc(clientDb, path), { title: 'Edited', updatedAt: serverTimestamp() }),
 });
 testAccess("changing an announcement's audience", {
   allowed: [],
-  arrange: arrangeAnnouncements,
-  request: (clientDb, { path }) => updateDoc(doc(clientDb, path), { ...FOR_EVERYONE, updatedAt: serverTimestamp() }),
+  createDocuments: createStoredAnnouncement,
+  sendRequest: (clientDb, { path }) =>
+    updateDoc(doc(clientDb, path), { ...FOR_EVERYONE, updatedAt: serverTimestamp() }),
 });
 testAccess("deleting a teacher's announcement", {
   allowed: ['teacher'],
-  arrange: arrangeAnnouncements,
-  request: (clientDb, { path }) => deleteDoc(doc(clientDb, path)),
+  createDocuments: createStoredAnnouncement,
+  sendRequest: (clientDb, { path }) => deleteDoc(doc(clientDb, path)),
 });
 
 test("allows a parent reading the announcements of their last ward's batch", async () => {

@@ -11,7 +11,7 @@ const BATCH_READERS = ['student', 'otherStudent', 'teacher', 'admin'];
 const FAMILY_AND_ADMIN = ['student', 'suspendedStudent', 'linkedParent', 'admin'];
 const DUE_AT = new Date('2027-01-10T15:30:00Z');
 
-async function arrangeAssignment({ batch, teacher }, fields) {
+async function createStoredAssignment({ batch, teacher }, fields) {
   await createAssignment(db, { id: 'assignment', batch, teacher, ...fields });
 }
 
@@ -38,23 +38,23 @@ function editAssignment(clientDb, changes) {
 
 testAccess('reading an assignment', {
   allowed: BATCH_READERS,
-  arrange: arrangeAssignment,
-  request: (clientDb) => getDoc(doc(clientDb, ASSIGNMENT_PATH)),
+  createDocuments: createStoredAssignment,
+  sendRequest: (clientDb) => getDoc(doc(clientDb, ASSIGNMENT_PATH)),
 });
 testAccess("listing a batch's assignments", {
   allowed: BATCH_READERS,
-  request: (clientDb, { batch }) => listWhere(clientDb, 'assignments', { batchId: batch.id }),
+  sendRequest: (clientDb, { batch }) => listWhere(clientDb, 'assignments', { batchId: batch.id }),
 });
-testAccess('creating an assignment', { allowed: ['teacher'], request: writeAssignment });
+testAccess('creating an assignment', { allowed: ['teacher'], sendRequest: writeAssignment });
 testAccess('editing an assignment', {
   allowed: ['teacher'],
-  arrange: arrangeAssignment,
-  request: (clientDb) => editAssignment(clientDb),
+  createDocuments: createStoredAssignment,
+  sendRequest: (clientDb) => editAssignment(clientDb),
 });
 testAccess('deleting an assignment', {
   allowed: [],
-  arrange: arrangeAssignment,
-  request: (clientDb) => deleteDoc(doc(clientDb, ASSIGNMENT_PATH)),
+  createDocuments: createStoredAssignment,
+  sendRequest: (clientDb) => deleteDoc(doc(clientDb, ASSIGNMENT_PATH)),
 });
 
 test("allows a new assignment with the author's attachment", async () => {
@@ -91,7 +91,7 @@ for (const [description, overrides] of Object.entries({
 
 test("denies a batch teacher editing another teacher's assignment", async () => {
   const fixture = await createBatchWithMembers(db);
-  await arrangeAssignment(fixture, { authorId: 'other' });
+  await createStoredAssignment(fixture, { authorId: 'other' });
 
   await assertFails(editAssignment(getClientDb(fixture.teacher), { authorId: fixture.teacher.id }));
 });
@@ -99,7 +99,7 @@ test("denies a batch teacher editing another teacher's assignment", async () => 
 test("denies moving an assignment to another of the author's batches", async () => {
   const fixture = await createBatchWithMembers(db);
   const otherBatch = await createBatch(db, { teachers: [fixture.teacher] });
-  await arrangeAssignment(fixture);
+  await createStoredAssignment(fixture);
 
   await assertFails(editAssignment(getClientDb(fixture.teacher), { batchId: otherBatch.id }));
 });
@@ -113,13 +113,13 @@ testServerOwnedDocument('a submission', {
 });
 testAccess('reading a submission that does not exist yet', {
   allowed: FAMILY_AND_ADMIN,
-  request: (clientDb, { student }) => getDoc(doc(clientDb, `submissions/assignment_${student.id}`)),
+  sendRequest: (clientDb, { student }) => getDoc(doc(clientDb, `submissions/assignment_${student.id}`)),
 });
 testAccess("listing a student's submissions", {
   allowed: FAMILY_AND_ADMIN,
-  request: (clientDb, { student }) => listWhere(clientDb, 'submissions', { studentId: student.id }),
+  sendRequest: (clientDb, { student }) => listWhere(clientDb, 'submissions', { studentId: student.id }),
 });
 testAccess("listing a batch's submissions", {
   allowed: ['teacher', 'admin'],
-  request: (clientDb, { batch }) => listWhere(clientDb, 'submissions', { batchId: batch.id }),
+  sendRequest: (clientDb, { batch }) => listWhere(clientDb, 'submissions', { batchId: batch.id }),
 });

@@ -30,22 +30,22 @@ testServerOwnedDocument('an enrolment', {
 
 testAccess("listing a student's enrolments", {
   allowed: ['student', 'suspendedStudent', 'linkedParent', 'admin'],
-  request: (clientDb, { student }) => listWhere(clientDb, 'enrolments', { studentId: student.id }),
+  sendRequest: (clientDb, { student }) => listWhere(clientDb, 'enrolments', { studentId: student.id }),
 });
 
 testAccess("listing a batch's enrolments", {
   allowed: ['teacher', 'admin'],
-  request: (clientDb, { batch }) => listWhere(clientDb, 'enrolments', { batchId: batch.id }),
+  sendRequest: (clientDb, { batch }) => listWhere(clientDb, 'enrolments', { batchId: batch.id }),
 });
 
 testAccess("reading a student's missing enrolment", {
   allowed: ['student', 'suspendedStudent', 'linkedParent', 'admin'],
-  request: (clientDb, { student }) => getDoc(doc(clientDb, `enrolments/other-batch_${student.id}`)),
+  sendRequest: (clientDb, { student }) => getDoc(doc(clientDb, `enrolments/other-batch_${student.id}`)),
 });
 
 testAccess('creating an active enrolment for the student', {
   allowed: [],
-  request: (clientDb, { student }) =>
+  sendRequest: (clientDb, { student }) =>
     setDoc(doc(clientDb, `enrolments/other-batch_${student.id}`), {
       batchId: 'other-batch',
       studentId: student.id,

@@ -10,7 +10,7 @@ const DOUBT_PATH = 'doubts/doubt';
 const READERS = ['student', 'suspendedStudent', 'teacher', 'admin'];
 const CLOSING_CHANGES = { status: 'closed', closedAt: serverTimestamp(), updatedAt: serverTimestamp() };
 
-async function arrangeDoubt({ batch, student }) {
+async function createStoredDoubt({ batch, student }) {
   const doubt = await createDoubt(db, { id: 'doubt', batch, student });
   const reply = await createDoubtReply(db, { doubt, author: student });
   return { replyPath: `${DOUBT_PATH}/replies/${reply.id}` };
@@ -37,39 +37,47 @@ function closeDoubt(clientDb, _fixture, overrides) {
 
 testAccess('reading a doubt', {
   allowed: READERS,
-  arrange: arrangeDoubt,
-  request: (clientDb) => getDoc(doc(clientDb, DOUBT_PATH)),
+  createDocuments: createStoredDoubt,
+  sendRequest: (clientDb) => getDoc(doc(clientDb, DOUBT_PATH)),
 });
 testAccess("listing a student's doubts", {
   allowed: ['student', 'suspendedStudent', 'admin'],
-  request: (clientDb, { student }) => listWhere(clientDb, 'doubts', { studentId: student.id }),
+  sendRequest: (clientDb, { student }) => listWhere(clientDb, 'doubts', { studentId: student.id }),
 });
 testAccess("listing a batch's doubts", {
   allowed: ['teacher', 'admin'],
-  request: (clientDb, { batch }) => listWhere(clientDb, 'doubts', { batchId: batch.id }),
+  sendRequest: (clientDb, { batch }) => listWhere(clientDb, 'doubts', { batchId: batch.id }),
 });
-testAccess("creating the student's doubt", { allowed: ['student'], request: writeDoubt });
-testAccess('closing a doubt', { allowed: ['student', 'suspendedStudent'], arrange: arrangeDoubt, request: closeDoubt });
+testAccess("creating the student's doubt", { allowed: ['student'], sendRequest: writeDoubt });
+testAccess('closing a doubt', {
+  allowed: ['student', 'suspendedStudent'],
+  createDocuments: createStoredDoubt,
+  sendRequest: closeDoubt,
+});
 testAccess('listing replies', {
   allowed: READERS,
-  arrange: arrangeDoubt,
-  request: (clientDb) => getDocs(collection(clientDb, `${DOUBT_PATH}/replies`)),
+  createDocuments: createStoredDoubt,
+  sendRequest: (clientDb) => getDocs(collection(clientDb, `${DOUBT_PATH}/replies`)),
 });
-testAccess('creating a reply', { allowed: ['student', 'teacher'], arrange: arrangeDoubt, request: writeReply });
+testAccess('creating a reply', {
+  allowed: ['student', 'teacher'],
+  createDocuments: createStoredDoubt,
+  sendRequest: writeReply,
+});
 testAccess('deleting a doubt', {
   allowed: [],
-  arrange: arrangeDoubt,
-  request: (clientDb) => deleteDoc(doc(clientDb, DOUBT_PATH)),
+  createDocuments: createStoredDoubt,
+  sendRequest: (clientDb) => deleteDoc(doc(clientDb, DOUBT_PATH)),
 });
 testAccess('editing a reply', {
   allowed: [],
-  arrange: arrangeDoubt,
-  request: (clientDb, { replyPath }) => updateDoc(doc(clientDb, replyPath), { text: 'Edited' }),
+  createDocuments: createStoredDoubt,
+  sendRequest: (clientDb, { replyPath }) => updateDoc(doc(clientDb, replyPath), { text: 'Edited' }),
 });
 testAccess('deleting a reply', {
   allowed: [],
-  arrange: arrangeDoubt,
-  request: (clientDb, { replyPath }) => deleteDoc(doc(clientDb, replyPath)),
+  createDocuments: createStoredDoubt,
+  sendRequest: (clientDb, { replyPath }) => deleteDoc(doc(clientDb, replyPath)),
 });
 
 /** `allowed` and `denied` map a description to a function of the student that returns the overridden fields. */
@@ -80,7 +88,7 @@ function testStudentWrite(description, { write, hasStoredDoubt, allowed = {}, de
     test(`${isAllowed ? 'allows' : 'denies'} ${description} with ${variation}`, async () => {
       const fixture = await createBatchWithMembers(db);
       if (hasStoredDoubt) {
-        await arrangeDoubt(fixture);
+        await createStoredDoubt(fixture);
       }
 
       const writePromise = write(getClientDb(fixture.student), fixture, getOverrides(fixture.student));

@@ -1,10 +1,10 @@
 import { test } from 'node:test';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { collection, deleteDoc, doc, getDoc, getDocs, query, serverTimestamp, setDoc, where } from 'firebase/firestore';
+import { deleteDoc, doc, getDoc, serverTimestamp, setDoc } from 'firebase/firestore';
 import { HOUR_MS } from '../../functions/domain/durations.js';
 import { buildQuestions, createAttempt, createAttemptDraft, createTest } from '../support/examFactories.js';
 import { createBatchWithMembers } from '../support/factories.js';
-import { db, getClientDb, testAccess } from '../support/rules.js';
+import { db, getClientDb, listWhere, testAccess } from '../support/rules.js';
 import { testServerOwnedDocument } from '../support/serverOwnedRules.js';
 
 const STAFF = ['teacher', 'admin'];
@@ -15,11 +15,6 @@ async function createStartedTest({ batch, student }, testFields, attemptFields) 
   const exam = await createTest(db, { id: 'exam', batch, ...testFields });
   await createAttempt(db, { test: exam, student, ...attemptFields });
   return { test: exam };
-}
-
-function listWhere(clientDb, collectionPath, filters = {}) {
-  const constraints = Object.entries(filters).map(([field, value]) => where(field, '==', value));
-  return getDocs(query(collection(clientDb, collectionPath), ...constraints));
 }
 
 function testDocumentOfRunningTest(path, access) {
@@ -55,8 +50,8 @@ for (const path of KEY_PATHS) {
 
   testAccess(`reading ${path} after solutionsReleaseAt`, {
     allowed: MEMBERS,
-    arrange: (fixture) => createEndedTest(fixture, -HOUR_MS),
-    request: (clientDb) => getDoc(doc(clientDb, path)),
+    createDocuments: (fixture) => createEndedTest(fixture, -HOUR_MS),
+    sendRequest: (clientDb) => getDoc(doc(clientDb, path)),
   });
 
   test(`denies a ranked student reading ${path} between endAt and solutionsReleaseAt`, async () => {
@@ -69,29 +64,29 @@ for (const path of KEY_PATHS) {
 
 testAccess('reading an unpublished test', {
   allowed: STAFF,
-  arrange: ({ batch }) => createTest(db, { id: 'exam', batch, published: false }),
-  request: (clientDb) => getDoc(doc(clientDb, 'tests/exam')),
+  createDocuments: ({ batch }) => createTest(db, { id: 'exam', batch, published: false }),
+  sendRequest: (clientDb) => getDoc(doc(clientDb, 'tests/exam')),
 });
 
 testAccess('reading a missing test', {
   allowed: ['otherTeacher', ...STAFF],
-  request: (clientDb) => getDoc(doc(clientDb, 'tests/exam')),
+  sendRequest: (clientDb) => getDoc(doc(clientDb, 'tests/exam')),
 });
 
 testAccess("listing a batch's published tests", {
   allowed: MEMBERS,
-  request: (clientDb, { batch }) => listWhere(clientDb, 'tests', { batchId: batch.id, published: true }),
+  sendRequest: (clientDb, { batch }) => listWhere(clientDb, 'tests', { batchId: batch.id, published: true }),
 });
 
 testAccess("listing a test's attempts", {
   allowed: STAFF,
-  request: (clientDb, { batch }) => listWhere(clientDb, 'attempts', { batchId: batch.id, testId: 'exam' }),
+  sendRequest: (clientDb, { batch }) => listWhere(clientDb, 'attempts', { batchId: batch.id, testId: 'exam' }),
 });
 
 testAccess("reading a student's missing attempt", {
   allowed: ['student', 'suspendedStudent', 'linkedParent', ...STAFF],
-  arrange: ({ batch }) => createTest(db, { id: 'exam', batch }),
-  request: (clientDb, { student }) => getDoc(doc(clientDb, `attempts/exam_${student.id}`)),
+  createDocuments: ({ batch }) => createTest(db, { id: 'exam', batch }),
+  sendRequest: (clientDb, { student }) => getDoc(doc(clientDb, `attempts/exam_${student.id}`)),
 });
 
 function getDraftReference(clientDb, student) {
@@ -126,29 +121,29 @@ function buildQuestionMap(count, value) {
 
 testAccess('creating a draft', {
   allowed: ['student'],
-  arrange: (fixture) => createStartedTest(fixture),
-  request: (clientDb, { student }) => writeDraft(clientDb, student),
+  createDocuments: (fixture) => createStartedTest(fixture),
+  sendRequest: (clientDb, { student }) => writeDraft(clientDb, student),
 });
 
 testAccess('updating a draft', {
   allowed: ['student'],
-  arrange: createStoredDraft,
-  request: (clientDb, { student, user }) => writeDraft(clientDb, student, { studentId: user?.id ?? student.id }),
+  createDocuments: createStoredDraft,
+  sendRequest: (clientDb, { student, user }) => writeDraft(clientDb, student, { studentId: user?.id ?? student.id }),
 });
 
 testAccess('reading a draft', {
   allowed: ['student', 'suspendedStudent'],
-  arrange: createStoredDraft,
-  request: (clientDb, { student }) => getDoc(getDraftReference(clientDb, student)),
+  createDocuments: createStoredDraft,
+  sendRequest: (clientDb, { student }) => getDoc(getDraftReference(clientDb, student)),
 });
 
 testAccess('deleting a draft', {
   allowed: [],
-  arrange: createStoredDraft,
-  request: (clientDb, { student }) => deleteDoc(getDraftReference(clientDb, student)),
+  createDocuments: createStoredDraft,
+  sendRequest: (clientDb, { student }) => deleteDoc(getDraftReference(clientDb, student)),
 });
 
-testAccess('listing drafts', { allowed: [], request: (clientDb) => listWhere(clientDb, 'attemptDrafts') });
+testAccess('listing drafts', { allowed: [], sendRequest: (clientDb) => listWhere(clientDb, 'attemptDrafts') });
 
 test('allows a draft with 300 answers', async () => {
   const draftFields = {

@@ -1,5 +1,4 @@
-import { collection, getDocs, query, where } from 'firebase/firestore';
-import { testAccess } from '../support/rules.js';
+import { listWhere, testAccess } from '../support/rules.js';
 import { testServerOwnedDocument } from '../support/serverOwnedRules.js';
 
 const INVOICE_READERS = ['student', 'suspendedStudent', 'linkedParent', 'admin'];
@@ -14,8 +13,7 @@ testServerOwnedDocument('an invoice', {
 
 testAccess("listing a student's invoices", {
   allowed: INVOICE_READERS,
-  request: (clientDb, { student }) =>
-    getDocs(query(collection(clientDb, 'invoices'), where('studentId', '==', student.id))),
+  sendRequest: (clientDb, { student }) => listWhere(clientDb, 'invoices', { studentId: student.id }),
 });
 
 testServerOwnedDocument('a payment review', {

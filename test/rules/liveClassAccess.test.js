@@ -15,7 +15,7 @@ import { testServerOwnedDocument } from '../support/serverOwnedRules.js';
 const BATCH_READERS = ['student', 'otherStudent', 'teacher', 'admin'];
 const SHARED_COLLECTIONS = ['participants', 'handRaises', 'publishers', 'messages'];
 
-async function arrangeLiveClass({ batch, teacher }) {
+async function createStoredLiveClass({ batch, teacher }) {
   return { session: await createSession(db, { batch, teacher, status: 'live', poll: OPEN_POLL }) };
 }
 
@@ -37,7 +37,7 @@ testServerOwnedDocument('an attendance record', {
 
 testAccess("listing a student's attendance in every batch", {
   allowed: ['student', 'suspendedStudent', 'linkedParent', 'admin'],
-  request: (clientDb, { student }) => listWhere(clientDb, 'attendance', { studentId: student.id }),
+  sendRequest: (clientDb, { student }) => listWhere(clientDb, 'attendance', { studentId: student.id }),
 });
 
 for (const [collectionName, allowed] of [
@@ -47,29 +47,45 @@ for (const [collectionName, allowed] of [
 ]) {
   testAccess(`listing the ${collectionName} of a class`, {
     allowed,
-    arrange: arrangeLiveClass,
-    request: (clientDb, { session }) => getDocs(collection(clientDb, 'liveSessions', session.id, collectionName)),
+    createDocuments: createStoredLiveClass,
+    sendRequest: (clientDb, { session }) => getDocs(collection(clientDb, 'liveSessions', session.id, collectionName)),
   });
 }
 
 testAccess("reading the student's vote", {
   allowed: ['student', 'teacher'],
-  arrange: arrangeLiveClass,
-  request: (clientDb, { session, student }) => getDoc(getRoomReference(clientDb, session, 'votes', student.id)),
+  createDocuments: createStoredLiveClass,
+  sendRequest: (clientDb, { session, student }) => getDoc(getRoomReference(clientDb, session, 'votes', student.id)),
 });
 
-testAccess("writing the student's presence", { allowed: ['student'], arrange: arrangeLiveClass, request: writeJoin });
-testAccess("raising the student's hand", { allowed: ['student'], arrange: arrangeLiveClass, request: writeHandRaise });
-testAccess("casting the student's vote", { allowed: ['student'], arrange: arrangeLiveClass, request: writeVote });
-testAccess("sending the student's message", { allowed: ['student'], arrange: arrangeLiveClass, request: writeMessage });
+testAccess("writing the student's presence", {
+  allowed: ['student'],
+  createDocuments: createStoredLiveClass,
+  sendRequest: writeJoin,
+});
+testAccess("raising the student's hand", {
+  allowed: ['student'],
+  createDocuments: createStoredLiveClass,
+  sendRequest: writeHandRaise,
+});
+testAccess("casting the student's vote", {
+  allowed: ['student'],
+  createDocuments: createStoredLiveClass,
+  sendRequest: writeVote,
+});
+testAccess("sending the student's message", {
+  allowed: ['student'],
+  createDocuments: createStoredLiveClass,
+  sendRequest: writeMessage,
+});
 testAccess("reporting the teacher's stream", {
   allowed: ['teacher'],
-  arrange: arrangeLiveClass,
-  request: writePublisher,
+  createDocuments: createStoredLiveClass,
+  sendRequest: writePublisher,
 });
 
 testAccess("sending the teacher's message", {
   allowed: ['teacher'],
-  arrange: arrangeLiveClass,
-  request: (clientDb, { session, teacher }) => writeMessage(clientDb, { session, author: teacher }),
+  createDocuments: createStoredLiveClass,
+  sendRequest: (clientDb, { session, teacher }) => writeMessage(clientDb, { session, author: teacher }),
 });

@@ -17,13 +17,13 @@ import { db, getClientDb } from '../support/rules.js';
 
 const PAST_INSTANT = new Date('2026-01-01');
 
-/** Declares a test in which the student of a live class with an open poll runs `request` after `arrange`. */
-function testStudentRequest(verdict, description, request, { fields, arrange } = {}) {
+/** Declares a test in which the student of a live class with an open poll runs `sendRequest` after `createDocuments`. */
+function testStudentRequest(verdict, description, sendRequest, { fields, createDocuments } = {}) {
   test(`${verdict} ${description}`, async () => {
     const fixture = await createLiveClass(db, { poll: OPEN_POLL });
-    await arrange?.(fixture);
+    await createDocuments?.(fixture);
 
-    const requestPromise = request(getClientDb(fixture.student), fixture, fields);
+    const requestPromise = sendRequest(getClientDb(fixture.student), fixture, fields);
 
     await (verdict === 'allows' ? assertSucceeds : assertFails)(requestPromise);
   });
@@ -64,10 +64,10 @@ function writeStudentPublisher(clientDb, { session, student }) {
 for (const write of [writeJoin, writeHandRaise, writeMessage, writeVote]) {
   testStudentRequest('allows', `${write.name} in a live class`, write);
   testStudentRequest('denies', `${write.name} with an unknown field`, write, { fields: { minutes: 90 } });
-  testStudentRequest('denies', `${write.name} by a removed student`, write, { arrange: removeStudent });
+  testStudentRequest('denies', `${write.name} by a removed student`, write, { createDocuments: removeStudent });
   for (const status of ['scheduled', 'ended']) {
     const setStatus = (fixture) => updateSession(fixture, { status });
-    testStudentRequest('denies', `${write.name} in a class that is ${status}`, write, { arrange: setStatus });
+    testStudentRequest('denies', `${write.name} in a class that is ${status}`, write, { createDocuments: setStatus });
   }
 }
 
@@ -75,7 +75,7 @@ testStudentRequest(
   'denies',
   'a removed student reading the chat',
   (clientDb, { session }) => getDocs(collection(clientDb, 'liveSessions', session.id, 'messages')),
-  { arrange: removeStudent },
+  { createDocuments: removeStudent },
 );
 
 testStudentRequest('allows', 'lowering a hand', writeHandRaise, { fields: { state: 'lowered' } });
@@ -86,22 +86,24 @@ testStudentRequest('denies', 'a hand with another name', writeHandRaise, { field
 testStudentRequest('denies', 'a backdated join', writeJoin, { fields: { connectedAt: PAST_INSTANT } });
 testStudentRequest('denies', 'a first join with earlier time', writeJoin, { fields: { earlierVisitsMs: 1 } });
 testStudentRequest('allows', 'a rejoin that carries the previous visit', writeRejoin, {
-  arrange: createTenMinuteVisit,
+  createDocuments: createTenMinuteVisit,
   fields: { earlierVisitsMs: 10 * MINUTE_MS },
 });
 testStudentRequest('denies', 'a rejoin that claims more than the previous visit', writeRejoin, {
-  arrange: createTenMinuteVisit,
+  createDocuments: createTenMinuteVisit,
   fields: { earlierVisitsMs: 10 * MINUTE_MS + 1 },
 });
-testStudentRequest('allows', 'a heartbeat', writeHeartbeat, { arrange: (fixture) => createParticipant(db, fixture) });
+testStudentRequest('allows', 'a heartbeat', writeHeartbeat, {
+  createDocuments: (fixture) => createParticipant(db, fixture),
+});
 testStudentRequest('denies', 'a heartbeat after the presence timeout', writeHeartbeat, {
-  arrange: createTenMinuteVisit,
+  createDocuments: createTenMinuteVisit,
 });
 testStudentRequest('denies', 'a heartbeat after leaving', writeHeartbeat, {
-  arrange: (fixture) => createParticipant(db, fixture, { isConnected: false }),
+  createDocuments: (fixture) => createParticipant(db, fixture, { isConnected: false }),
 });
 testStudentRequest('denies', 'a heartbeat with a future time', writeHeartbeat, {
-  arrange: (fixture) => createParticipant(db, fixture),
+  createDocuments: (fixture) => createParticipant(db, fixture),
   fields: { lastSeenAt: addMinutes(new Date(), 60) },
 });
 
@@ -109,26 +111,26 @@ testStudentRequest('allows', 'a message of 300 characters', writeMessage, { fiel
 testStudentRequest('denies', 'a message of 301 characters', writeMessage, { fields: { text: 'क'.repeat(301) } });
 testStudentRequest('denies', 'a blank message', writeMessage, { fields: { text: '  ' } });
 testStudentRequest('denies', 'a message with another name', writeMessage, { fields: { authorName: 'Ravi' } });
-testStudentRequest('denies', 'a message while chat is off', writeMessage, { arrange: disableChat });
+testStudentRequest('denies', 'a message while chat is off', writeMessage, { createDocuments: disableChat });
 testStudentRequest('denies', 'a message without a cooldown', writeMessage, { fields: { hasCooldown: false } });
 testStudentRequest('denies', 'two messages with one cooldown', writeMessage, { fields: { messageIds: ['a', 'b'] } });
 testStudentRequest('denies', 'a message id that a callable rejects', writeMessage, { fields: { messageIds: ['a b'] } });
 testStudentRequest('allows', 'a message after the cooldown', writeMessage, {
-  arrange: (fixture) => createCooldown(fixture, 61),
+  createDocuments: (fixture) => createCooldown(fixture, 61),
 });
 testStudentRequest('denies', 'a message during the cooldown', writeMessage, {
-  arrange: (fixture) => createCooldown(fixture, 10),
+  createDocuments: (fixture) => createCooldown(fixture, 10),
 });
 
 testStudentRequest('denies', 'a vote for option E', writeVote, { fields: { option: 'E' } });
 testStudentRequest('denies', 'a vote in another poll', writeVote, { fields: { pollId: 'poll2' } });
 testStudentRequest('denies', 'a vote after the reveal', writeVote, {
-  arrange: (fixture) => updateSession(fixture, { 'poll.correctOption': 'A' }),
+  createDocuments: (fixture) => updateSession(fixture, { 'poll.correctOption': 'A' }),
 });
 
 testStudentRequest('denies', 'a stream report by a student who is not the speaker', writeStudentPublisher);
 testStudentRequest('allows', 'a stream report by the speaker', writeStudentPublisher, {
-  arrange: (fixture) => updateSession(fixture, { speaker: { studentId: fixture.student.id } }),
+  createDocuments: (fixture) => updateSession(fixture, { speaker: { studentId: fixture.student.id } }),
 });
 
 test("allows the teacher's message while chat is off", async () => {

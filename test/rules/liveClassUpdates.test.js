@@ -18,7 +18,7 @@ import {
 } from '../support/liveClassWrites.js';
 import { db, testAccess, waitForAnyWrite } from '../support/rules.js';
 
-async function arrange({ batch, teacher, student }) {
+async function createDocuments({ batch, teacher, student }) {
   const session = await createSession(db, { batch, teacher, status: 'live', startedAt: new Date(), poll: OPEN_POLL });
   const [message] = await Promise.all([
     createClassMessage(db, { session, student }),
@@ -30,32 +30,32 @@ async function arrange({ batch, teacher, student }) {
   return { session, message };
 }
 
-testAccess("updating the student's presence", { allowed: ['student'], arrange, request: writeHeartbeat });
-testAccess("updating the student's hand", { allowed: ['student'], arrange, request: writeHandRaise });
-testAccess("updating the student's vote", { allowed: ['student'], arrange, request: writeVote });
-testAccess("updating the teacher's stream", { allowed: ['teacher'], arrange, request: writePublisher });
+testAccess("updating the student's presence", { allowed: ['student'], createDocuments, sendRequest: writeHeartbeat });
+testAccess("updating the student's hand", { allowed: ['student'], createDocuments, sendRequest: writeHandRaise });
+testAccess("updating the student's vote", { allowed: ['student'], createDocuments, sendRequest: writeVote });
+testAccess("updating the teacher's stream", { allowed: ['teacher'], createDocuments, sendRequest: writePublisher });
 
 testAccess("updating the student's expired cooldown", {
   allowed: ['student'],
-  async arrange(fixture) {
-    const { session } = await arrange(fixture);
+  async createDocuments(fixture) {
+    const { session } = await createDocuments(fixture);
     await db.doc(`liveSessions/${session.id}/chatCooldowns/${fixture.student.id}`).set({ sentAt: new Date(0) });
     return { session };
   },
-  request: writeMessage,
+  sendRequest: writeMessage,
 });
 
 testAccess("updating the student's message", {
   allowed: [],
-  arrange,
-  request: (clientDb, { session, message }) =>
+  createDocuments,
+  sendRequest: (clientDb, { session, message }) =>
     updateDoc(getRoomReference(clientDb, session, 'messages', message.id), { text: 'Edited' }),
 });
 
 testAccess('deleting any document of a class', {
   allowed: [],
-  arrange,
-  request(clientDb, { session, student, teacher, message }) {
+  createDocuments,
+  sendRequest(clientDb, { session, student, teacher, message }) {
     const documentIdsByCollection = {
       participants: student.id,
       handRaises: student.id,

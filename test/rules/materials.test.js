@@ -8,7 +8,7 @@ import { db, getClientDb, listWhere, testAccess } from '../support/rules.js';
 
 const READERS = ['student', 'otherStudent', 'teacher', 'admin'];
 
-async function arrangeMaterial(members) {
+async function createStoredMaterial(members) {
   return { material: await createMaterial(db, members) };
 }
 
@@ -27,30 +27,30 @@ function generateOwnPath({ teacher, batch }, extension = 'pdf') {
 
 testAccess('reading a material', {
   allowed: READERS,
-  arrange: arrangeMaterial,
-  request: (clientDb, { material }) => getDoc(doc(clientDb, 'materials', material.id)),
+  createDocuments: createStoredMaterial,
+  sendRequest: (clientDb, { material }) => getDoc(doc(clientDb, 'materials', material.id)),
 });
 
 testAccess("listing a batch's material", {
   allowed: READERS,
-  request: (clientDb, { batch }) => listWhere(clientDb, 'materials', { batchId: batch.id }),
+  sendRequest: (clientDb, { batch }) => listWhere(clientDb, 'materials', { batchId: batch.id }),
 });
 
 testAccess('creating a material', {
   allowed: ['teacher'],
-  request: (clientDb, { batch, teacher, user }) => addMaterial(clientDb, { batch, teacher: user ?? teacher }),
+  sendRequest: (clientDb, { batch, teacher, user }) => addMaterial(clientDb, { batch, teacher: user ?? teacher }),
 });
 
 testAccess('renaming a material', {
   allowed: ['teacher'],
-  arrange: arrangeMaterial,
-  request: (clientDb, { material }) => updateMaterial(clientDb, material, { title: 'Renamed' }),
+  createDocuments: createStoredMaterial,
+  sendRequest: (clientDb, { material }) => updateMaterial(clientDb, material, { title: 'Renamed' }),
 });
 
 testAccess('deleting a material without the function', {
   allowed: [],
-  arrange: arrangeMaterial,
-  request: (clientDb, { material }) => deleteDoc(doc(clientDb, 'materials', material.id)),
+  createDocuments: createStoredMaterial,
+  sendRequest: (clientDb, { material }) => deleteDoc(doc(clientDb, 'materials', material.id)),
 });
 
 const NOTE_FIELDS = { kind: 'note', mediaUrl: null, size: 0 };

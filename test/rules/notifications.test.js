@@ -5,34 +5,34 @@ import { testServerOwnedDocument } from '../support/serverOwnedRules.js';
 
 const OWNER_PERSONAS = ['student', 'suspendedStudent'];
 
-async function arrangeNotification({ student }) {
+async function createStoredNotification({ student }) {
   return { path: `users/${student.id}/notifications/${(await createFeedItem(db, student)).id}` };
 }
 
 testAccess("listing a student's feed", {
   allowed: OWNER_PERSONAS,
-  arrange: arrangeNotification,
-  request: (clientDb, { path }) => getDocs(doc(clientDb, path).parent),
+  createDocuments: createStoredNotification,
+  sendRequest: (clientDb, { path }) => getDocs(doc(clientDb, path).parent),
 });
 testAccess('marking a feed item as read', {
   allowed: OWNER_PERSONAS,
-  arrange: arrangeNotification,
-  request: (clientDb, { path }) => updateDoc(doc(clientDb, path), { readAt: serverTimestamp() }),
+  createDocuments: createStoredNotification,
+  sendRequest: (clientDb, { path }) => updateDoc(doc(clientDb, path), { readAt: serverTimestamp() }),
 });
 testAccess("changing a feed item's href", {
   allowed: [],
-  arrange: arrangeNotification,
-  request: (clientDb, { path }) => updateDoc(doc(clientDb, path), { readAt: serverTimestamp(), href: '/fees' }),
+  createDocuments: createStoredNotification,
+  sendRequest: (clientDb, { path }) => updateDoc(doc(clientDb, path), { readAt: serverTimestamp(), href: '/fees' }),
 });
 testAccess('creating a feed item', {
   allowed: [],
-  arrange: arrangeNotification,
-  request: (clientDb, { path }) => addDoc(doc(clientDb, path).parent, { readAt: serverTimestamp() }),
+  createDocuments: createStoredNotification,
+  sendRequest: (clientDb, { path }) => addDoc(doc(clientDb, path).parent, { readAt: serverTimestamp() }),
 });
 testAccess('deleting a feed item', {
   allowed: [],
-  arrange: arrangeNotification,
-  request: (clientDb, { path }) => deleteDoc(doc(clientDb, path)),
+  createDocuments: createStoredNotification,
+  sendRequest: (clientDb, { path }) => deleteDoc(doc(clientDb, path)),
 });
 
 testServerOwnedDocument('a class reminder marker', {

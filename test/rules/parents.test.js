@@ -55,7 +55,7 @@ for (const collectionName of ['parentLinks', 'parentLinkRequests']) {
   });
 }
 
-async function arrangeMessage(members) {
+async function createStoredMessage(members) {
   const channel = await createChannel(db, { ...members, parent: OTHER_PARENT });
   const messagesPath = `chatChannels/${channel.id}/messages`;
   const message = await createDocument(db, messagesPath, { authorId: members.teacher.id, text: 'Hello' });
@@ -68,27 +68,28 @@ function sendMessage(clientDb, messagesPath, fields) {
 
 testAccess("listing the messages of another parent's chat", {
   allowed: ['teacher'],
-  arrange: arrangeMessage,
-  request: (clientDb, { messagesPath }) => getDocs(collection(clientDb, messagesPath)),
+  createDocuments: createStoredMessage,
+  sendRequest: (clientDb, { messagesPath }) => getDocs(collection(clientDb, messagesPath)),
 });
 
 testAccess("writing in another parent's chat", {
   allowed: ['teacher'],
-  arrange: arrangeMessage,
-  request: (clientDb, { messagesPath, user }) => sendMessage(clientDb, messagesPath, { authorId: user?.id ?? 'none' }),
+  createDocuments: createStoredMessage,
+  sendRequest: (clientDb, { messagesPath, user }) =>
+    sendMessage(clientDb, messagesPath, { authorId: user?.id ?? 'none' }),
 });
 
 testAccess('editing a chat message', {
   allowed: [],
-  arrange: arrangeMessage,
-  request: (clientDb, { messagesPath, message }) =>
+  createDocuments: createStoredMessage,
+  sendRequest: (clientDb, { messagesPath, message }) =>
     updateDoc(doc(clientDb, messagesPath, message.id), { text: 'Edited' }),
 });
 
 testAccess('deleting a chat message', {
   allowed: [],
-  arrange: arrangeMessage,
-  request: (clientDb, { messagesPath, message }) => deleteDoc(doc(clientDb, messagesPath, message.id)),
+  createDocuments: createStoredMessage,
+  sendRequest: (clientDb, { messagesPath, message }) => deleteDoc(doc(clientDb, messagesPath, message.id)),
 });
 
 async function sendAsParent({ channelFields, messageFields } = {}) {

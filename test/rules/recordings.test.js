@@ -24,11 +24,11 @@ function writePosition(clientDb, fixture, overrides) {
   });
 }
 
-async function arrangeRecording({ batch, teacher }) {
+async function createStoredRecording({ batch, teacher }) {
   return { recording: await createRecording(db, { batch, teacher }) };
 }
 
-async function arrangePosition({ batch, teacher, student }) {
+async function createStoredPosition({ batch, teacher, student }) {
   const recording = await createRecording(db, { batch, teacher });
   await createPlaybackPosition(db, { user: student, recording, watchedAtMs: Date.now() - HOUR_MS });
   return { recording };
@@ -37,7 +37,7 @@ async function arrangePosition({ batch, teacher, student }) {
 /** Replaces a position that the student saved an hour ago. */
 async function updateOwnPosition(overrides) {
   const members = await createBatchWithMembers(db);
-  const fixture = { ...members, ...(await arrangePosition(members)) };
+  const fixture = { ...members, ...(await createStoredPosition(members)) };
   return writePosition(getClientDb(members.student), fixture, overrides);
 }
 
@@ -51,30 +51,30 @@ testServerOwnedDocument('a recording', {
 
 testAccess("listing a batch's recordings", {
   allowed: BATCH_READERS,
-  request: (clientDb, { batch }) => listWhere(clientDb, 'recordings', { batchId: batch.id }),
+  sendRequest: (clientDb, { batch }) => listWhere(clientDb, 'recordings', { batchId: batch.id }),
 });
 
 testAccess("listing a student's playback positions", {
   allowed: ['student', 'suspendedStudent'],
-  request: (clientDb, { student }) => getDocs(collection(clientDb, `users/${student.id}/playbackPositions`)),
+  sendRequest: (clientDb, { student }) => getDocs(collection(clientDb, `users/${student.id}/playbackPositions`)),
 });
 
 testAccess("creating a student's playback position", {
   allowed: ['student'],
-  arrange: arrangeRecording,
-  request: writePosition,
+  createDocuments: createStoredRecording,
+  sendRequest: writePosition,
 });
 
 testAccess("updating a student's playback position", {
   allowed: ['student'],
-  arrange: arrangePosition,
-  request: writePosition,
+  createDocuments: createStoredPosition,
+  sendRequest: writePosition,
 });
 
 testAccess("deleting a student's playback position", {
   allowed: [],
-  arrange: arrangePosition,
-  request: (clientDb, fixture) => deleteDoc(getPositionReference(clientDb, fixture)),
+  createDocuments: createStoredPosition,
+  sendRequest: (clientDb, fixture) => deleteDoc(getPositionReference(clientDb, fixture)),
 });
 
 test('allows a student updating their playback position', async () => {

@@ -35,7 +35,7 @@ testServerOwnedDocument('a student summary', {
 
 testAccess('reading a summary that does not exist yet', {
   allowed: SUMMARY_READERS,
-  request: (clientDb, { batch, student }) => getDoc(doc(clientDb, `studentSummaries/${batch.id}_${student.id}`)),
+  sendRequest: (clientDb, { batch, student }) => getDoc(doc(clientDb, `studentSummaries/${batch.id}_${student.id}`)),
 });
 
 testServerOwnedDocument('a leaderboard', {
@@ -46,25 +46,25 @@ testServerOwnedDocument('a leaderboard', {
 
 testAccess('listing review cards', {
   allowed: OWNERS,
-  arrange: createReviewCards,
-  request: (clientDb, { student }) => getDocs(collection(clientDb, `users/${student.id}/reviewCards`)),
+  createDocuments: createReviewCards,
+  sendRequest: (clientDb, { student }) => getDocs(collection(clientDb, `users/${student.id}/reviewCards`)),
 });
 
 testAccess('saving a review', {
   allowed: OWNERS,
-  arrange: createReviewCards,
-  request: (clientDb, { student }) => updateDoc(doc(clientDb, getCardsPath(student)), REVIEW),
+  createDocuments: createReviewCards,
+  sendRequest: (clientDb, { student }) => updateDoc(doc(clientDb, getCardsPath(student)), REVIEW),
 });
 
 testAccess('creating review cards, which would unlock the key', {
   allowed: [],
-  request: (clientDb, { batch, student }) => setDoc(doc(clientDb, getCardsPath(student)), { batchId: batch.id }),
+  sendRequest: (clientDb, { batch, student }) => setDoc(doc(clientDb, getCardsPath(student)), { batchId: batch.id }),
 });
 
 testAccess('deleting review cards', {
   allowed: [],
-  arrange: createReviewCards,
-  request: (clientDb, { student }) => deleteDoc(doc(clientDb, getCardsPath(student))),
+  createDocuments: createReviewCards,
+  sendRequest: (clientDb, { student }) => deleteDoc(doc(clientDb, getCardsPath(student))),
 });
 
 const INVALID_REVIEWS = {

@@ -12,12 +12,12 @@ const BATCH_READERS = ['student', 'otherStudent', 'teacher', 'admin'];
 function testSubcollectionRead(description, { collectionName, allowed, createParentDocument }) {
   testAccess(`reading ${description}`, {
     allowed,
-    async arrange(fixture) {
+    async createDocuments(fixture) {
       const path = `${await createParentDocument(fixture)}/${collectionName}/item`;
       await db.doc(path).set({ batchId: fixture.batch.id });
       return { path };
     },
-    request: (clientDb, { path }) => getDoc(doc(clientDb, path)),
+    sendRequest: (clientDb, { path }) => getDoc(doc(clientDb, path)),
   });
 }
 

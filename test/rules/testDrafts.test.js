@@ -17,20 +17,20 @@ function saveDraft(clientDb, { teacher, batch }, changes) {
   return setDoc(doc(clientDb, getDraftsPath(teacher), 'test'), fields);
 }
 
-testAccess('creating a test draft', { allowed: ['teacher'], request: saveDraft });
+testAccess('creating a test draft', { allowed: ['teacher'], sendRequest: saveDraft });
 
-testAccess('updating a test draft', { allowed: ['teacher'], arrange: createDraft, request: saveDraft });
+testAccess('updating a test draft', { allowed: ['teacher'], createDocuments: createDraft, sendRequest: saveDraft });
 
 testAccess('listing test drafts', {
   allowed: ['teacher'],
-  arrange: createDraft,
-  request: (clientDb, { teacher }) => getDocs(collection(clientDb, getDraftsPath(teacher))),
+  createDocuments: createDraft,
+  sendRequest: (clientDb, { teacher }) => getDocs(collection(clientDb, getDraftsPath(teacher))),
 });
 
 testAccess('deleting a test draft', {
   allowed: ['teacher'],
-  arrange: createDraft,
-  request: (clientDb, { teacher }) => deleteDoc(doc(clientDb, getDraftsPath(teacher), 'test')),
+  createDocuments: createDraft,
+  sendRequest: (clientDb, { teacher }) => deleteDoc(doc(clientDb, getDraftsPath(teacher), 'test')),
 });
 
 const INVALID_DRAFTS = {

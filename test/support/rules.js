@@ -78,20 +78,20 @@ export const ACTIVE_PERSONAS = Object.keys(PERSONAS).filter(
 
 /**
  * Declares one test per persona: the request succeeds for those in `allowed` and is denied for all others.
- * `arrange({ teacher, batch, student })` writes the documents and can return more fixture fields.
- * `request(clientDb, { ...fixture, user })` runs as the persona `user`, which is null when signed out.
+ * `createDocuments({ teacher, batch, student })` writes the documents and can return more fixture fields.
+ * `sendRequest(clientDb, { ...fixture, user })` runs as the persona `user`, which is null when signed out.
  */
-export function testAccess(description, { allowed, arrange, request }) {
+export function testAccess(description, { allowed, createDocuments, sendRequest }) {
   for (const [personaName, createPersona] of Object.entries(PERSONAS)) {
     const isAllowed = allowed.includes(personaName);
 
     test(`${isAllowed ? 'allows' : 'denies'} ${personaName} ${description}`, async () => {
       const members = await createBatchWithMembers(db);
-      const fixture = { ...members, ...(await arrange?.(members)) };
+      const fixture = { ...members, ...(await createDocuments?.(members)) };
       const user = await createPersona(fixture);
       const clientDb = getClientDb(user);
 
-      await (isAllowed ? assertSucceeds : assertFails)(request(clientDb, { ...fixture, user }));
+      await (isAllowed ? assertSucceeds : assertFails)(sendRequest(clientDb, { ...fixture, user }));
       await clientDb.terminate();
     });
   }

@@ -15,7 +15,7 @@ function attemptEveryWrite(clientDb, path, fields) {
  * `{ path, fields }`. `readers` can get it, and `listers` can list its collection without a filter.
  */
 export function testServerOwnedDocument(description, { readers, listers = ['admin'], buildDocument }) {
-  async function arrangeDocument(fixture) {
+  async function createStoredDocument(fixture) {
     const { path, fields } = await buildDocument(fixture);
     await db.doc(path).set(fields, { merge: true });
     return { path, fields };
@@ -23,17 +23,17 @@ export function testServerOwnedDocument(description, { readers, listers = ['admi
 
   testAccess(`reading ${description}`, {
     allowed: readers,
-    arrange: arrangeDocument,
-    request: (clientDb, { path }) => getDoc(doc(clientDb, path)),
+    createDocuments: createStoredDocument,
+    sendRequest: (clientDb, { path }) => getDoc(doc(clientDb, path)),
   });
   testAccess(`listing the collection of ${description}`, {
     allowed: listers,
-    arrange: arrangeDocument,
-    request: (clientDb, { path }) => getDocs(doc(clientDb, path).parent),
+    createDocuments: createStoredDocument,
+    sendRequest: (clientDb, { path }) => getDocs(doc(clientDb, path).parent),
   });
   testAccess(`creating, updating or deleting ${description}`, {
     allowed: [],
-    arrange: arrangeDocument,
-    request: (clientDb, { path, fields }) => attemptEveryWrite(clientDb, path, fields),
+    createDocuments: createStoredDocument,
+    sendRequest: (clientDb, { path, fields }) => attemptEveryWrite(clientDb, path, fields),
   });
 }

@@ -27,7 +27,7 @@ async function openLocalMedia({ hasVideo }) {
     setMicrophoneEnabled: (hasAudio) => Object.assign(stream, { hasAudio }),
     setCameraEnabled: (isEnabled) => Object.assign(stream, { hasVideo: hasVideo && isEnabled }),
     switchCamera: () => Object.assign(stream, { camera: stream.camera === 'front' ? 'rear' : 'front' }),
-    stop: () => Object.assign(stream, { hasAudio: false, hasVideo: false }),
+    stopCapture: () => Object.assign(stream, { hasAudio: false, hasVideo: false }),
   };
 }
 

@@ -20,7 +20,7 @@ export async function captureLocalMedia({ mediaDevices, releaseStream }, { hasVi
   const cameraStartListeners = new Set();
   let facingMode = 'user';
 
-  function stop() {
+  function stopCapture() {
     for (const stream of openStreams.splice(0)) {
       stream.getTracks().forEach((track) => track.stop());
       releaseStream(stream);
@@ -31,7 +31,7 @@ export async function captureLocalMedia({ mediaDevices, releaseStream }, { hasVi
     try {
       openStreams.push(await captureDevice(mediaDevices, 'camera', { video: { ...VIDEO_CONSTRAINTS, facingMode } }));
     } catch (error) {
-      stop();
+      stopCapture();
       throw error;
     }
   }
@@ -41,7 +41,7 @@ export async function captureLocalMedia({ mediaDevices, releaseStream }, { hasVi
     stream: openStreams.at(-1),
     audioTrack,
     videoTrack,
-    stop,
+    stopCapture,
 
     setMicrophoneEnabled(isEnabled) {
       audioTrack.enabled = isEnabled;

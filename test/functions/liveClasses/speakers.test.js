@@ -45,11 +45,11 @@ async function listHandIds({ session }, state) {
   return (await listDocuments(query)).map(({ id }) => id);
 }
 
-/** Runs `change`, then the trigger of the student's hand. */
-async function runWithHandTrigger({ context, session, student }, change) {
+/** Runs `changeHand`, then the trigger of the student's hand. */
+async function runWithHandTrigger({ context, session, student }, changeHand) {
   const getHandRaise = () => getDocument(db, `liveSessions/${session.id}/handRaises`, student.id);
   const before = await getHandRaise();
-  await change();
+  await changeHand();
   await revokeSpeakerGrant(context, { before, after: await getHandRaise(), params: { sessionId: session.id } });
 }
 

@@ -34,7 +34,7 @@ export function useLocalMedia({ isEnabled = true, hasVideo }) {
     statePromise.then((openState) => isActive && setState(openState));
     return () => {
       isActive = false;
-      statePromise.then(({ media }) => media?.stop());
+      statePromise.then(({ media }) => media?.stopCapture());
       setState(CLOSED_STATE);
     };
   }, [liveRoom, isEnabled, hasVideo, retryCount]);

@@ -25,7 +25,7 @@ export function useStudentMicrophone(session, handState) {
   /** Shows the system prompt while the student waits, so that the class does not wait for it on their turn. */
   async function requestPermission() {
     try {
-      (await liveRoom.openLocalMedia({ hasVideo: false })).stop();
+      (await liveRoom.openLocalMedia({ hasVideo: false })).stopCapture();
       setPermissionError(null);
     } catch (error) {
       setPermissionError(error);
