@@ -13,7 +13,7 @@ import {
 } from '../invoiceText.js';
 
 function formatFullDate(instant) {
-  return `${formatPattern(instant, 'd MMM yyyy')}, ${formatTime(instant)}`;
+  return `${formatPattern(instant, 'd MMMM yyyy')}, ${formatTime(instant)}`;
 }
 
 export function formatReceiptHeadline(invoice) {

@@ -1,5 +1,5 @@
 import { i18n } from '../../../services/i18n.js';
-import { formatPattern, formatShortDate, getInstituteDate } from '../../../utils/formatDate.js';
+import { formatLongDate, formatPattern, getInstituteDate } from '../../../utils/formatDate.js';
 import { formatNumber, formatPercent, formatScore } from '../../../utils/formatNumber.js';
 import { html } from '../../../utils/html.js';
 import { buildFigureRow, buildPrintedPage } from '../../../utils/printedPage.js';
@@ -11,9 +11,9 @@ function getReportText(key, values) {
 function buildResultRow({ title, endAt, score, maxScore, averageScore, rank, participantCount }) {
   return html`<tr>
     <td>${title}</td>
-    <td>${formatShortDate(endAt)}</td>
+    <td>${formatLongDate(endAt)}</td>
     <td class="number">${formatScore({ score, maxScore })}</td>
-    <td class="number">${formatNumber(averageScore)}</td>
+    <td class="number">${formatNumber(Math.round(averageScore))}</td>
     <td class="number">${rank ? `${rank} / ${participantCount}` : '–'}</td>
   </tr>`;
 }
