@@ -3,7 +3,7 @@ import { DAY_MS } from '../../functions/domain/durations.js';
 import { db, renderApp } from '../support/app/renderApp.js';
 import { tapControl, typeText } from '../support/app/userActions.js';
 import { createAssignment, createSubmission } from '../support/assignmentFactories.js';
-import { createBatchWithMembers, createEnrolledStudent } from '../support/factories.js';
+import { createBatchWithMembers, createEnrolledStudent, createEnrolment } from '../support/factories.js';
 
 async function createSubmittedWork(submissionFields) {
   const { batch, student, teacher } = await createBatchWithMembers(db);
@@ -65,6 +65,20 @@ test('Not submitted finds a student beyond the first page of the batch', async (
 
   expect(await screen.findByText('Zoya Ansari')).toBeOnTheScreen();
   expect(screen.queryByText(classmates[0].name)).toBeNull();
+});
+
+test('Not submitted lists the marked students of an overdue assignment and those who joined later', async () => {
+  const { batch, teacher, student } = await createBatchWithMembers(db);
+  const dueAt = new Date(Date.now() - DAY_MS);
+  const assignment = await createAssignment(db, { batch, teacher, dueAt, missingCheckAt: null });
+  await createEnrolment(db, { batch, student, createdAt: dueAt, unsubmittedAssignmentIds: [assignment.id] });
+  const lateJoiner = await createEnrolledStudent(db, batch);
+  await renderApp({ user: teacher, initialUrl: `/assignment/${assignment.id}` });
+
+  await tapControl('Not submitted');
+
+  expect(await screen.findByText(student.name)).toBeOnTheScreen();
+  expect(await screen.findByText(lateJoiner.name)).toBeOnTheScreen();
 });
 
 test('Save and next opens the next submission with an empty form', async () => {
