@@ -72,6 +72,8 @@ export const scenes = [
   { name: 'accounts-add-family-profile', userId: 'student-isha', path: '/add-family-profile' },
   { name: 'accounts-parent-pin', userId: 'parent-geeta', path: '/parent-pin' },
   { name: 'accounts-people', userId: 'admin-nisha', path: '/people' },
+  { name: 'accounts-teacher-page', userId: 'admin-nisha', path: '/person/teacher-ravi' },
+  { name: 'accounts-name-sheet', ...PARENT_PAGE, prepare: (page) => clickButton(page, 'Correct the name') },
   { name: 'accounts-role-sheet', ...PARENT_PAGE, prepare: (page) => clickButton(page, 'Change role') },
   { name: 'accounts-phone-sheet', ...PARENT_PAGE, prepare: (page) => clickButton(page, 'Correct the number') },
   { name: 'accounts-pin-reset-sheet', ...PARENT_PAGE, prepare: (page) => clickButton(page, 'Reset the parent PIN') },

@@ -48,6 +48,7 @@ export const scenes = [
   { name: 'fees-admin-student', ...studentPage },
   { name: 'fees-admin-record-payment', ...studentPage, prepare: tapButtons('Record a payment') },
   { name: 'fees-admin-discount', ...studentPage, prepare: tapButtons('Manage JEE Evening', 'Discount or waiver') },
+  { name: 'fees-admin-charge', ...studentPage, prepare: tapButtons('Manage JEE Evening', 'Add a charge') },
   {
     name: 'fees-admin-transfer',
     ...studentPage,
