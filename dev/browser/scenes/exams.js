@@ -69,8 +69,13 @@ async function submitOffline(page) {
 async function answerWithFullStorage(page) {
   await setPageOutcome(page, 'network', 'offline');
   await page.evaluate(() => {
-    Storage.prototype.setItem = () => {
-      throw new DOMException('The storage is full', 'QuotaExceededError');
+    const { setItem } = Storage.prototype;
+    // Other keys stay writable, because a scene's theme is stored after it is prepared.
+    Storage.prototype.setItem = function refuseDurableItem(key, text) {
+      if (key.includes(':durable:')) {
+        throw new DOMException('The storage is full', 'QuotaExceededError');
+      }
+      setItem.call(this, key, text);
     };
   });
   await clickControl(page, /3g\/2L/, 'radio');
