@@ -9,8 +9,8 @@ const BATCH_TAB_PATTERN = /^\/batches\/[\w-]+\?tab=/;
 export const STATES = ['data', ...FORCED_READ_STATES, 'offline'];
 
 /**
- * Returns the scenes of every file in scenes/. A scene is `{ name, userId, path, outcomes, prepare }`,
- * where the optional `prepare(page)` opens a sheet or fills in a form. If it navigates, `finalPath` names the route.
+ * Returns the scenes of every file in scenes/. A scene is `{ name, userId, path, outcomes, preparePage }`,
+ * where the optional `preparePage(page)` opens a sheet or fills in a form. If it navigates, `finalPath` names the route.
  */
 export async function loadScenes() {
   const sceneModules = await Promise.all(
@@ -21,7 +21,7 @@ export async function loadScenes() {
 
 /** A scene that is signed out or needs interaction has no forced read states. */
 export function listSceneStates(scene) {
-  return scene.userId && !scene.prepare ? STATES : ['data', 'offline'];
+  return scene.userId && !scene.preparePage ? STATES : ['data', 'offline'];
 }
 
 function getReadsOutcome(path, state) {
@@ -31,23 +31,23 @@ function getReadsOutcome(path, state) {
   return FORCED_READ_STATES.includes(state) ? state : 'normal';
 }
 
-/** `prepare` taps English labels, so a scene that has it changes to the language of `locale` afterwards. */
+/** `preparePage` taps English labels, so a scene that has it changes to the language of `locale` afterwards. */
 export async function openScene(browser, scene, { state = 'data', locale = ENGLISH_LOCALE, ...options } = {}) {
-  const { userId, path, outcomes, prepare } = scene;
+  const { userId, path, outcomes, preparePage } = scene;
   const reads = getReadsOutcome(path, state);
   const preview = await openPreview(browser, {
     userId,
     path,
     outcomes: { ...outcomes, reads },
-    locale: prepare ? ENGLISH_LOCALE : locale,
+    locale: preparePage ? ENGLISH_LOCALE : locale,
     ...options,
   });
   const { page, consoleErrors } = preview;
 
   try {
     await (state === 'loading' ? waitForIdle(page) : waitForContent(page));
-    if (prepare) {
-      await prepare(page);
+    if (preparePage) {
+      await preparePage(page);
       await page.evaluate(
         (language) => window.marigold.updatePreferences({ language }),
         new Intl.Locale(locale).language,

@@ -13,6 +13,6 @@ export const scenes = [
     userId: 'student-ananya',
     path: '/home',
     outcomes: { pushPermission: 'undetermined' },
-    prepare: (page) => page.getByRole('dialog').waitFor(),
+    preparePage: (page) => page.getByRole('dialog').waitFor(),
   },
 ];

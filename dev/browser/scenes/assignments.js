@@ -11,7 +11,7 @@ export const scenes = [
     name: 'assignments-resubmit',
     userId: studentId,
     path: '/assignment/assignment-bonding',
-    prepare: (page) => page.getByRole('button', { name: 'Change and resubmit' }).click(),
+    preparePage: (page) => page.getByRole('button', { name: 'Change and resubmit' }).click(),
   },
   { name: 'assignments-graded', userId: studentId, path: '/assignment/assignment-energy' },
   { name: 'assignments-teacher-tab', userId: teacherId, path: '/batches/batch-jee?tab=assignments' },
@@ -20,7 +20,7 @@ export const scenes = [
     name: 'assignments-teacher-missing',
     userId: teacherId,
     path: '/assignment/assignment-rotation',
-    async prepare(page) {
+    async preparePage(page) {
       await page.getByRole('radio', { name: 'Not submitted' }).click();
       await page.getByText('Arjun Tiwari').waitFor();
     },
@@ -33,7 +33,7 @@ export const scenes = [
     name: 'assignments-grading-error',
     userId: teacherId,
     path: gradingPath,
-    async prepare(page) {
+    async preparePage(page) {
       await page.getByRole('button', { name: 'Rotate' }).click();
       await page.getByLabel('Marks', { exact: true }).fill('25');
       await page.getByRole('button', { name: 'Save and next' }).click();

@@ -1,34 +1,31 @@
 import { DRAFT_PAPER_TEXT } from '../../seed/testDrafts.js';
+import { clickControl } from '../clickControl.js';
 import { setPageOutcome } from '../previewPage.js';
 
 const userId = 'teacher-ravi';
 const draftQuery = 'testId=draft-jee-revision';
 
-function clickButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
-
 // Offline, the draft stays in this page's storage, so the scene can be repeated.
 async function startDraftOffline(page) {
   await setPageOutcome(page, 'network', 'offline');
   await page.getByLabel('Test name').fill('Full Syllabus Mock Test for the January Session, Paper 2 of 3');
-  await clickButton(page, 'Continue');
+  await clickControl(page, 'Continue');
 }
 
 async function openRangeSheet(page) {
-  await clickButton(page, 'More options');
-  await clickButton(page, 'Change several questions');
+  await clickControl(page, 'More options');
+  await clickControl(page, 'Change several questions');
 }
 
 async function checkPastedPaper(page) {
   await page.getByLabel('Question paper').fill(DRAFT_PAPER_TEXT);
-  await clickButton(page, 'Check questions');
+  await clickControl(page, 'Check questions');
   await page.getByRole('button', { name: 'Add 4 questions' }).waitFor();
 }
 
 export const scenes = [
   { name: 'authoring-new-test', userId, path: '/test-editor' },
-  { name: 'authoring-editor-empty', userId, path: '/test-editor?batchId=batch-jee', prepare: startDraftOffline },
+  { name: 'authoring-editor-empty', userId, path: '/test-editor?batchId=batch-jee', preparePage: startDraftOffline },
   { name: 'authoring-editor', userId, path: `/test-editor?${draftQuery}` },
   { name: 'authoring-editor-paper', userId, path: '/test-editor?testId=draft-foundation-light' },
   { name: 'authoring-editor-locked', userId, path: '/test-editor?testId=test-jee-14' },
@@ -36,13 +33,13 @@ export const scenes = [
     name: 'authoring-question-menu',
     userId,
     path: `/test-editor?${draftQuery}`,
-    prepare: (page) => clickButton(page, 'Options for question 1'),
+    preparePage: (page) => clickControl(page, 'Options for question 1'),
   },
   {
     name: 'authoring-range-sheet',
     userId,
     path: '/test-editor?testId=draft-foundation-light',
-    prepare: openRangeSheet,
+    preparePage: openRangeSheet,
   },
   { name: 'authoring-question', userId, path: `/test-question?${draftQuery}&questionId=q1` },
   { name: 'authoring-question-numeric', userId, path: `/test-question?${draftQuery}&questionId=q2` },
@@ -52,7 +49,7 @@ export const scenes = [
     name: 'authoring-import-preview',
     userId,
     path: `/test-import?${draftQuery}&source=text`,
-    prepare: checkPastedPaper,
+    preparePage: checkPastedPaper,
   },
   { name: 'authoring-preview', userId, path: `/test-preview?${draftQuery}&questionId=q3` },
   { name: 'authoring-schedule', userId, path: `/test-schedule?${draftQuery}` },

@@ -4,7 +4,7 @@ export const scenes = [
     name: 'dashboards-student-drawer',
     userId: 'student-ananya',
     path: '/home',
-    prepare: (page) => page.getByRole('button', { name: 'Open menu' }).click(),
+    preparePage: (page) => page.getByRole('button', { name: 'Open menu' }).click(),
   },
   { name: 'dashboards-new-student-home', userId: 'student-neha', path: '/home' },
   { name: 'dashboards-courses', userId: 'student-ananya', path: '/courses' },

@@ -9,7 +9,7 @@ export const scenes = [
     name: 'doubts-new-errors',
     userId: studentId,
     path: '/new-doubt',
-    prepare: (page) => page.getByRole('button', { name: 'Send doubt' }).click(),
+    preparePage: (page) => page.getByRole('button', { name: 'Send doubt' }).click(),
   },
   { name: 'doubts-thread', userId: studentId, path: '/doubt/doubt-rolling' },
   { name: 'doubts-thread-closed', userId: studentId, path: '/doubt/doubt-integral' },
@@ -17,7 +17,7 @@ export const scenes = [
     name: 'doubts-thread-unsent',
     userId: studentId,
     path: '/doubt/doubt-limiting-reagent',
-    async prepare(page) {
+    async preparePage(page) {
       await page.getByLabel('Write a reply').fill('Do I have to compare moles instead?');
       await setPageOutcome(page, 'network', 'offline');
       await page.getByRole('button', { name: 'Send', exact: true }).click();
@@ -30,6 +30,6 @@ export const scenes = [
     name: 'doubts-assign-teacher',
     userId: 'admin-nisha',
     path: '/doubt/doubt-limit',
-    prepare: (page) => page.getByRole('button', { name: 'Assign a teacher' }).click(),
+    preparePage: (page) => page.getByRole('button', { name: 'Assign a teacher' }).click(),
   },
 ];

@@ -3,16 +3,13 @@ import { joinIds } from '../../../functions/domain/ids.js';
 import { getDocument } from '../../../functions/runtime/documents.js';
 import { connectAdminSdk } from '../../adminContext.js';
 import { getPerson } from '../../seed/demoInstitute.js';
+import { clickControl } from '../clickControl.js';
 import { previewEnvironment, setPageOutcome, waitForContent } from '../previewPage.js';
 
 const QUESTION_TEST_ID = 'test-jee-15';
 const PAPER_TEST_ID = 'test-foundation-4';
 
 let adminSdk;
-
-function clickControl(page, name, role = 'button') {
-  return page.getByRole(role, { name }).last().click();
-}
 
 /** Restarts the attempt's clock on the server, so that the scene can run any number of times. */
 async function openRunner(page, { userId, testId }) {
@@ -35,7 +32,7 @@ function buildRunnerScene(name, attempt, interact) {
     await openRunner(page, attempt);
     await interact(page);
   }
-  return { name: `exams-${name}`, userId: attempt.userId, path: `/tests/${attempt.testId}`, prepare: preparePage };
+  return { name: `exams-${name}`, userId: attempt.userId, path: `/tests/${attempt.testId}`, preparePage };
 }
 
 async function answerFirstQuestions(page) {
@@ -94,7 +91,7 @@ function buildReportScene(name, tabName, buttonName) {
     name: `exams-report-${name}`,
     userId: 'teacher-ravi',
     path: '/test-report/test-jee-14',
-    prepare: preparePage,
+    preparePage,
   };
 }
 
@@ -106,7 +103,7 @@ export const scenes = [
     name: 'exams-start-confirm',
     userId: 'student-ananya',
     path: '/tests/test-jee-15',
-    prepare: (page) => clickControl(page, 'Start test'),
+    preparePage: (page) => clickControl(page, 'Start test'),
   },
   { name: 'exams-start-upcoming', userId: 'student-ananya', path: '/tests/test-jee-16' },
   buildRunnerScene('runner', { userId: 'student-kabir', testId: QUESTION_TEST_ID }, (page) =>

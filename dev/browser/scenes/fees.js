@@ -13,13 +13,13 @@ function tapButtons(...names) {
 
 export const scenes = [
   { name: 'fees-invoices', ...student, path: '/fees' },
-  { name: 'fees-payment-sheet', ...student, path: '/fees', prepare: tapButtons('Pay ₹5,000 now') },
+  { name: 'fees-payment-sheet', ...student, path: '/fees', preparePage: tapButtons('Pay ₹5,000 now') },
   {
     name: 'fees-payment-failed',
     ...student,
     path: '/fees',
     outcomes: { payment: 'failure' },
-    prepare: async (page) => {
+    preparePage: async (page) => {
       await tapButtons('Pay ₹5,000 now', 'Pay ₹5,000')(page);
       await page.getByText('Payment failed').waitFor();
     },
@@ -31,34 +31,34 @@ export const scenes = [
     name: 'fees-processing',
     userId: 'student-kabir',
     path: '/fees',
-    prepare: tapButtons(/Processing/),
+    preparePage: tapButtons(/Processing/),
   },
   { name: 'fees-admin-approvals', ...approvals },
   {
     name: 'fees-admin-unmatched',
     ...approvals,
-    prepare: async (page) => {
+    preparePage: async (page) => {
       await page.getByText('Diya Kapoor').first().hover();
       await page.mouse.wheel(0, 2000);
       await page.getByText('Enrolments awaiting payment').scrollIntoViewIfNeeded();
     },
   },
-  { name: 'fees-admin-confirm-claim', ...approvals, prepare: tapButtons('Confirm: Kabir Shah') },
-  { name: 'fees-admin-reject-claim', ...approvals, prepare: tapButtons('Reject: Kabir Shah') },
+  { name: 'fees-admin-confirm-claim', ...approvals, preparePage: tapButtons('Confirm: Kabir Shah') },
+  { name: 'fees-admin-reject-claim', ...approvals, preparePage: tapButtons('Reject: Kabir Shah') },
   { name: 'fees-admin-student', ...studentPage },
-  { name: 'fees-admin-record-payment', ...studentPage, prepare: tapButtons('Record a payment') },
-  { name: 'fees-admin-discount', ...studentPage, prepare: tapButtons('Manage JEE Evening', 'Discount or waiver') },
-  { name: 'fees-admin-charge', ...studentPage, prepare: tapButtons('Manage JEE Evening', 'Add a charge') },
+  { name: 'fees-admin-record-payment', ...studentPage, preparePage: tapButtons('Record a payment') },
+  { name: 'fees-admin-discount', ...studentPage, preparePage: tapButtons('Manage JEE Evening', 'Discount or waiver') },
+  { name: 'fees-admin-charge', ...studentPage, preparePage: tapButtons('Manage JEE Evening', 'Add a charge') },
   {
     name: 'fees-admin-transfer',
     ...studentPage,
-    prepare: tapButtons('Manage JEE Evening', 'Transfer to another batch'),
+    preparePage: tapButtons('Manage JEE Evening', 'Transfer to another batch'),
   },
   {
     name: 'fees-admin-refund',
     ...admin,
     path: '/receipts/batch-jee_student-venkata_1',
-    prepare: tapButtons('Record a refund'),
+    preparePage: tapButtons('Record a refund'),
   },
   { name: 'fees-admin-overdue', ...admin, path: '/overdue-fees' },
   { name: 'fees-admin-plans', ...admin, path: '/fee-plans' },

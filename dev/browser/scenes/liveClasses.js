@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { connectAdminSdk } from '../../adminContext.js';
 import { NEXT_SESSION_ID, seedNextClass, seedRunningClass } from '../../seed/currentClasses.js';
+import { clickControl } from '../clickControl.js';
 import { previewEnvironment, waitForContent } from '../previewPage.js';
 
 const OPEN_POLL = { id: 'poll1', correctOption: null, voteCounts: null };
@@ -8,10 +9,6 @@ const REVEALED_POLL = { id: 'poll1', correctOption: 'B', voteCounts: { A: 2, B: 
 
 function createSeedContext() {
   return { db: connectAdminSdk(previewEnvironment).db, now: new Date() };
-}
-
-function tapButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
 }
 
 async function openTab(page, name) {
@@ -28,24 +25,24 @@ function defineRoomScene({ poll, readyText = 'attending', interact, ...scene }) 
     page.once('close', () => context.db.recursiveDelete(context.db.doc(`liveSessions/${sessionId}`)));
     await seedRunningClass(context, { sessionId, poll });
     // The page opened before the class existed.
-    await tapButton(page, 'Try again');
+    await clickControl(page, 'Try again');
     await page.getByText(readyText).waitFor();
     await page.getByText('Connecting…').waitFor({ state: 'hidden' });
     await interact?.(page);
   }
-  return { ...scene, path: `/live/${sessionId}`, prepare: preparePage };
+  return { ...scene, path: `/live/${sessionId}`, preparePage };
 }
 
 function defineNextClassScene(scene) {
-  return { ...scene, path: `/live/${NEXT_SESSION_ID}`, prepare: () => seedNextClass(createSeedContext()) };
+  return { ...scene, path: `/live/${NEXT_SESSION_ID}`, preparePage: () => seedNextClass(createSeedContext()) };
 }
 
 const studentRoomScenes = [
-  { name: 'liveClasses-room-student', interact: (page) => tapButton(page, 'Raise hand') },
+  { name: 'liveClasses-room-student', interact: (page) => clickControl(page, 'Raise hand') },
   {
     name: 'liveClasses-room-student-leave',
     async interact(page) {
-      await tapButton(page, 'Back');
+      await clickControl(page, 'Back');
       await page.getByText('Leave the class?').waitFor();
     },
   },
@@ -54,12 +51,12 @@ const studentRoomScenes = [
   {
     name: 'liveClasses-room-student-microphone',
     outcomes: { microphone: 'denied' },
-    interact: (page) => tapButton(page, 'Raise hand'),
+    interact: (page) => clickControl(page, 'Raise hand'),
   },
   {
     name: 'liveClasses-room-landscape',
     async interact(page) {
-      await tapButton(page, 'Full screen');
+      await clickControl(page, 'Full screen');
       const { width, height } = page.viewportSize();
       await page.setViewportSize({ width: height, height: width });
     },
@@ -73,7 +70,7 @@ const studentRoomScenes = [
 
 const teacherRoomScenes = [
   { name: 'liveClasses-room-teacher-chat' },
-  { name: 'liveClasses-room-teacher-message', interact: (page) => tapButton(page, 'Please repeat the last step') },
+  { name: 'liveClasses-room-teacher-message', interact: (page) => clickControl(page, 'Please repeat the last step') },
   { name: 'liveClasses-room-teacher-hands', interact: (page) => openTab(page, 'Hands') },
   { name: 'liveClasses-room-teacher-poll', poll: OPEN_POLL, interact: (page) => openTab(page, 'Poll') },
   { name: 'liveClasses-room-teacher-students', interact: (page) => openTab(page, 'Students') },
@@ -87,13 +84,13 @@ export const scenes = [
     name: 'liveClasses-schedule-past',
     userId: 'teacher-ravi',
     path: schedulePath,
-    prepare: (page) => tapButton(page, 'Previous week').then(() => waitForContent(page)),
+    preparePage: (page) => clickControl(page, 'Previous week').then(() => waitForContent(page)),
   },
   {
     name: 'liveClasses-schedule-menu',
     userId: 'teacher-ravi',
     path: schedulePath,
-    async prepare(page) {
+    async preparePage(page) {
       await page.getByRole('button', { name: 'Next week', exact: true }).click();
       await waitForContent(page);
       await page.getByRole('button', { name: 'Manage' }).first().click();
@@ -104,7 +101,7 @@ export const scenes = [
     name: 'liveClasses-form-series',
     userId: 'teacher-ravi',
     path: '/class-form?batchId=batch-jee',
-    async prepare(page) {
+    async preparePage(page) {
       await page.getByLabel('Topic').fill('Gravitation');
       await page.getByRole('radio', { name: 'Physics' }).click();
       await page.getByLabel('Repeat every week').click();

@@ -1,18 +1,16 @@
+import { clickControl } from '../clickControl.js';
+
 const student = { userId: 'student-ananya' };
 const teacher = { userId: 'teacher-ravi' };
 const TAB_PATH = '/batches/batch-jee?tab=material';
 const FORM_PATH = '/material-form?batchId=batch-jee';
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
 
 function waitForPdfPage(page) {
   return page.frameLocator('iframe').locator('canvas').first().waitFor();
 }
 
 async function attachFile(page, sourceLabel, file) {
-  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), clickButton(page, sourceLabel)]);
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), clickControl(page, sourceLabel)]);
   await fileChooser.setFiles(file);
   await page.getByRole('button', { name: /^Remove / }).waitFor();
 }
@@ -37,7 +35,7 @@ export const scenes = [
     name: 'materials-subject',
     ...student,
     path: TAB_PATH,
-    async prepare(page) {
+    async preparePage(page) {
       await page.getByRole('radio', { name: 'Physics' }).click();
       await page.getByRole('heading', { name: 'Gravitation' }).waitFor();
     },
@@ -47,23 +45,23 @@ export const scenes = [
     name: 'materials-menu',
     ...teacher,
     path: TAB_PATH,
-    prepare: (page) => clickButton(page, 'Manage Rotational Motion notes'),
+    preparePage: (page) => clickControl(page, 'Manage Rotational Motion notes'),
   },
-  { name: 'materials-pdf', ...student, path: '/materials/batch-jee-rotation-notes', prepare: waitForPdfPage },
+  { name: 'materials-pdf', ...student, path: '/materials/batch-jee-rotation-notes', preparePage: waitForPdfPage },
   { name: 'materials-image', ...student, path: '/materials/batch-jee-inertia-chart' },
   {
     name: 'materials-image-zoomed',
     ...student,
     path: '/materials/batch-jee-inertia-chart',
-    prepare: (page) => page.mouse.dblclick(100, 300, { delay: 40 }),
+    preparePage: (page) => page.mouse.dblclick(100, 300, { delay: 40 }),
   },
   {
     name: 'materials-pdf-page-input',
     ...student,
     path: '/materials/batch-jee-rotation-notes',
-    async prepare(page) {
-      await clickButton(page, 'Zoom in');
-      await clickButton(page, 'Page 1 of 3');
+    async preparePage(page) {
+      await clickControl(page, 'Zoom in');
+      await clickControl(page, 'Page 1 of 3');
       await waitForPdfPage(page);
     },
   },
@@ -76,34 +74,34 @@ export const scenes = [
     ...teacher,
     path: FORM_PATH,
     outcomes: { camera: 'denied' },
-    async prepare(page) {
+    async preparePage(page) {
       await attachPhoto(page);
-      await clickButton(page, 'Camera');
+      await clickControl(page, 'Camera');
     },
   },
   {
     name: 'materials-crop',
     ...teacher,
     path: FORM_PATH,
-    async prepare(page) {
+    async preparePage(page) {
       await attachPhoto(page);
-      await clickButton(page, 'Crop Photo 1');
+      await clickControl(page, 'Crop Photo 1');
     },
   },
   {
     name: 'materials-corrupt-pdf',
     ...teacher,
     path: FORM_PATH,
-    async prepare(page) {
+    async preparePage(page) {
       await attachFile(page, 'Document', {
         name: 'Scan.pdf',
         mimeType: 'application/pdf',
         buffer: Buffer.from('text'),
       });
-      await clickButton(page, /^PDF 1/);
+      await clickControl(page, /^PDF 1/);
       await page.getByText('This PDF is damaged').waitFor();
     },
   },
   { name: 'materials-downloads-empty', ...student, path: '/downloads' },
-  { name: 'materials-downloads', ...student, path: '/downloads', prepare: openAndLeaveMaterials },
+  { name: 'materials-downloads', ...student, path: '/downloads', preparePage: openAndLeaveMaterials },
 ];

@@ -7,7 +7,7 @@ export const scenes = [
     name: 'parents-link-code',
     userId: 'student-ananya',
     path: '/profile',
-    prepare: async (page) => {
+    preparePage: async (page) => {
       await page.getByRole('button', { name: 'Show', exact: true }).click();
       await page.getByRole('dialog').waitFor();
     },
@@ -17,7 +17,7 @@ export const scenes = [
     name: 'parents-decision',
     userId: 'admin-nisha',
     path: '/approvals?tab=links',
-    prepare: async (page) => {
+    preparePage: async (page) => {
       await page.getByText('Hema Patel').click();
       await page.getByText('Approve link').waitFor();
     },

@@ -16,7 +16,7 @@ export const scenes = [
     name: 'performance-leaderboard-overall',
     userId,
     path: leaderboardPath,
-    prepare: (page) => page.getByRole('radio', { name: 'Overall' }).click(),
+    preparePage: (page) => page.getByRole('radio', { name: 'Overall' }).click(),
   },
   { name: 'performance-notebook', userId, path: '/notebook' },
   { name: 'performance-practice', userId, path: '/notebook-practice' },
@@ -24,6 +24,6 @@ export const scenes = [
     name: 'performance-practice-solution',
     userId,
     path: '/notebook-practice?scope=topic&topic=Limits',
-    prepare: revealSolutionOffline,
+    preparePage: revealSolutionOffline,
   },
 ];

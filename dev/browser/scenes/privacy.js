@@ -4,14 +4,14 @@ export const scenes = [
     name: 'privacy-section',
     userId: 'student-isha',
     path: '/profile',
-    prepare: (page) => page.getByRole('button', { name: 'Sign out' }).scrollIntoViewIfNeeded(),
+    preparePage: (page) => page.getByRole('button', { name: 'Sign out' }).scrollIntoViewIfNeeded(),
   },
   { name: 'privacy-delete-account', userId: 'student-ananya', path: '/delete-account' },
   {
     name: 'privacy-delete-confirmation',
     userId: 'teacher-ravi',
     path: '/delete-account',
-    prepare: (page) => page.getByRole('button', { name: 'Delete my account' }).click(),
+    preparePage: (page) => page.getByRole('button', { name: 'Delete my account' }).click(),
   },
   { name: 'privacy-deletion-requests', userId: 'admin-nisha', path: '/approvals?tab=deletions' },
 ];

@@ -24,7 +24,7 @@ async function previewLines(page, lines, nextButtonName) {
 }
 
 function buildImportScene(name, lines, nextButtonName) {
-  return { name, userId, path, prepare: (page) => previewLines(page, lines, nextButtonName) };
+  return { name, userId, path, preparePage: (page) => previewLines(page, lines, nextButtonName) };
 }
 
 export const scenes = [
@@ -39,7 +39,7 @@ export const scenes = [
     userId,
     path,
     // The only importable student is enrolled already, so the scene can be repeated.
-    async prepare(page) {
+    async preparePage(page) {
       await previewLines(page, [HEADER, ENROLLED_LINE, ...ERROR_LINES], 'Import 1 student');
       await page.getByText('1 student imported').waitFor();
     },
@@ -48,7 +48,7 @@ export const scenes = [
     name: 'roster-paused',
     userId,
     path,
-    async prepare(page) {
+    async preparePage(page) {
       await page.route('**/importRosterRows', (route) => route.fulfill({ json: { error: { status: 'UNAVAILABLE' } } }));
       await previewLines(page, [HEADER, ...NEW_LINES], 'Import 2 students');
       await page.getByText('The import has paused').waitFor();
