@@ -76,6 +76,10 @@ export function disableHotReload(page) {
   return page.routeWebSocket(/\/(hot|message)\b/, () => {});
 }
 
+export function removePageListeners(page) {
+  return page.evaluate(() => window.marigold.removeListeners());
+}
+
 export function setPageOutcome(page, name, outcome) {
   return page.evaluate((args) => window.marigold.setOutcome(...args), [name, outcome]);
 }

@@ -3,6 +3,7 @@ import { signInWithCustomToken } from 'firebase/auth';
 import { doc, onSnapshot, serverTimestamp, setDoc } from 'firebase/firestore';
 import { updatePreferences } from '../../src/services/preferences.js';
 import { useSession } from '../../src/services/session.js';
+import { removeListeners } from '../fakes/app/emulatorBackend.js';
 import { signInAsTestUser } from '../fakes/app/testLogins.js';
 import { setOutcome } from '../fakes/outcomes.js';
 
@@ -17,6 +18,7 @@ export async function exposeAutomationApi(services, { outcomes = {}, userId }) {
     setOutcome,
     updatePreferences,
     signInAs: (userId) => signInAsTestUser(services, userId),
+    removeListeners: () => removeListeners(services.backend),
     getSessionStatus: () => useSession.getState().status,
   };
 

@@ -1,7 +1,7 @@
 // Usage: npm run screenshots -- [--scenes=<regex>] [--states=data,empty] [--themes=light] [--sizes=small] [--locale=hi-IN]
 import { mkdirSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { launchChromium, VIEWPORTS, waitForIdle } from '../browser/previewPage.js';
+import { launchChromium, removePageListeners, VIEWPORTS, waitForIdle } from '../browser/previewPage.js';
 import { listSceneStates, loadScenes, openScene, STATES } from '../browser/scenes.js';
 
 const { values: options } = parseArgs({
@@ -39,6 +39,7 @@ async function captureScene(browser, scene, state) {
     `${scene.name} (${state})`,
     ...[...new Set(consoleErrors)].map((message) => `\n  error: ${message.slice(0, 400)}`),
   );
+  await removePageListeners(page);
   await page.close();
 }
 

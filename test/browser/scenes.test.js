@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import axe from 'axe-core';
-import { launchChromium, VIEWPORTS, waitForIdle } from '../../dev/browser/previewPage.js';
+import { launchChromium, removePageListeners, VIEWPORTS, waitForIdle } from '../../dev/browser/previewPage.js';
 import { loadScenes, openScene } from '../../dev/browser/scenes.js';
 
 const AXE_RULES = [
@@ -67,6 +67,7 @@ async function listSceneProblems(scene) {
     const darkViolations = await listAxeViolations(page);
     return [...consoleErrors, ...overflows, ...lightViolations, ...darkViolations];
   } finally {
+    await removePageListeners(page);
     await page.close();
   }
 }

@@ -1,5 +1,5 @@
 import { connectAuthEmulator } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFirestoreEmulator, doc, getDocFromServer } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { createBackend } from '../../../src/services/backend.js';
 import { PROJECT_ID } from '../../environments.js';
@@ -14,4 +14,14 @@ export function createEmulatorBackend({ host, ports, authPersistence, appName, p
   connectFirestoreEmulator(backend.db, host, ports.firestore);
   connectFunctionsEmulator(backend.functions, host, ports.functions);
   return { ...backend, reader: instrumentReader({ ...backend, reader: addRequestTimeRefresh(backend) }) };
+}
+
+/**
+ * Call this before a client closes or reloads. The emulator keeps the listeners of a client that has disconnected,
+ * and runs their queries again during every later commit.
+ */
+export async function removeListeners({ db, reader }) {
+  reader.openSubscriptions.forEach(({ unsubscribe }) => unsubscribe());
+  // This read follows the removals on the same stream, so the emulator has received them when it settles.
+  await Promise.allSettled([getDocFromServer(doc(db, 'settings/institute'))]);
 }

@@ -7,6 +7,7 @@ import { deleteApp } from 'firebase/app';
 import { terminate } from 'firebase/firestore';
 import { connectAdminSdk } from '../../../dev/adminContext.js';
 import { ENVIRONMENTS } from '../../../dev/environments.js';
+import { removeListeners } from '../../../dev/fakes/app/emulatorBackend.js';
 import { createDevServices } from '../../../dev/fakes/app/index.js';
 import { signInAsTestUser } from '../../../dev/fakes/app/testLogins.js';
 import { resetOutcomes } from '../../../dev/fakes/outcomes.js';
@@ -40,6 +41,7 @@ export async function closeApp() {
   resolveConfirmation(false);
   useToast.setState({ toast: null });
   const leakedSources = [...backend.reader.openSubscriptions].map(({ source }) => source);
+  await removeListeners(backend);
   await terminate(backend.db);
   await deleteApp(backend.app);
   expect(leakedSources).toEqual([]);
