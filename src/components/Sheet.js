@@ -1,11 +1,12 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useEffectEvent, useId, useRef } from 'react';
+import { createContext, useEffect, useId, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentColumn, radii, spacing } from '../constants/theme.js';
 import { ThemeProvider, useTheme } from '../contexts/ThemeContext.js';
 import { useBackButton } from '../hooks/useBackButton.js';
+import { useLatestRef } from '../hooks/useLatestRef.js';
 import { addOpenSheet, useOpenSheets } from '../services/openSheets.js';
 import { SheetUnderlay } from './SheetUnderlay.js';
 import { Text } from './Text.js';
@@ -39,14 +40,14 @@ function OpenSheet({ title, label = title, onClose, children }) {
   const modalRef = useRef(null);
   const id = useId();
   const isCovered = useOpenSheets(({ sheets }) => sheets.slice(0, -1).some((sheet) => sheet.id === id));
-  const handleClose = useEffectEvent(() => onClose());
+  const onCloseRef = useLatestRef(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current.present();
   }, []);
 
-  useEffect(() => addOpenSheet({ id, onClose: () => handleClose() }), [id]);
+  useEffect(() => addOpenSheet({ id, onClose: () => onCloseRef.current() }), [id, onCloseRef]);
   useBackButton(onClose);
 
   // The modal also reports a dismissal after this component unmounts, when `onClose` has already run.
