@@ -80,6 +80,10 @@ export function removePageListeners(page) {
   return page.evaluate(() => window.marigold.removeListeners());
 }
 
+export function updatePagePreferences(page, changes) {
+  return page.evaluate((preferences) => window.marigold.updatePreferences(preferences), changes);
+}
+
 export function setPageOutcome(page, name, outcome) {
   return page.evaluate((args) => window.marigold.setOutcome(...args), [name, outcome]);
 }

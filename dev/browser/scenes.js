@@ -1,5 +1,5 @@
 import { readdirSync } from 'node:fs';
-import { openPreview, setPageOutcome, waitForContent, waitForIdle } from './previewPage.js';
+import { openPreview, setPageOutcome, updatePagePreferences, waitForContent, waitForIdle } from './previewPage.js';
 
 const SCENE_DIRECTORY = new URL('./scenes/', import.meta.url);
 const ENGLISH_LOCALE = 'en-IN';
@@ -48,10 +48,7 @@ export async function openScene(browser, scene, { state = 'data', locale = ENGLI
     await (state === 'loading' ? waitForIdle(page) : waitForContent(page));
     if (preparePage) {
       await preparePage(page);
-      await page.evaluate(
-        (language) => window.marigold.updatePreferences({ language }),
-        new Intl.Locale(locale).language,
-      );
+      await updatePagePreferences(page, { language: new Intl.Locale(locale).language });
       await waitForIdle(page);
     }
     if (state === 'offline') {

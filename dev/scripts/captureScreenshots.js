@@ -1,7 +1,13 @@
 // Usage: npm run screenshots -- [--scenes=<regex>] [--states=data,empty] [--themes=light] [--sizes=small] [--locale=hi-IN]
 import { mkdirSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { launchChromium, removePageListeners, VIEWPORTS, waitForIdle } from '../browser/previewPage.js';
+import {
+  launchChromium,
+  removePageListeners,
+  updatePagePreferences,
+  VIEWPORTS,
+  waitForIdle,
+} from '../browser/previewPage.js';
 import { listSceneStates, loadScenes, openScene, STATES } from '../browser/scenes.js';
 
 const { values: options } = parseArgs({
@@ -29,7 +35,7 @@ async function captureScene(browser, scene, state) {
     for (const theme of themes) {
       if (size !== sizes[0] || theme !== themes[0]) {
         await page.setViewportSize(VIEWPORTS[size]);
-        await page.emulateMedia({ colorScheme: theme });
+        await updatePagePreferences(page, { theme });
         await waitForIdle(page);
       }
       await page.screenshot({ path: `${options.output}/${scene.name}.${state}.${theme}.${size}.png` });

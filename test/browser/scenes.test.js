@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import axe from 'axe-core';
-import { launchChromium, removePageListeners, VIEWPORTS, waitForIdle } from '../../dev/browser/previewPage.js';
+import {
+  launchChromium,
+  removePageListeners,
+  updatePagePreferences,
+  VIEWPORTS,
+  waitForIdle,
+} from '../../dev/browser/previewPage.js';
 import { loadScenes, openScene } from '../../dev/browser/scenes.js';
 
 const AXE_RULES = [
@@ -62,7 +68,7 @@ async function listSceneProblems(scene) {
     await page.evaluate(axe.source);
     const overflows = (await listOverflowingTexts(page)).map((text) => `overflow: ${text}`);
     const lightViolations = await listAxeViolations(page);
-    await page.emulateMedia({ colorScheme: 'dark' });
+    await updatePagePreferences(page, { theme: 'dark' });
     await waitForIdle(page);
     const darkViolations = await listAxeViolations(page);
     return [...consoleErrors, ...overflows, ...lightViolations, ...darkViolations];
