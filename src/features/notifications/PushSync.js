@@ -1,8 +1,9 @@
 import { usePathname } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { SECOND_MS } from '../../../functions/domain/durations.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useUser } from '../../contexts/UserContext.js';
+import { useLatestRef } from '../../hooks/useLatestRef.js';
 import { requestConfirmation } from '../../services/confirmation.js';
 import { useIsOffline } from '../../services/connectivity.js';
 import { warnUnlessNetworkError } from '../../services/errors.js';
@@ -100,13 +101,9 @@ function useMessageHandling() {
   const { push } = useServices();
   const { markRead, fetchNotification } = useNotificationActions();
   const pathname = usePathname();
-  const pathnameRef = useRef(pathname);
+  const pathnameRef = useLatestRef(pathname);
   // At start, the root route redirects to the role's home, which would replace a screen opened earlier.
   const isRedirecting = pathname === '/';
-
-  useEffect(() => {
-    pathnameRef.current = pathname;
-  }, [pathname]);
 
   useEffect(() => {
     if (isRedirecting) {
@@ -132,7 +129,7 @@ function useMessageHandling() {
         showToast(title, 'info');
       }
     });
-  }, [push, markRead, fetchNotification, isRedirecting]);
+  }, [push, markRead, fetchNotification, isRedirecting, pathnameRef]);
 }
 
 export function PushSync() {

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { FormProvider, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,6 +8,7 @@ import { MAX_QUESTION_COUNT, QUESTION_SCHEMAS } from '../../../../../functions/d
 import { NumberField, TextField, useSchemaForm } from '../../../../components/form/index.js';
 import { Button, Card, Notice, Row, Screen, ScrollBody, Text } from '../../../../components/index.js';
 import { useDebouncedValue } from '../../../../hooks/useDebouncedValue.js';
+import { useLatestRef } from '../../../../hooks/useLatestRef.js';
 import { navigateBack } from '../../../../utils/navigation.js';
 import { RichText } from '../../RichText.js';
 import { buildBlankQuestion, upsertQuestion } from '../draftEdits.js';
@@ -25,10 +26,7 @@ const FORMULA_PREVIEW_DELAY_MS = 700;
 
 /** Calls `onSave(values)` shortly after a change of `form`, and on unmount if a change is still unsaved. */
 function useAutosave({ watch, getValues }, onSave) {
-  const onSaveRef = useRef(onSave);
-  useEffect(() => {
-    onSaveRef.current = onSave;
-  });
+  const onSaveRef = useLatestRef(onSave);
 
   useEffect(() => {
     let timer = null;
@@ -46,7 +44,7 @@ function useAutosave({ watch, getValues }, onSave) {
         saveValues();
       }
     };
-  }, [watch, getValues]);
+  }, [watch, getValues, onSaveRef]);
 }
 
 /** Shows the text or texts of the field `name` as students will see them, if they contain a formula. */
