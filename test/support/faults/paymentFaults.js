@@ -23,8 +23,8 @@ async function payOnline({ context, handlers, random, network, callAsStudent, in
   const launchApp = () => createPaymentResultQueue({ callFunction: callAsStudent, storage });
 
   function postWebhook(result) {
-    const request = () => handlers.receivePaymentWebhook(context, { body: { result } });
-    return retryUntilAnswered(() => network.sendRequest(request));
+    const deliverWebhook = () => handlers.receivePaymentWebhook(context, { body: { result } });
+    return retryUntilAnswered(() => network.sendRequest(deliverWebhook));
   }
 
   async function openBrowserSession(checkoutUrl) {
