@@ -1,21 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { HOUR_MS } from '../../functions/domain/durations.js';
 import { db, renderApp } from '../support/app/renderApp.js';
 import { tapControl, typeText } from '../support/app/userActions.js';
 import { createBatch, createCourse, createUser } from '../support/factories.js';
 
 const PAGE_SIZE = 20;
 
-/**
- * Opens the admin's batch picker and returns a batch that is not on its first page. Batches are listed newest first,
- * so these are backdated, which leaves the first page to the batches of a test that is running concurrently.
- */
+/** Opens the admin's batch picker, which lists the newest first, and returns a batch that is not on its first page. */
 async function openBatchPicker() {
   const course = await createCourse(db);
-  const [oldestBatch] = await Promise.all(
-    Array.from({ length: PAGE_SIZE + 1 }, (_, batchIndex) =>
-      createBatch(db, { course, createdAt: new Date(batchIndex) }),
-    ),
-  );
+  const oldestBatch = await createBatch(db, { course, createdAt: new Date(Date.now() - HOUR_MS) });
+  await Promise.all(Array.from({ length: PAGE_SIZE }, () => createBatch(db, { course })));
   await renderApp({ user: await createUser(db, 'admin'), initialUrl: '/exports' });
   await tapControl('Batch');
   await screen.findByText('Show more');
