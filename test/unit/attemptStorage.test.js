@@ -113,3 +113,12 @@ test("takes a later answer that another phone's storage refused", async () => {
 
   assert.equal(getAnswer(firstPhone), '2');
 });
+
+test('accepts no answer after a restart when the storage refused the submission', async () => {
+  const phone = await startWithFaults({ isOnline: false, isStorageFull: true });
+  await phone.manager.submitAttempt(TEST_ID);
+
+  await phone.launchApp();
+
+  assert.equal(phone.getSession().getRemainingMs(), 0);
+});

@@ -1,4 +1,4 @@
-import { ATTEMPT_KEY_PREFIX, loadAttemptSession } from './attemptSession.js';
+import { ATTEMPT_KEY_PREFIX, getOpenMarkerKey, loadAttemptSession } from './attemptSession.js';
 import { loadPaper, removeEntries } from './paperStore.js';
 import { reserveSpace } from './reservedSpace.js';
 import { loadSubmissionQueue } from './submissionQueue.js';
@@ -81,6 +81,7 @@ export async function loadAttemptManager(dependencies) {
     const session = sessions.get(testId);
     if (session && !queue.getEntries()[testId]) {
       await queue.addEntry({ ...session.closeAttempt(), testTitle: session.testTitle });
+      await storage.removeItem(getOpenMarkerKey(testId)).catch(() => {});
       await queue.sendEntry(testId);
     }
   }

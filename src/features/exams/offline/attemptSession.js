@@ -9,6 +9,11 @@ export const ATTEMPT_KEY_PREFIX = 'attempt:';
 const CHECKPOINT_INTERVAL_MS = 5 * SECOND_MS;
 const PULL_TIMEOUT_MS = 10 * SECOND_MS;
 
+/** This entry is removed at submission, because a full storage can refuse the submission itself but not a removal. */
+export function getOpenMarkerKey(testId) {
+  return `attemptData:${testId}:isOpen`;
+}
+
 /**
  * Loads an attempt. `record` is `{ testId, batchId, testTitle, phoneId, startedAtMs, deadlineMs, questionIndex,
  * checkpoint }`. `serverState` is a `startAttempt` response that has just arrived, and is absent after a restart.
@@ -25,17 +30,18 @@ export async function loadAttemptSession(
   let visibleQuestionId = null;
   let timedUntilMs = deviceClock.getMonotonicTimeMs();
   let isInBackground = false;
-  let isSubmittedElsewhere = false;
+  let hasOpenMarker = Boolean(await storage.getItem(getOpenMarkerKey(testId)));
+  let wasSubmitted = !hasOpenMarker;
   let isClosed = false;
 
   function getRemainingMs() {
-    return isClosed || isSubmittedElsewhere ? 0 : Math.max(0, deadlineMs - clock.getServerTimeMs());
+    return isClosed || wasSubmitted ? 0 : Math.max(0, deadlineMs - clock.getServerTimeMs());
   }
 
   async function applyServerState({ serverTimeMs, isSubmitted, draft }) {
     if (!isClosed) {
       clock.setServerTime(serverTimeMs);
-      isSubmittedElsewhere = isSubmitted;
+      wasSubmitted = isSubmitted;
       await answerStore.mergeDraft(draft);
     }
   }
@@ -71,6 +77,10 @@ export async function loadAttemptSession(
     }
     recordTimeSpent();
     try {
+      if (!hasOpenMarker && !wasSubmitted) {
+        await writeWithReservedSpace(storage, testId, () => storage.setItem(getOpenMarkerKey(testId), true));
+        hasOpenMarker = true;
+      }
       await writeWithReservedSpace(storage, testId, () =>
         storage.setItem(ATTEMPT_KEY_PREFIX + testId, { ...record, questionIndex, checkpoint: clock.getCheckpoint() }),
       );
@@ -183,6 +193,7 @@ export async function loadAttemptSession(
 
     async reopenAttempt(currentServerState) {
       isClosed = false;
+      hasOpenMarker = false;
       timedUntilMs = deviceClock.getMonotonicTimeMs();
       draftSync.requestPush();
       await applyServerState(currentServerState);
