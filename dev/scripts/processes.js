@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
@@ -17,10 +17,16 @@ function spawnProcess(command, args, { env, ...options }) {
   return child;
 }
 
+// The Firebase CLI starts the Firestore emulator in another process group, which would survive and keep its port.
+function killWithChildren({ pid }) {
+  spawnSync('pkill', ['-KILL', '-P', String(pid)]);
+  process.kill(-pid, 'SIGKILL');
+}
+
 async function stopProcess(child) {
   const exitPromise = once(child, 'exit');
   process.kill(-child.pid, 'SIGINT');
-  const killTimer = setTimeout(() => process.kill(-child.pid, 'SIGKILL'), SHUTDOWN_TIMEOUT_MS);
+  const killTimer = setTimeout(() => killWithChildren(child), SHUTDOWN_TIMEOUT_MS);
   await exitPromise;
   clearTimeout(killTimer);
 }
