@@ -81,16 +81,14 @@ async function seedLateSubmission(context, paper, startedAt) {
   const draftAnswers = Object.fromEntries(Object.entries(answers).slice(0, -3));
 
   await context.db.doc(`attempts/${id}`).set(buildAttemptDocument({ test, student, startedAt }));
-  await context.db
-    .doc(`attemptDrafts/${id}`)
-    .set({
-      studentId: student.id,
-      phoneId: 'demo-phone',
-      answers: draftAnswers,
-      changedAtMs: {},
-      storedChangedAtMs: {},
-      updatedAt: startedAt,
-    });
+  await context.db.doc(`attemptDrafts/${id}`).set({
+    studentId: student.id,
+    phoneId: 'demo-phone',
+    answers: draftAnswers,
+    changedAtMs: {},
+    storedChangedAtMs: {},
+    updatedAt: startedAt,
+  });
   await submitAttempt(
     { ...context, token: { uid: student.id, role: 'student' }, now: new Date(test.endAt.getTime() + HOUR_MS) },
     { ...LATE_SUBMISSION, batchId: test.batchId, submittedAt, answers, timeSpentSec },
